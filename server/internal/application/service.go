@@ -1,0 +1,22 @@
+// Package application holds drafts, the state machine and the officers' queue.
+package application
+
+import (
+	"log/slog"
+
+	"lontar/server/internal/catalog"
+	"lontar/server/internal/clock"
+	"lontar/server/internal/database"
+	"lontar/server/internal/encryption"
+	"lontar/server/internal/jobs"
+)
+
+// Service reads applications and performs their transitions.
+type Service struct {
+	DB      *database.DB
+	Clock   clock.Clock
+	Logger  *slog.Logger
+	Keyring *encryption.Keyring
+	Jobs    *jobs.Queue
+	Catalog *catalog.Service
+}

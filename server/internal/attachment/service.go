@@ -1,0 +1,20 @@
+// Package attachment stores supporting documents and signs their URLs.
+package attachment
+
+import (
+	"log/slog"
+
+	"lontar/server/internal/application"
+	"lontar/server/internal/clock"
+	"lontar/server/internal/database"
+	"lontar/server/internal/encryption"
+)
+
+// Service uploads and serves attachments.
+type Service struct {
+	DB           *database.DB
+	Clock        clock.Clock
+	Logger       *slog.Logger
+	Keyring      *encryption.Keyring
+	Applications *application.Service
+}

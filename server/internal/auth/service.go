@@ -1,0 +1,25 @@
+// Package auth signs users in with one-time codes and issues, rotates and verifies their tokens.
+package auth
+
+import (
+	"context"
+
+	"lontar/server/api"
+	"lontar/server/internal/clock"
+	"lontar/server/internal/database"
+	"lontar/server/internal/encryption"
+)
+
+// CodeSender delivers a sign-in code to a normalized identifier.
+type CodeSender interface {
+	SendCode(ctx context.Context, identifier, code string, language api.Language) error
+}
+
+// Service implements sign-in and tokens.
+type Service struct {
+	DB      *database.DB
+	Keyring *encryption.Keyring
+	Clock   clock.Clock
+	// CodeSenders has an entry for each enabled sign-in method.
+	CodeSenders map[api.SignInMethod]CodeSender
+}

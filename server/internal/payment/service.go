@@ -1,0 +1,18 @@
+// Package payment collects fees through a payment gateway.
+package payment
+
+import (
+	"log/slog"
+
+	"lontar/server/internal/application"
+	"lontar/server/internal/clock"
+	"lontar/server/internal/database"
+)
+
+// Service creates charges and records their outcomes.
+type Service struct {
+	DB           *database.DB
+	Clock        clock.Clock
+	Logger       *slog.Logger
+	Applications *application.Service
+}

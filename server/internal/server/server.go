@@ -1,0 +1,104 @@
+// Package server wires the services together. Each entry point supplies its own Dependencies.
+package server
+
+import (
+	"context"
+	"log/slog"
+
+	"github.com/go-chi/chi/v5"
+	"golang.org/x/sync/errgroup"
+
+	"lontar/server/api"
+	"lontar/server/internal/account"
+	"lontar/server/internal/application"
+	"lontar/server/internal/attachment"
+	"lontar/server/internal/auth"
+	"lontar/server/internal/catalog"
+	"lontar/server/internal/clock"
+	"lontar/server/internal/database"
+	"lontar/server/internal/encryption"
+	"lontar/server/internal/httpapi"
+	"lontar/server/internal/jobs"
+	"lontar/server/internal/notification"
+	"lontar/server/internal/payment"
+	"lontar/server/internal/report"
+)
+
+// Dependencies are the resources and adapters that differ between entry points.
+type Dependencies struct {
+	DB             *database.DB
+	Keyring        *encryption.Keyring
+	Clock          clock.Clock
+	Logger         *slog.Logger
+	CodeSenders    map[api.SignInMethod]auth.CodeSender
+	AllowedOrigins []string
+}
+
+// Server is one replica: its services, its routes and its background work.
+type Server struct {
+	httpapi.Services
+	Router   chi.Router
+	jobQueue *jobs.Queue
+}
+
+// New builds a Server. It starts no goroutine.
+func New(deps Dependencies) (*Server, error) {
+	jobQueue, err := jobs.NewQueue(deps.DB, deps.Logger)
+	if err != nil {
+		return nil, err
+	}
+	services := newServices(deps, jobQueue)
+
+	router, err := httpapi.NewRouter(&httpapi.Handlers{
+		Services:       services,
+		Logger:         deps.Logger,
+		AllowedOrigins: deps.AllowedOrigins,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return &Server{Services: services, Router: router, jobQueue: jobQueue}, nil
+}
+
+// RunBackgroundWork blocks until ctx is cancelled and the work has stopped.
+func (s *Server) RunBackgroundWork(ctx context.Context) error {
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return s.jobQueue.Run(ctx) })
+	return group.Wait()
+}
+
+func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
+	var services httpapi.Services
+	services.Auth = &auth.Service{
+		DB: deps.DB, Clock: deps.Clock, Keyring: deps.Keyring,
+		CodeSenders: deps.CodeSenders,
+	}
+	services.Catalog = &catalog.Service{
+		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
+	}
+	services.Applications = &application.Service{
+		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,
+		Jobs: jobQueue, Catalog: services.Catalog,
+	}
+	services.Attachments = &attachment.Service{
+		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,
+		Applications: services.Applications,
+	}
+	services.Payments = &payment.Service{
+		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
+		Applications: services.Applications,
+	}
+	services.Accounts = &account.Service{
+		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,
+		Catalog: services.Catalog, Applications: services.Applications,
+	}
+	services.Notifications = &notification.Service{
+		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
+		Catalog: services.Catalog,
+	}
+	services.Reports = &report.Service{
+		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
+		Catalog: services.Catalog,
+	}
+	return services
+}
