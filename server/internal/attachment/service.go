@@ -5,6 +5,7 @@ import (
 	"log/slog"
 
 	"lontar/server/internal/application"
+	"lontar/server/internal/blobstore"
 	"lontar/server/internal/clock"
 	"lontar/server/internal/database"
 	"lontar/server/internal/encryption"
@@ -16,5 +17,6 @@ type Service struct {
 	Clock        clock.Clock
 	Logger       *slog.Logger
 	Keyring      *encryption.Keyring
+	Blobs        blobstore.Store
 	Applications *application.Service
 }

@@ -13,6 +13,7 @@ import (
 	"lontar/server/internal/application"
 	"lontar/server/internal/attachment"
 	"lontar/server/internal/auth"
+	"lontar/server/internal/blobstore"
 	"lontar/server/internal/catalog"
 	"lontar/server/internal/clock"
 	"lontar/server/internal/database"
@@ -31,6 +32,8 @@ type Dependencies struct {
 	Clock          clock.Clock
 	Logger         *slog.Logger
 	CodeSenders    map[api.SignInMethod]auth.CodeSender
+	MessageSenders map[api.SignInMethod]notification.Sender
+	Blobs          blobstore.Store
 	AllowedOrigins []string
 }
 
@@ -82,7 +85,7 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 	}
 	services.Attachments = &attachment.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,
-		Applications: services.Applications,
+		Applications: services.Applications, Blobs: deps.Blobs,
 	}
 	services.Payments = &payment.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
@@ -94,7 +97,7 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 	}
 	services.Notifications = &notification.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
-		Catalog: services.Catalog,
+		Catalog: services.Catalog, Senders: deps.MessageSenders,
 	}
 	services.Reports = &report.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,

@@ -14,8 +14,10 @@ import (
 	"lontar/server/api"
 	"lontar/server/dev/fakes"
 	"lontar/server/internal/auth"
+	"lontar/server/internal/blobstore"
 	"lontar/server/internal/database"
 	"lontar/server/internal/encryption"
+	"lontar/server/internal/notification"
 	"lontar/server/internal/server"
 	"lontar/server/testkit/testdb"
 )
@@ -26,11 +28,13 @@ var StartTime = time.Date(2027, time.January, 4, 2, 0, 0, 0, time.UTC)
 // Server is a running API with its own database, a fixed clock and fake adapters.
 type Server struct {
 	*server.Server
-	DB         *database.DB
-	Clock      *fakes.Clock
-	CodeSender *fakes.CodeSender
-	HTTP       *httptest.Server
-	t          testing.TB
+	DB            *database.DB
+	Clock         *fakes.Clock
+	CodeSender    *fakes.CodeSender
+	MessageSender *fakes.MessageSender
+	BlobDirectory string
+	HTTP          *httptest.Server
+	t             testing.TB
 }
 
 // Option replaces a dependency before the server is built.
@@ -40,20 +44,29 @@ type Option func(*server.Dependencies)
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	s := &Server{
-		Clock:      fakes.NewFixedClock(StartTime),
-		CodeSender: &fakes.CodeSender{Logger: slog.New(slog.DiscardHandler)},
-		t:          t,
+		Clock:         fakes.NewFixedClock(StartTime),
+		CodeSender:    &fakes.CodeSender{Logger: slog.New(slog.DiscardHandler)},
+		MessageSender: &fakes.MessageSender{Logger: slog.New(slog.DiscardHandler)},
+		BlobDirectory: t.TempDir(),
+		t:             t,
 	}
 	keyring, err := encryption.NewKeyring(map[byte][]byte{1: bytes.Repeat([]byte{1}, encryption.KeySize)})
 	require.NoError(t, err)
+	blobs, err := blobstore.NewDisk(s.BlobDirectory)
+	require.NoError(t, err)
 
 	deps := server.Dependencies{
+		Blobs:   blobs,
 		Keyring: keyring,
 		Clock:   s.Clock,
 		Logger:  slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		CodeSenders: map[api.SignInMethod]auth.CodeSender{
 			api.SignInMethodEmail: s.CodeSender,
 			api.SignInMethodPhone: s.CodeSender,
+		},
+		MessageSenders: map[api.SignInMethod]notification.Sender{
+			api.SignInMethodEmail: s.MessageSender,
+			api.SignInMethodPhone: s.MessageSender,
 		},
 	}
 	for _, applyOption := range options {
