@@ -21,7 +21,7 @@ CREATE TABLE addresses (
     uid        uuid NOT NULL REFERENCES users,
     -- An encrypted api.AddressInput.
     ciphertext bytea NOT NULL,
-    created_at timestamptz NOT NULL
+    sort_order bigint NOT NULL GENERATED ALWAYS AS IDENTITY
 );
 
-CREATE INDEX addresses_by_user ON addresses (uid, created_at);
+CREATE INDEX addresses_by_user ON addresses (uid, sort_order);

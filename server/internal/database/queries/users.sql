@@ -5,3 +5,14 @@ RETURNING *;
 
 -- name: GetUser :one
 SELECT * FROM users WHERE id = $1;
+
+-- name: LockActiveUser :one
+-- Serializes a user's writes with each other and with account deletion. Take it before any
+-- application's lock. NO KEY leaves inserts that reference the user unblocked.
+SELECT * FROM users WHERE id = $1 AND active FOR NO KEY UPDATE;
+
+-- name: UpdateUserProfile :one
+UPDATE users SET profile_ciphertext = $2 WHERE id = $1 RETURNING *;
+
+-- name: UpdateUserLanguage :exec
+UPDATE users SET language = $2 WHERE id = $1;
