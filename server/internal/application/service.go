@@ -19,4 +19,6 @@ type Service struct {
 	Keyring *encryption.Keyring
 	Jobs    *jobs.Queue
 	Catalog *catalog.Service
+	// PaymentsEnabled is false when no payment gateway is configured, so every fee must be 0.
+	PaymentsEnabled bool
 }

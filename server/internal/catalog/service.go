@@ -13,4 +13,6 @@ type Service struct {
 	DB     *database.DB
 	Clock  clock.Clock
 	Logger *slog.Logger
+	// PaymentsEnabled is false when no payment gateway is configured, so every fee must be 0.
+	PaymentsEnabled bool
 }

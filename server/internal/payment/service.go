@@ -15,4 +15,6 @@ type Service struct {
 	Clock        clock.Clock
 	Logger       *slog.Logger
 	Applications *application.Service
+	// Gateway is nil when none is configured.
+	Gateway Gateway
 }

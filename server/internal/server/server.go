@@ -35,6 +35,8 @@ type Dependencies struct {
 	MessageSenders map[api.SignInMethod]notification.Sender
 	Blobs          blobstore.Store
 	AllowedOrigins []string
+	// PaymentGateway is nil when the office collects no fees.
+	PaymentGateway payment.Gateway
 }
 
 // Server is one replica: its services, its routes and its background work.
@@ -78,10 +80,12 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 	}
 	services.Catalog = &catalog.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
+		PaymentsEnabled: deps.PaymentGateway != nil,
 	}
 	services.Applications = &application.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,
 		Jobs: jobQueue, Catalog: services.Catalog,
+		PaymentsEnabled: deps.PaymentGateway != nil,
 	}
 	services.Attachments = &attachment.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,
@@ -89,7 +93,7 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 	}
 	services.Payments = &payment.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
-		Applications: services.Applications,
+		Applications: services.Applications, Gateway: deps.PaymentGateway,
 	}
 	services.Accounts = &account.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,

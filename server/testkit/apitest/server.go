@@ -28,13 +28,14 @@ var StartTime = time.Date(2027, time.January, 4, 2, 0, 0, 0, time.UTC)
 // Server is a running API with its own database, a fixed clock and fake adapters.
 type Server struct {
 	*server.Server
-	DB            *database.DB
-	Clock         *fakes.Clock
-	CodeSender    *fakes.CodeSender
-	MessageSender *fakes.MessageSender
-	BlobDirectory string
-	HTTP          *httptest.Server
-	t             testing.TB
+	DB             *database.DB
+	Clock          *fakes.Clock
+	CodeSender     *fakes.CodeSender
+	MessageSender  *fakes.MessageSender
+	BlobDirectory  string
+	PaymentGateway *fakes.PaymentGateway
+	HTTP           *httptest.Server
+	t              testing.TB
 }
 
 // Option replaces a dependency before the server is built.
@@ -44,11 +45,12 @@ type Option func(*server.Dependencies)
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	s := &Server{
-		Clock:         fakes.NewFixedClock(StartTime),
-		CodeSender:    &fakes.CodeSender{Logger: slog.New(slog.DiscardHandler)},
-		MessageSender: &fakes.MessageSender{Logger: slog.New(slog.DiscardHandler)},
-		BlobDirectory: t.TempDir(),
-		t:             t,
+		Clock:          fakes.NewFixedClock(StartTime),
+		CodeSender:     &fakes.CodeSender{Logger: slog.New(slog.DiscardHandler)},
+		MessageSender:  &fakes.MessageSender{Logger: slog.New(slog.DiscardHandler)},
+		BlobDirectory:  t.TempDir(),
+		PaymentGateway: fakes.NewPaymentGateway(),
+		t:              t,
 	}
 	keyring, err := encryption.NewKeyring(map[byte][]byte{1: bytes.Repeat([]byte{1}, encryption.KeySize)})
 	require.NoError(t, err)
@@ -68,6 +70,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 			api.SignInMethodEmail: s.MessageSender,
 			api.SignInMethodPhone: s.MessageSender,
 		},
+		PaymentGateway: s.PaymentGateway,
 	}
 	for _, applyOption := range options {
 		applyOption(&deps)
