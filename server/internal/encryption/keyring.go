@@ -19,9 +19,10 @@ const KeySize = 32
 // Keyring encrypts with the key that has the highest ID and decrypts with any of its keys.
 // HMAC keys derive from the lowest ID, so adding a key keeps indexes and tokens valid.
 type Keyring struct {
-	ciphers     map[byte]cipher.AEAD
-	activeKeyID byte
-	rootKey     []byte
+	ciphers      map[byte]cipher.AEAD
+	fingerprints map[byte][]byte
+	activeKeyID  byte
+	rootKey      []byte
 }
 
 // NewKeyring builds a Keyring from master keys by key ID.
@@ -31,14 +32,16 @@ func NewKeyring(keys map[byte][]byte) (*Keyring, error) {
 	}
 	keyIDs := slices.Sorted(maps.Keys(keys))
 	keyring := &Keyring{
-		ciphers:     map[byte]cipher.AEAD{},
-		activeKeyID: keyIDs[len(keyIDs)-1],
-		rootKey:     keys[keyIDs[0]],
+		ciphers:      map[byte]cipher.AEAD{},
+		fingerprints: map[byte][]byte{},
+		activeKeyID:  keyIDs[len(keyIDs)-1],
+		rootKey:      keys[keyIDs[0]],
 	}
 	for keyID, key := range keys {
 		if len(key) != KeySize {
 			return nil, fmt.Errorf("key %d has %d bytes, expected %d", keyID, len(key), KeySize)
 		}
+		keyring.fingerprints[keyID] = computeHMAC(key, "fingerprint")
 		block, err := aes.NewCipher(computeHMAC(key, "encryption"))
 		if err != nil {
 			return nil, fmt.Errorf("create AES cipher for key %d: %w", keyID, err)
@@ -48,6 +51,11 @@ func NewKeyring(keys map[byte][]byte) (*Keyring, error) {
 		}
 	}
 	return keyring, nil
+}
+
+// GetFingerprints returns a one-way digest of each master key, by key ID.
+func (k *Keyring) GetFingerprints() map[byte][]byte {
+	return maps.Clone(k.fingerprints)
 }
 
 // Encrypt returns the key ID byte followed by the AES-256-GCM nonce, ciphertext and tag.

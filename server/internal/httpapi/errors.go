@@ -57,21 +57,23 @@ var statusByErrorCode = map[api.ErrorCode]int{
 	api.ErrorCodeGatewayUnavailable:      http.StatusServiceUnavailable,
 }
 
-// writeError is the only place where an error becomes an HTTP response.
+// writeError answers with the problem document for err, and logs an internal failure.
 func (h *Handlers) writeError(w http.ResponseWriter, r *http.Request, err error) {
-	requestID := w.Header().Get(requestIDHeader)
 	problemErr := convertToProblem(err)
 	if problemErr.Code == api.ErrorCodeInternalError && r.Context().Err() == nil {
-		h.Logger.ErrorContext(r.Context(), "request failed", "requestId", requestID, "error", err)
+		h.Logger.ErrorContext(r.Context(), "request failed", "requestId", w.Header().Get(requestIDHeader), "error", err)
 	}
+	writeProblem(w, problemErr)
+}
 
+func writeProblem(w http.ResponseWriter, problemErr *problem.Error) {
 	status := statusByErrorCode[problemErr.Code]
 	document := api.Problem{
 		Title:     http.StatusText(status),
 		Status:    status,
 		Code:      problemErr.Code,
 		Detail:    problemErr.Detail,
-		RequestID: requestID,
+		RequestID: w.Header().Get(requestIDHeader),
 	}
 	if problemErr.Fields != nil {
 		document.Fields = &problemErr.Fields

@@ -2,6 +2,7 @@
 package httpapi
 
 import (
+	"context"
 	"log/slog"
 	"net/http"
 
@@ -14,6 +15,7 @@ import (
 	"lontar/server/internal/attachment"
 	"lontar/server/internal/auth"
 	"lontar/server/internal/catalog"
+	"lontar/server/internal/metrics"
 	"lontar/server/internal/notification"
 	"lontar/server/internal/payment"
 	"lontar/server/internal/problem"
@@ -39,6 +41,9 @@ type Handlers struct {
 	Logger *slog.Logger
 	// AllowedOrigins enables CORS for these origins. Phones need none.
 	AllowedOrigins []string
+	RateLimit      RateLimit
+	Metrics        *metrics.Registry
+	PingDatabase   func(context.Context) error
 }
 
 // NewRouter returns the API's routes with their middleware.
@@ -53,11 +58,12 @@ func NewRouter(h *Handlers) (chi.Router, error) {
 	}
 
 	router := chi.NewRouter()
-	router.Use(setCommonHeaders, h.logRequests, h.recoverPanics)
+	router.Use(setCommonHeaders, h.Metrics.MeasureRequests, h.logRequests, h.recoverPanics)
 	// The cors package treats an empty list as "allow every origin".
 	if len(h.AllowedOrigins) > 0 {
 		router.Use(allowOrigins(h.AllowedOrigins))
 	}
+	router.Use(resolveClientIP(h.RateLimit.TrustedProxies), limitRequestRate(h.RateLimit.RequestsPerMinute))
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
 		h.writeError(w, r, problem.NewNotFound("route"))
 	})

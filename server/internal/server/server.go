@@ -20,6 +20,7 @@ import (
 	"lontar/server/internal/encryption"
 	"lontar/server/internal/httpapi"
 	"lontar/server/internal/jobs"
+	"lontar/server/internal/metrics"
 	"lontar/server/internal/notification"
 	"lontar/server/internal/payment"
 	"lontar/server/internal/report"
@@ -35,6 +36,7 @@ type Dependencies struct {
 	MessageSenders map[api.SignInMethod]notification.Sender
 	Blobs          blobstore.Store
 	AllowedOrigins []string
+	RateLimit      httpapi.RateLimit
 	// PaymentGateway is nil when the office collects no fees.
 	PaymentGateway payment.Gateway
 }
@@ -43,6 +45,7 @@ type Dependencies struct {
 type Server struct {
 	httpapi.Services
 	Router   chi.Router
+	Metrics  *metrics.Registry
 	jobQueue *jobs.Queue
 }
 
@@ -54,15 +57,19 @@ func New(deps Dependencies) (*Server, error) {
 	}
 	services := newServices(deps, jobQueue)
 
+	metricsRegistry := metrics.NewRegistry(deps.DB.Pool)
 	router, err := httpapi.NewRouter(&httpapi.Handlers{
 		Services:       services,
 		Logger:         deps.Logger,
 		AllowedOrigins: deps.AllowedOrigins,
+		RateLimit:      deps.RateLimit,
+		Metrics:        metricsRegistry,
+		PingDatabase:   deps.DB.Pool.Ping,
 	})
 	if err != nil {
 		return nil, err
 	}
-	return &Server{Services: services, Router: router, jobQueue: jobQueue}, nil
+	return &Server{Services: services, Router: router, Metrics: metricsRegistry, jobQueue: jobQueue}, nil
 }
 
 // RunBackgroundWork blocks until ctx is cancelled and the work has stopped.

@@ -17,6 +17,7 @@ import (
 	"lontar/server/internal/blobstore"
 	"lontar/server/internal/database"
 	"lontar/server/internal/encryption"
+	"lontar/server/internal/httpapi"
 	"lontar/server/internal/notification"
 	"lontar/server/internal/server"
 	"lontar/server/testkit/testdb"
@@ -71,6 +72,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 			api.SignInMethodPhone: s.MessageSender,
 		},
 		PaymentGateway: s.PaymentGateway,
+		RateLimit:      httpapi.RateLimit{RequestsPerMinute: 1_000_000},
 	}
 	for _, applyOption := range options {
 		applyOption(&deps)

@@ -1,0 +1,43 @@
+// Package config reads settings from environment variables.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"reflect"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+)
+
+// Parse fills the env-tagged fields of T from environ, which has the format of os.Environ.
+// The error has one line for each missing or invalid variable.
+func Parse[T any](environ []string) (T, error) {
+	variables := env.ToMap(environ)
+	for name, value := range variables {
+		variables[name] = strings.TrimSpace(value)
+	}
+	settings, err := env.ParseAsWithOptions[T](env.Options{Environment: variables})
+	aggregateErr, ok := errors.AsType[env.AggregateError](err)
+	if !ok {
+		return settings, err
+	}
+	var errs []error
+	for _, fieldErr := range aggregateErr.Errors {
+		errs = append(errs, addVariableName[T](fieldErr))
+	}
+	return settings, errors.Join(errs...)
+}
+
+// addVariableName rewrites errors of the env package, whose ParseError names only the Go field.
+func addVariableName[T any](err error) error {
+	if emptyErr, ok := errors.AsType[env.EmptyVarError](err); ok {
+		return fmt.Errorf("%s is not set", emptyErr.Key)
+	}
+	if parseErr, ok := errors.AsType[env.ParseError](err); ok {
+		field, _ := reflect.TypeFor[T]().FieldByName(parseErr.Name)
+		variableName, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+		return fmt.Errorf("%s is invalid: %w", variableName, parseErr.Err)
+	}
+	return err
+}
