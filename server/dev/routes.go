@@ -5,12 +5,14 @@ import (
 	"net/http"
 	"time"
 
+	"lontar/server/dev/fakes"
 	"lontar/server/internal/identifier"
 )
 
 func (s *devServer) addRoutes() {
 	s.Router.Get("/dev/codes", s.getLatestCode)
 	s.Router.Post("/dev/clock", s.advanceClock)
+	s.Router.Mount(fakes.ChargesPath, s.gateway.NewHandler())
 }
 
 func (s *devServer) getLatestCode(w http.ResponseWriter, r *http.Request) {

@@ -27,6 +27,7 @@ type devServer struct {
 	db         *database.DB
 	clock      *fakes.Clock
 	codeSender *fakes.CodeSender
+	gateway    *fakes.PaymentGateway
 	logger     *slog.Logger
 }
 
@@ -56,6 +57,7 @@ func newDevServer(ctx context.Context, settings devSettings, logOutput io.Writer
 		db:         db,
 		clock:      fakes.NewRunningClock(),
 		codeSender: &fakes.CodeSender{Logger: logger},
+		gateway:    fakes.NewPaymentGateway(),
 		logger:     logger,
 	}
 	messageSender := &fakes.MessageSender{Logger: logger}
@@ -73,6 +75,7 @@ func newDevServer(ctx context.Context, settings devSettings, logOutput io.Writer
 			api.SignInMethodEmail: messageSender,
 			api.SignInMethodPhone: messageSender,
 		},
+		PaymentGateway: dev.gateway,
 		AllowedOrigins: []string{"*"},
 		RateLimit:      httpapi.RateLimit{RequestsPerMinute: requestsPerMinute},
 	})
