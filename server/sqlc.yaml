@@ -10,6 +10,7 @@ sql:
         sql_package: pgx/v5
         output_db_file_name: db.gen.go
         output_models_file_name: models.gen.go
+        output_copyfrom_file_name: copyfrom.gen.go
         emit_empty_slices: true
         emit_pointers_for_null_types: true
         omit_unused_structs: true
@@ -30,6 +31,7 @@ sql:
             go_type: int
           - { column: users.role, go_type: lontar/server/api.Role }
           - { column: users.language, go_type: lontar/server/api.Language }
+          - { column: office.details, go_type: lontar/server/api.OfficeInput }
           - {
               column: document_type_revisions.definition,
               go_type: lontar/server/api.DocumentType,

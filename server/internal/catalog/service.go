@@ -4,6 +4,7 @@ package catalog
 import (
 	"log/slog"
 
+	"lontar/server/api"
 	"lontar/server/internal/clock"
 	"lontar/server/internal/database"
 )
@@ -13,6 +14,8 @@ type Service struct {
 	DB     *database.DB
 	Clock  clock.Clock
 	Logger *slog.Logger
-	// PaymentsEnabled is false when no payment gateway is configured, so every fee must be 0.
+	// SignInMethods are the methods that have a code sender.
+	SignInMethods []api.SignInMethod
+	// PaymentsEnabled is true when a payment gateway is configured.
 	PaymentsEnabled bool
 }

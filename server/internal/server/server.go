@@ -4,6 +4,8 @@ package server
 import (
 	"context"
 	"log/slog"
+	"maps"
+	"slices"
 
 	"github.com/go-chi/chi/v5"
 	"golang.org/x/sync/errgroup"
@@ -87,7 +89,7 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 	}
 	services.Catalog = &catalog.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
-		PaymentsEnabled: deps.PaymentGateway != nil,
+		SignInMethods: slices.Sorted(maps.Keys(deps.CodeSenders)), PaymentsEnabled: deps.PaymentGateway != nil,
 	}
 	services.Applications = &application.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,

@@ -84,6 +84,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 
 	s.Server, err = server.New(deps)
 	require.NoError(t, err)
+	s.installCatalog()
 	s.HTTP = httptest.NewServer(s.Router)
 	t.Cleanup(s.HTTP.Close)
 	return s
