@@ -3,6 +3,7 @@ package auth
 
 import (
 	"context"
+	"log/slog"
 
 	"lontar/server/api"
 	"lontar/server/internal/clock"
@@ -11,6 +12,7 @@ import (
 )
 
 // CodeSender delivers a sign-in code to a normalized identifier.
+// Its errors are logged, so they must hold neither the identifier nor the code.
 type CodeSender interface {
 	SendCode(ctx context.Context, identifier, code string, language api.Language) error
 }
@@ -20,6 +22,9 @@ type Service struct {
 	DB      *database.DB
 	Keyring *encryption.Keyring
 	Clock   clock.Clock
+	Logger  *slog.Logger
 	// CodeSenders has an entry for each enabled sign-in method.
 	CodeSenders map[api.SignInMethod]CodeSender
+	// SMSCodesPerHour caps the codes sent by SMS to all identifiers. Zero selects the default.
+	SMSCodesPerHour int
 }

@@ -41,6 +41,8 @@ type Dependencies struct {
 	RateLimit      httpapi.RateLimit
 	// PaymentGateway is nil when the office collects no fees.
 	PaymentGateway payment.Gateway
+	// SMSCodesPerHour is zero for the default cap.
+	SMSCodesPerHour int
 }
 
 // Server is one replica: its services, its routes and its background work.
@@ -58,6 +60,7 @@ func New(deps Dependencies) (*Server, error) {
 		return nil, err
 	}
 	services := newServices(deps, jobQueue)
+	services.Auth.RegisterJobs(jobQueue)
 
 	metricsRegistry := metrics.NewRegistry(deps.DB.Pool)
 	router, err := httpapi.NewRouter(&httpapi.Handlers{
@@ -84,8 +87,8 @@ func (s *Server) RunBackgroundWork(ctx context.Context) error {
 func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 	var services httpapi.Services
 	services.Auth = &auth.Service{
-		DB: deps.DB, Clock: deps.Clock, Keyring: deps.Keyring,
-		CodeSenders: deps.CodeSenders,
+		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,
+		CodeSenders: deps.CodeSenders, SMSCodesPerHour: deps.SMSCodesPerHour,
 	}
 	services.Catalog = &catalog.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,

@@ -6,3 +6,22 @@ SELECT users.id, users.role
 FROM token_families
 JOIN users ON users.id = token_families.uid
 WHERE token_families.id = @id AND token_families.expires_at > @now AND users.active;
+
+-- name: LockTokenFamily :one
+SELECT token_families.*
+FROM token_families
+JOIN users ON users.id = token_families.uid
+WHERE token_families.id = $1 AND users.active
+FOR UPDATE OF token_families;
+
+-- name: UpdateTokenFamilyHashes :exec
+UPDATE token_families SET current_hash = $2, previous_hash = $3 WHERE id = $1;
+
+-- name: DeleteTokenFamily :exec
+DELETE FROM token_families WHERE id = $1;
+
+-- name: DeleteTokenFamiliesOfUser :exec
+DELETE FROM token_families WHERE uid = $1;
+
+-- name: DeleteExpiredTokenFamilies :exec
+DELETE FROM token_families WHERE expires_at <= @now;

@@ -16,3 +16,9 @@ UPDATE users SET profile_ciphertext = $2 WHERE id = $1 RETURNING *;
 
 -- name: UpdateUserLanguage :exec
 UPDATE users SET language = $2 WHERE id = $1;
+
+-- name: UpsertUserAtSignIn :one
+INSERT INTO users (id, identifier, role, language, created_at)
+VALUES (@id, @identifier, 'resident', coalesce(sqlc.narg(language)::text, 'id'), @created_at)
+ON CONFLICT (identifier) DO UPDATE SET language = coalesce(sqlc.narg(language)::text, users.language)
+RETURNING *;
