@@ -14,7 +14,7 @@ CREATE TABLE users (
     deleted_at         timestamptz
 );
 
-CREATE INDEX users_staff ON users (full_name) WHERE role <> 'resident';
+CREATE INDEX users_staff ON users (lower(full_name)) WHERE role <> 'resident';
 
 CREATE TABLE addresses (
     id         uuid PRIMARY KEY,
