@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"reflect"
+	"slices"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -13,11 +14,7 @@ import (
 // Parse fills the env-tagged fields of T from environ, which has the format of os.Environ.
 // The error has one line for each missing or invalid variable.
 func Parse[T any](environ []string) (T, error) {
-	variables := env.ToMap(environ)
-	for name, value := range variables {
-		variables[name] = strings.TrimSpace(value)
-	}
-	settings, err := env.ParseAsWithOptions[T](env.Options{Environment: variables})
+	settings, err := env.ParseAsWithOptions[T](env.Options{Environment: readVariables(environ), FuncMap: valueParsers})
 	aggregateErr, ok := errors.AsType[env.AggregateError](err)
 	if !ok {
 		return settings, err
@@ -27,6 +24,28 @@ func Parse[T any](environ []string) (T, error) {
 		errs = append(errs, addVariableName[T](fieldErr))
 	}
 	return settings, errors.Join(errs...)
+}
+
+// parseOptional returns nil when no variable of T is set, so a partly set T is an error.
+func parseOptional[T any](environ []string) (*T, error) {
+	fields, err := env.GetFieldParams(new(T))
+	if err != nil {
+		return nil, err
+	}
+	variables := readVariables(environ)
+	if !slices.ContainsFunc(fields, func(field env.FieldParams) bool { return variables[field.Key] != "" }) {
+		return nil, nil
+	}
+	settings, err := Parse[T](environ)
+	return &settings, err
+}
+
+func readVariables(environ []string) map[string]string {
+	variables := env.ToMap(environ)
+	for name, value := range variables {
+		variables[name] = strings.TrimSpace(value)
+	}
+	return variables
 }
 
 // addVariableName rewrites errors of the env package, whose ParseError names only the Go field.
