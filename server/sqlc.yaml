@@ -13,7 +13,8 @@ sql:
         output_copyfrom_file_name: copyfrom.gen.go
         emit_empty_slices: true
         emit_pointers_for_null_types: true
-        omit_unused_structs: true
+        # Rows that a query aggregates with json_agg decode into the table models.
+        emit_json_tags: true
         initialisms: [id, uid, url, nik]
         overrides:
           - db_type: uuid

@@ -2,28 +2,11 @@ package account
 
 import (
 	"context"
-	"errors"
-	"fmt"
 
-	"github.com/jackc/pgx/v5"
-
-	"lontar/server/api"
 	"lontar/server/internal/auth"
 	"lontar/server/internal/database"
-	"lontar/server/internal/problem"
 )
 
-// runWithUserLock calls run in a transaction that holds the lock on the actor's row, so a request
-// that was authenticated just before account deletion cannot write personal data after it.
 func (s *Service) runWithUserLock(ctx context.Context, actor auth.Actor, run func(tx *database.Tx) error) error {
-	return s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
-		_, err := tx.LockActiveUser(ctx, actor.UID)
-		if errors.Is(err, pgx.ErrNoRows) {
-			return problem.New(api.ErrorCodeUnauthorized, "account is deleted")
-		}
-		if err != nil {
-			return fmt.Errorf("lock user %s: %w", actor.UID, err)
-		}
-		return run(tx)
-	})
+	return auth.RunWithUserLock(ctx, s.DB, actor, run)
 }
