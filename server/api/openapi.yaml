@@ -1391,9 +1391,7 @@ components:
         regency: { $ref: '#/components/schemas/LocalizedText' }
         address: { $ref: '#/components/schemas/Text' }
         phone: { $ref: '#/components/schemas/OptionalText' }
-        email:
-          type: string
-          x-oapi-codegen-extra-tags: { validate: 'omitempty,email,max=254' }
+        email: { $ref: '#/components/schemas/OptionalText' }
         timeZone:
           type: string
           description: Asia/Jakarta, Asia/Makassar or Asia/Jayapura.
@@ -1694,8 +1692,9 @@ components:
         protected:
           type: boolean
           description:
-            Set by the server on the amendment fields and on fields that the automatic checks read.
-            They cannot be removed.
+            Set by the server on the amendment fields, on a KTP's maritalStatus and on a KIA's child
+            fields. They cannot be removed; their type, required and reasons cannot change; and
+            maritalStatus keeps its four option values.
 
     AttachmentDef:
       type: object

@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"lontar/server/api"
+	"lontar/server/internal/identifier"
 	"lontar/server/internal/problem"
 )
 
@@ -21,6 +22,13 @@ func normalizeOfficeInput(input api.OfficeInput) (api.OfficeInput, error) {
 		Email:    trimOptionalString(input.Email),
 		TimeZone: input.TimeZone,
 		Holidays: []api.Holiday{},
+	}
+	if details.Email != nil {
+		address, err := identifier.Normalize(*details.Email)
+		if err != nil || identifier.GetMethod(address) != api.SignInMethodEmail {
+			fieldErrors["email"] = api.FieldErrorCodeInvalid
+		}
+		details.Email = &address
 	}
 	for index, hours := range input.Hours {
 		hours.Opens, hours.Closes = padClockTime(hours.Opens), padClockTime(hours.Closes)
