@@ -793,6 +793,9 @@ paths:
     post:
       operationId: startPayment
       summary: Create the pending Payment, or reopen it.
+      description:
+        A pending Payment that has already settled at the gateway is returned with its new
+        status and no checkoutUrl.
       x-roles: [resident]
       parameters:
         - { $ref: '#/components/parameters/ID' }
@@ -808,6 +811,7 @@ paths:
     post:
       operationId: syncPayment
       summary: Query the gateway and record its answer.
+      description: A pending Payment stays pending when the gateway does not answer.
       x-roles: [resident]
       parameters:
         - { $ref: '#/components/parameters/ID' }

@@ -1,7 +1,7 @@
 package fakes
 
 import (
-	_ "embed"
+	"embed"
 	"encoding/json"
 	"fmt"
 	"html/template"
@@ -18,10 +18,10 @@ import (
 // ChargesPath is the path on the API's router at which PaymentGateway.NewHandler is mounted.
 const ChargesPath = "/dev/charges"
 
-//go:embed payment_checkout.gohtml
-var checkoutPageSource string
+//go:embed payment_checkout.gohtml payment_checkout.css
+var checkoutFiles embed.FS
 
-var checkoutPage = template.Must(template.New("checkout").Parse(checkoutPageSource))
+var checkoutPage = template.Must(template.ParseFS(checkoutFiles, "payment_checkout.gohtml"))
 
 var selectableOutcomes = []payment.Outcome{payment.OutcomePaid, payment.OutcomeCancelled, payment.OutcomeFailed}
 
@@ -29,6 +29,9 @@ var selectableOutcomes = []payment.Outcome{payment.OutcomePaid, payment.OutcomeC
 func (g *PaymentGateway) NewHandler() http.Handler {
 	router := chi.NewRouter()
 	router.Get("/{providerRef}/checkout", g.serveCheckoutPage)
+	router.Get("/checkout.css", func(w http.ResponseWriter, r *http.Request) {
+		http.ServeFileFS(w, r, checkoutFiles, "payment_checkout.css")
+	})
 	router.Post("/{providerRef}", g.handleOutcomeRequest)
 	return router
 }

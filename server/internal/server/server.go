@@ -26,6 +26,7 @@ import (
 	"lontar/server/internal/notification"
 	"lontar/server/internal/payment"
 	"lontar/server/internal/report"
+	"lontar/server/internal/snap"
 )
 
 // Dependencies are the resources and adapters that differ between entry points.
@@ -61,6 +62,7 @@ func New(deps Dependencies) (*Server, error) {
 	}
 	services := newServices(deps, jobQueue)
 	services.Auth.RegisterJobs(jobQueue)
+	services.Payments.RegisterJobs(jobQueue)
 
 	metricsRegistry := metrics.NewRegistry(deps.DB.Pool)
 	router, err := httpapi.NewRouter(&httpapi.Handlers{
@@ -73,6 +75,10 @@ func New(deps Dependencies) (*Server, error) {
 	})
 	if err != nil {
 		return nil, err
+	}
+	// The SNAP standard defines this route, so it is not part of openapi.yaml.
+	if gateway, isSNAP := deps.PaymentGateway.(*snap.Gateway); isSNAP {
+		router.Post(gateway.NotificationPath(), gateway.NewNotificationHandler(services.Payments.SyncCharge, deps.Logger))
 	}
 	return &Server{Services: services, Router: router, Metrics: metricsRegistry, jobQueue: jobQueue}, nil
 }
@@ -104,7 +110,7 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 		Applications: services.Applications, Blobs: deps.Blobs,
 	}
 	services.Payments = &payment.Service{
-		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
+		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,
 		Applications: services.Applications, Gateway: deps.PaymentGateway,
 	}
 	services.Accounts = &account.Service{

@@ -9,6 +9,8 @@ import (
 	"io"
 	"log/slog"
 	"net/http"
+	"strings"
+	"unicode"
 )
 
 const notificationServiceCode = "56"
@@ -64,10 +66,11 @@ func (g *Gateway) parseNotification(r *http.Request) (string, error) {
 	if err := json.Unmarshal(body, &notification); err != nil {
 		return "", fmt.Errorf("decode body: %w", err)
 	}
-	if notification.OriginalPartnerReferenceNo == "" {
-		return "", errors.New("body has no originalPartnerReferenceNo")
+	providerRef := notification.OriginalPartnerReferenceNo
+	if providerRef == "" || strings.ContainsFunc(providerRef, unicode.IsControl) {
+		return "", errors.New("originalPartnerReferenceNo is empty or has a control character")
 	}
-	return notification.OriginalPartnerReferenceNo, nil
+	return providerRef, nil
 }
 
 func getRejectionStatus(err error) int {
