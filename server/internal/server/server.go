@@ -62,6 +62,7 @@ func New(deps Dependencies) (*Server, error) {
 	}
 	services := newServices(deps, jobQueue)
 	services.Auth.RegisterJobs(jobQueue)
+	services.Attachments.RegisterJobs(jobQueue)
 	services.Payments.RegisterJobs(jobQueue)
 
 	metricsRegistry := metrics.NewRegistry(deps.DB.Pool)
