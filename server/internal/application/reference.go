@@ -3,12 +3,18 @@ package application
 import (
 	"context"
 	"fmt"
+	"regexp"
+	"strconv"
+	"strings"
 
 	"lontar/server/api"
 )
 
 // otherDocumentAbbreviation ("dokumen") replaces the code OTHER, which means nothing to a resident.
 const otherDocumentAbbreviation = "DOK"
+
+// referencePattern matches a reference without separators: abbreviation, year and serial number.
+var referencePattern = regexp.MustCompile(`^([A-Z]{2,3})(\d{2})(\d{1,9})$`)
 
 // assignReference gives the row the next serial number of its document code and year.
 func (t *transition) assignReference(ctx context.Context, content submission) error {
@@ -27,4 +33,14 @@ func (t *transition) assignReference(ctx context.Context, content submission) er
 
 func formatReference(prefix string, serial int) string {
 	return fmt.Sprintf("%s-%05d", prefix, serial)
+}
+
+// parseReference accepts any letter case and separators, and a serial number without leading zeros.
+func parseReference(input string) (string, bool) {
+	match := referencePattern.FindStringSubmatch(strings.ToUpper(removeSeparators(input)))
+	if match == nil {
+		return "", false
+	}
+	serial, err := strconv.Atoi(match[3])
+	return formatReference(match[1]+"-"+match[2], serial), err == nil
 }

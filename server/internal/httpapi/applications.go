@@ -6,6 +6,12 @@ import (
 	"lontar/server/api"
 )
 
+// ListApplications handles GET /applications.
+func (h *Handlers) ListApplications(ctx context.Context, request api.ListApplicationsRequestObject) (api.ListApplicationsResponseObject, error) {
+	page, err := h.Applications.ListApplications(ctx, getActor(ctx), request.Params)
+	return api.ListApplications200JSONResponse(page), err
+}
+
 // GetApplication handles GET /applications/{id}.
 func (h *Handlers) GetApplication(ctx context.Context, request api.GetApplicationRequestObject) (api.GetApplicationResponseObject, error) {
 	result, err := h.Applications.GetApplication(ctx, getActor(ctx), request.ID)

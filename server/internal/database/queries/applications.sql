@@ -9,7 +9,7 @@ FOR NO KEY UPDATE;
 SELECT
     sqlc.embed(applications),
     revisions.definition,
-    lease_officers.full_name AS lease_officer_name,
+    coalesce((SELECT full_name FROM users WHERE users.id = applications.lease_officer_uid), '')::text AS lease_officer_name,
     (
         SELECT count(*) FROM applications AS ahead
         WHERE applications.queue_segment = 'review'
@@ -39,7 +39,6 @@ FROM applications
 JOIN document_types ON document_types.id = applications.type_id
 JOIN document_type_revisions AS revisions ON revisions.type_id = applications.type_id
     AND revisions.revision = coalesce(applications.type_revision, document_types.revision)
-LEFT JOIN users AS lease_officers ON lease_officers.id = applications.lease_officer_uid
 WHERE applications.id = @id
     AND coalesce(applications.uid = sqlc.narg(owner_uid)::uuid, applications.state <> 'Draft');
 

@@ -1,0 +1,130 @@
+package application
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"lontar/server/api"
+	"lontar/server/internal/auth"
+	"lontar/server/internal/catalog"
+	"lontar/server/internal/database"
+	"lontar/server/internal/pagination"
+	"lontar/server/internal/problem"
+)
+
+// maxTime starts a list that is sorted newest first.
+var maxTime = time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)
+
+type listKey struct {
+	IsUnfinished bool
+	CreatedAt    time.Time
+	ID           uuid.UUID
+}
+
+// typeSummary is the part of an api.DocumentType that the list queries select.
+type typeSummary struct {
+	Code api.DocumentCode  `json:"code"`
+	Name api.LocalizedText `json:"name"`
+	Fee  int               `json:"fee"`
+}
+
+// ListApplications returns the resident's applications: unfinished first, then newest first.
+func (s *Service) ListApplications(ctx context.Context, actor auth.Actor, params api.ListApplicationsParams) (api.ApplicationPage, error) {
+	var page api.ApplicationPage
+	request, err := pagination.ParseRequest(params.Cursor, params.Limit, listKey{IsUnfinished: true, CreatedAt: maxTime})
+	if err != nil {
+		return page, err
+	}
+	states, err := parseStateFilter(params.State)
+	if err != nil {
+		return page, err
+	}
+	entries, err := s.DB.ListApplicationsOfOwner(ctx, database.ListApplicationsOfOwnerParams{
+		UID:               actor.UID,
+		States:            states,
+		AfterIsUnfinished: request.After.IsUnfinished,
+		AfterCreatedAt:    request.After.CreatedAt,
+		AfterID:           request.After.ID,
+		RowLimit:          request.RowLimit(),
+	})
+	if err != nil {
+		return page, fmt.Errorf("list applications of user %s: %w", actor.UID, err)
+	}
+	if entries, page.NextCursor, err = pagination.TrimRows(request, entries, getListKey); err != nil {
+		return page, err
+	}
+	page.Items = make([]api.ApplicationSummary, len(entries))
+	for index, entry := range entries {
+		if page.Items[index], err = s.convertSummary(entry, actor); err != nil {
+			return page, err
+		}
+	}
+	page.StateCounts, err = s.countByState(ctx, actor.UID)
+	return page, err
+}
+
+func parseStateFilter(filter *[]api.State) ([]string, error) {
+	states := []string{}
+	if filter == nil {
+		return states, nil
+	}
+	for _, state := range *filter {
+		if !state.Valid() {
+			return nil, problem.NewValidation(problem.Fields{"state": api.FieldErrorCodeInvalid})
+		}
+		states = append(states, string(state))
+	}
+	return states, nil
+}
+
+func getListKey(entry database.ListApplicationsOfOwnerRow) listKey {
+	row := entry.Application
+	return listKey{IsUnfinished: row.IsOpen || row.State == api.StateDraft, CreatedAt: row.CreatedAt, ID: row.ID}
+}
+
+func (s *Service) countByState(ctx context.Context, uid uuid.UUID) (map[string]int, error) {
+	groups, err := s.DB.CountApplicationsOfOwner(ctx, uid)
+	if err != nil {
+		return nil, fmt.Errorf("count applications of user %s: %w", uid, err)
+	}
+	stateCounts := map[string]int{}
+	for _, group := range groups {
+		stateCounts[string(group.State)] = group.ApplicationCount
+	}
+	return stateCounts, nil
+}
+
+func (s *Service) convertSummary(entry database.ListApplicationsOfOwnerRow, actor auth.Actor) (api.ApplicationSummary, error) {
+	row := entry.Application
+	var documentType typeSummary
+	if err := json.Unmarshal(entry.TypeSummary, &documentType); err != nil {
+		return api.ApplicationSummary{}, fmt.Errorf("decode document type of application %s: %w", row.ID, err)
+	}
+	var formData api.FormData
+	if err := s.Keyring.DecryptJSON(row.FormCiphertext, &formData); err != nil {
+		return api.ApplicationSummary{}, fmt.Errorf("decrypt form of application %s: %w", row.ID, err)
+	}
+	return api.ApplicationSummary{
+		ID:             row.ID,
+		TypeID:         row.TypeID,
+		TypeCode:       documentType.Code,
+		TypeName:       documentType.Name,
+		Reference:      row.Reference,
+		ChildName:      convertEmptyToNil(formData[catalog.FieldKeyChildName]),
+		Reason:         row.Reason,
+		State:          row.State,
+		Version:        row.Version,
+		Fee:            getFee(row, documentType.Fee),
+		Fulfilment:     row.Fulfilment,
+		DueAt:          getVisibleDueAt(row),
+		AheadCount:     getVisibleAheadCount(row, entry.AheadCount),
+		AllowedActions: listAllowedActions(row, actor),
+		CreatedAt:      row.CreatedAt,
+		SubmittedAt:    row.SubmittedAt,
+		UpdatedAt:      row.UpdatedAt,
+	}, nil
+}
