@@ -1,0 +1,186 @@
+package application_test
+
+import (
+	"maps"
+	"net/http"
+	"slices"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"lontar/server/api"
+	"lontar/server/testkit/apitest"
+)
+
+// expectedResults holds the state after each allowed action. No application rests in Approved.
+var expectedResults = map[api.State]map[api.Action]api.State{
+	api.StateDraft: {api.ActionEdit: api.StateDraft, api.ActionDelete: "", api.ActionSubmit: api.StateSubmitted},
+	api.StateSubmitted: {
+		api.ActionCancel: api.StateCancelled, api.ActionApprove: api.StatePaid,
+		api.ActionReturn: api.StateReturned, api.ActionReject: api.StateRejected,
+	},
+	api.StateReturned: {
+		api.ActionEdit: api.StateReturned, api.ActionResubmit: api.StateResubmitted, api.ActionCancel: api.StateCancelled,
+	},
+	api.StateResubmitted: {
+		api.ActionCancel: api.StateCancelled, api.ActionApprove: api.StatePaid,
+		api.ActionReturn: api.StateReturned, api.ActionReject: api.StateRejected,
+	},
+	// The pay route only starts a charge; the gateway's confirmation moves the application.
+	api.StateAwaitingPayment: {api.ActionPay: api.StateAwaitingPayment, api.ActionCancel: api.StateCancelled},
+	api.StatePaid:            {api.ActionFulfilment: api.StatePaid, api.ActionPrinted: api.StateReadyForPickup},
+	api.StatePrinted:         {api.ActionDispatch: api.StateDispatched},
+	api.StateReadyForPickup:  {api.ActionCollect: api.StateCollected},
+	api.StateDispatched:      {api.ActionTracking: api.StateDispatched, api.ActionDeliver: api.StateDelivered},
+	api.StateCollected:       {},
+	api.StateDelivered:       {},
+	api.StateRejected:        {},
+	api.StateCancelled:       {},
+}
+
+var residentActions = []api.Action{
+	api.ActionEdit, api.ActionDelete, api.ActionSubmit, api.ActionResubmit, api.ActionCancel, api.ActionPay, api.ActionFulfilment,
+}
+
+var staffActions = []api.Action{
+	api.ActionApprove, api.ActionReturn, api.ActionReject, api.ActionPrinted,
+	api.ActionDispatch, api.ActionTracking, api.ActionDeliver, api.ActionCollect,
+}
+
+func TestExpectationsCoverEveryStateAndActionOfContract(t *testing.T) {
+	t.Parallel()
+	spec, err := api.LoadSpec()
+	require.NoError(t, err)
+
+	states := append(slices.Collect(maps.Keys(expectedResults)), api.StateApproved)
+	require.Len(t, states, len(spec.Components.Schemas["State"].Value.Enum))
+	require.Len(t, slices.Concat(residentActions, staffActions), len(spec.Components.Schemas["Action"].Value.Enum))
+}
+
+func TestEachAllowedActionReachesItsState(t *testing.T) {
+	t.Parallel()
+	runForEachState(t, func(t *testing.T, server *apitest.Server, state api.State) {
+		for action, expectedState := range expectedResults[state] {
+			application := newActionableApplication(server, state)
+
+			response := sendAction(application, action)
+
+			require.Less(t, response.Status, http.StatusMultipleChoices, "%s: %s", action, response.Body)
+			if action != api.ActionDelete {
+				require.Equal(t, expectedState, application.GetAs(application.Resident).State, action)
+			}
+		}
+	})
+}
+
+func TestEveryOtherActionIsRefusedAndChangesNothing(t *testing.T) {
+	t.Parallel()
+	runForEachState(t, func(t *testing.T, server *apitest.Server, state api.State) {
+		application := newActionableApplication(server, state)
+		for _, action := range slices.Concat(residentActions, staffActions) {
+			if isAllowed(state, action) {
+				continue
+			}
+			expectedStatus := http.StatusConflict
+			if state == api.StateDraft && slices.Contains(staffActions, action) {
+				expectedStatus = http.StatusNotFound
+			}
+			require.Equal(t, expectedStatus, sendAction(application, action).Status, action)
+		}
+		require.Equal(t, application.Application, application.GetAs(application.Resident))
+	})
+}
+
+func TestAllowedActionsListWhatCallerMayDo(t *testing.T) {
+	t.Parallel()
+	runForEachState(t, func(t *testing.T, server *apitest.Server, state api.State) {
+		application := newActionableApplication(server, state)
+
+		require.ElementsMatch(t, selectAllowed(state, residentActions), application.AllowedActions)
+		if state != api.StateDraft {
+			require.ElementsMatch(t, selectAllowed(state, staffActions), application.GetAs(application.Officer).AllowedActions)
+		}
+	})
+}
+
+func TestEventsFormUnbrokenChainToCurrentState(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for state := range expectedResults {
+		reachedState := api.StateDraft
+		for _, event := range server.NewApplicationInState(state).Events {
+			require.Equal(t, reachedState, event.FromState)
+			reachedState = event.ToState
+		}
+		require.Equal(t, state, reachedState)
+	}
+}
+
+func runForEachState(t *testing.T, test func(t *testing.T, server *apitest.Server, state api.State)) {
+	for state := range expectedResults {
+		t.Run(string(state), func(t *testing.T) {
+			t.Parallel()
+			test(t, apitest.NewServer(t), state)
+		})
+	}
+}
+
+func isAllowed(state api.State, action api.Action) bool {
+	_, ok := expectedResults[state][action]
+	return ok
+}
+
+func selectAllowed(state api.State, actions []api.Action) []api.Action {
+	return slices.DeleteFunc(slices.Clone(actions), func(action api.Action) bool { return !isAllowed(state, action) })
+}
+
+// newActionableApplication returns an application on which only the state can refuse an action.
+func newActionableApplication(server *apitest.Server, state api.State) *apitest.Application {
+	application := server.NewApplicationInState(state,
+		apitest.WithReturnedItems("field:birthPlace"), apitest.WithFulfilment(api.FulfilmentPickup))
+	if state == api.StateDraft {
+		application.UploadRequiredAttachments()
+	}
+	return application
+}
+
+// sendAction sends action with a valid body, as the user whose action it is.
+func sendAction(application *apitest.Application, action api.Action) *apitest.Response {
+	switch {
+	case action == api.ActionEdit:
+		return application.Resident.Patch(application.GetPath(), api.DraftPatch{UpdatedAt: application.UpdatedAt.Add(time.Second)})
+	case action == api.ActionDelete:
+		return application.Resident.Delete(application.GetPath())
+	case action == api.ActionPay:
+		return application.Resident.Post(application.GetPath("payments"), nil)
+	case slices.Contains(residentActions, action):
+		return application.Resident.Post(application.GetPath(string(action)), newActionBody(application, action))
+	default:
+		return application.Officer.Post(application.GetPath(string(action)), newActionBody(application, action))
+	}
+}
+
+func newActionBody(application *apitest.Application, action api.Action) any {
+	switch action {
+	case api.ActionSubmit:
+		return api.SubmitInput{ConsentAccepted: true}
+	case api.ActionFulfilment:
+		return api.FulfilmentInput{Fulfilment: api.FulfilmentPickup}
+	case api.ActionApprove:
+		return api.ApproveInput{ExpectedVersion: application.Version}
+	case api.ActionReturn:
+		return api.ReturnInput{ExpectedVersion: application.Version, ReturnedItems: []string{"attachment:familyCard"}, Note: "Foto buram."}
+	case api.ActionReject:
+		return api.RejectInput{ExpectedVersion: application.Version, RejectReason: "Bukan warga kabupaten ini."}
+	case api.ActionDispatch, api.ActionTracking:
+		return api.TrackingInput{Courier: "Kurir Desa", TrackingNo: "KD-0042"}
+	case api.ActionCollect:
+		if application.PickupCode == nil {
+			return api.CollectInput{PickupCode: "7KQ4M9XD"}
+		}
+		return api.CollectInput{PickupCode: *application.PickupCode}
+	default:
+		return nil
+	}
+}
