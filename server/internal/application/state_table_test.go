@@ -141,6 +141,7 @@ func newActionableApplication(server *apitest.Server, state api.State) *apitest.
 		apitest.WithReturnedItems("field:birthPlace"), apitest.WithFulfilment(api.FulfilmentPickup))
 	if state == api.StateDraft {
 		application.UploadRequiredAttachments()
+		application.Application = application.GetAs(application.Resident)
 	}
 	return application
 }
