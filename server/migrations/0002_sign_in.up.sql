@@ -12,8 +12,7 @@ CREATE TABLE sign_in_codes (
     id               uuid PRIMARY KEY,
     identifier_index bytea NOT NULL REFERENCES sign_in_throttles ON DELETE CASCADE,
     code_hash        bytea NOT NULL,
-    created_at       timestamptz NOT NULL,
-    expires_at       timestamptz NOT NULL
+    created_at       timestamptz NOT NULL
 );
 
 CREATE INDEX sign_in_codes_by_identifier ON sign_in_codes (identifier_index, created_at);

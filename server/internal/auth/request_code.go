@@ -79,7 +79,6 @@ func (s *Service) storeCode(ctx context.Context, code outgoingCode) error {
 			IdentifierIndex: identifierIndex,
 			CodeHash:        codeHash,
 			CreatedAt:       code.createdAt,
-			ExpiresAt:       code.createdAt.Add(CodeLifetime),
 		})
 	})
 }

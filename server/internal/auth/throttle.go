@@ -37,35 +37,32 @@ func acquireThrottle(ctx context.Context, tx *database.Tx, identifierIndex []byt
 	return throttle, nil
 }
 
-// recordFailure counts a wrong code. The last allowed failure voids the codes and starts a lockout.
+// recordFailure counts a wrong code. The last allowed failure starts a lockout, which voids the
+// identifier's codes because it lasts longer than CodeLifetime.
 func recordFailure(ctx context.Context, tx *database.Tx, throttle database.SignInThrottle, now time.Time) error {
-	identifierIndex := throttle.IdentifierIndex
 	if throttle.FailureCount+1 < maxFailureCount {
-		return tx.IncrementSignInFailureCount(ctx, identifierIndex)
-	}
-	if err := tx.ExpireSignInCodes(ctx, database.ExpireSignInCodesParams{IdentifierIndex: identifierIndex, Now: now}); err != nil {
-		return err
+		return tx.IncrementSignInFailureCount(ctx, throttle.IdentifierIndex)
 	}
 	return tx.StartSignInLockout(ctx, database.StartSignInLockoutParams{
-		IdentifierIndex: identifierIndex,
+		IdentifierIndex: throttle.IdentifierIndex,
 		LockedUntil:     new(now.Add(lockoutDuration)),
 	})
 }
 
 func checkResendLimits(ctx context.Context, tx *database.Tx, identifierIndex []byte, now time.Time) error {
-	sendTimes, err := tx.ListSignInCodeTimes(ctx, database.ListSignInCodeTimesParams{
+	codes, err := tx.ListSignInCodes(ctx, database.ListSignInCodesParams{
 		IdentifierIndex: identifierIndex,
 		CreatedAfter:    now.Add(-time.Hour),
 	})
 	if err != nil {
 		return fmt.Errorf("list sign-in codes: %w", err)
 	}
-	if len(sendTimes) == 0 {
+	if len(codes) == 0 {
 		return nil
 	}
 
-	oldestTime, newestTime := sendTimes[0], sendTimes[len(sendTimes)-1]
-	if len(sendTimes) >= maxCodesPerHour {
+	oldestTime, newestTime := codes[0].CreatedAt, codes[len(codes)-1].CreatedAt
+	if len(codes) >= maxCodesPerHour {
 		return problem.New(api.ErrorCodeRateLimited, "identifier received %d codes in the last hour", maxCodesPerHour).
 			WithParam("limit", maxCodesPerHour).
 			WithRetryAfter(oldestTime.Add(time.Hour).Sub(now))

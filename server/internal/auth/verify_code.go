@@ -55,11 +55,14 @@ func (s *Service) consumeCode(ctx context.Context, normalizedIdentifier, code st
 		if err != nil {
 			return err
 		}
-		hashes, err := tx.ListValidSignInCodeHashes(ctx, database.ListValidSignInCodeHashesParams{IdentifierIndex: identifierIndex, Now: now})
+		validCodes, err := tx.ListSignInCodes(ctx, database.ListSignInCodesParams{
+			IdentifierIndex: identifierIndex,
+			CreatedAfter:    now.Add(-CodeLifetime),
+		})
 		if err != nil {
 			return err
 		}
-		isAccepted = slices.ContainsFunc(hashes, func(hash []byte) bool { return matchesHash(hash, codeHMAC) })
+		isAccepted = slices.ContainsFunc(validCodes, func(row database.SignInCode) bool { return matchesHash(row.CodeHash, codeHMAC) })
 		if !isAccepted {
 			return recordFailure(ctx, tx, throttle, now)
 		}

@@ -18,7 +18,8 @@ const (
 	codingUCS2      = "2"
 )
 
-// Config describes the gateway and its sendsms-user.
+// Config describes the gateway and its sendsms-user. That group needs `concatenation = true` and
+// `max-messages` above 1, or Kannel accepts a long text and silently truncates it to one SMS.
 type Config struct {
 	// URL is the full address of the endpoint, such as http://localhost:13013/cgi-bin/sendsms.
 	URL      string

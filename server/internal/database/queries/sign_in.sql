@@ -16,19 +16,12 @@ DELETE FROM sign_in_throttles WHERE identifier_index = $1;
 DELETE FROM sign_in_throttles WHERE last_used_at < $1;
 
 -- name: InsertSignInCode :exec
-INSERT INTO sign_in_codes (id, identifier_index, code_hash, created_at, expires_at)
-VALUES ($1, $2, $3, $4, $5);
+INSERT INTO sign_in_codes (id, identifier_index, code_hash, created_at) VALUES ($1, $2, $3, $4);
 
--- name: ListSignInCodeTimes :many
-SELECT created_at FROM sign_in_codes
+-- name: ListSignInCodes :many
+SELECT * FROM sign_in_codes
 WHERE identifier_index = @identifier_index AND created_at > @created_after
 ORDER BY created_at;
-
--- name: ListValidSignInCodeHashes :many
-SELECT code_hash FROM sign_in_codes WHERE identifier_index = @identifier_index AND expires_at > @now;
-
--- name: ExpireSignInCodes :exec
-UPDATE sign_in_codes SET expires_at = @now WHERE identifier_index = @identifier_index;
 
 -- name: DeleteSignInCode :exec
 DELETE FROM sign_in_codes WHERE id = $1;

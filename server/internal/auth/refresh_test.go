@@ -1,0 +1,129 @@
+package auth_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"lontar/server/api"
+	"lontar/server/testkit/apitest"
+)
+
+func (s signInServer) requireRevoked(tokens api.TokenPair) {
+	s.getProfile(tokens).RequireProblem(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	s.refreshTokens(tokens).RequireProblem(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+}
+
+func TestRefreshReplacesExpiredAccessToken(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	tokens := s.signIn(emailAddress)
+	s.Clock.Advance(time.Hour)
+
+	s.getProfile(s.rotateTokens(tokens)).RequireStatus(http.StatusOK)
+}
+
+func TestRefreshCanBeRepeatedAfterLostResponses(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	tokens := s.signIn(emailAddress)
+	s.rotateTokens(tokens)
+	s.rotateTokens(tokens)
+
+	receivedTokens := s.rotateTokens(tokens)
+
+	s.refreshTokens(receivedTokens).RequireStatus(http.StatusOK)
+}
+
+func TestStolenTokenUsedAfterTwoRotationsRevokesFamily(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	stolenTokens := s.signIn(emailAddress)
+	ownerTokens := s.rotateTokens(s.rotateTokens(stolenTokens))
+
+	s.refreshTokens(stolenTokens).RequireStatus(http.StatusUnauthorized)
+
+	s.requireRevoked(ownerTokens)
+}
+
+func TestStolenTokenRotatedByBothPartiesRevokesFamily(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	stolenTokens := s.signIn(emailAddress)
+	ownerTokens := s.rotateTokens(stolenTokens)
+	attackerTokens := s.rotateTokens(stolenTokens)
+
+	s.refreshTokens(ownerTokens).RequireStatus(http.StatusUnauthorized)
+
+	s.requireRevoked(attackerTokens)
+}
+
+func TestConcurrentRefreshesDoNotRevokeFamily(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	tokens := s.signIn(emailAddress)
+
+	responses := apitest.SendConcurrently(8, func(int) *apitest.Response { return s.refreshTokens(tokens) })
+
+	for _, response := range responses {
+		s.getProfile(apitest.Decode[api.TokenPair](response)).RequireStatus(http.StatusOK)
+	}
+}
+
+func TestFamilyLifetimeDependsOnRole(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	for role, lifetime := range map[api.Role]time.Duration{
+		api.RoleResident: 30 * 24 * time.Hour,
+		api.RoleOfficer:  12 * time.Hour,
+		api.RoleAdmin:    12 * time.Hour,
+	} {
+		tokens := s.signIn(s.NewUser(role).Identifier)
+		s.Clock.Advance(lifetime - time.Second)
+		tokens = s.rotateTokens(tokens)
+
+		s.Clock.Advance(time.Second)
+
+		s.requireRevoked(tokens)
+	}
+}
+
+func TestDatabaseFailureIsNotReportedAsRefusedToken(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	tokens := s.signIn(emailAddress)
+	s.DB.Pool.Close()
+
+	require.GreaterOrEqual(t, s.refreshTokens(tokens).Status, http.StatusInternalServerError)
+}
+
+func TestSignOutRevokesBothTokensImmediately(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	tokens := s.signIn(emailAddress)
+
+	s.signOut(tokens).RequireStatus(http.StatusNoContent)
+
+	s.requireRevoked(tokens)
+}
+
+func TestSignOutKeepsOtherDevicesSignedIn(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	otherDeviceTokens := s.signIn(emailAddress)
+
+	s.signOut(s.signIn(emailAddress)).RequireStatus(http.StatusNoContent)
+
+	s.getProfile(otherDeviceTokens).RequireStatus(http.StatusOK)
+}
+
+func TestSignOutIsIdempotent(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	tokens := s.signIn(emailAddress)
+	s.signOut(tokens)
+
+	s.signOut(tokens).RequireStatus(http.StatusNoContent)
+}
