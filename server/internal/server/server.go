@@ -63,6 +63,7 @@ func New(deps Dependencies) (*Server, error) {
 	services := newServices(deps, jobQueue)
 	services.Auth.RegisterJobs(jobQueue)
 	services.Attachments.RegisterJobs(jobQueue)
+	services.Notifications.RegisterJobs(jobQueue)
 	services.Payments.RegisterJobs(jobQueue)
 
 	metricsRegistry := metrics.NewRegistry(deps.DB.Pool)
