@@ -1504,8 +1504,9 @@ components:
 
     TokenPair:
       type: object
-      required: [accessToken, refreshToken]
+      required: [uid, accessToken, refreshToken]
       properties:
+        uid: { type: string, format: uuid }
         accessToken: { type: string }
         refreshToken: { type: string }
 

@@ -63,7 +63,7 @@ func (s *Service) SignOut(ctx context.Context, refreshToken string) error {
 }
 
 func (s *Service) rotateTokens(ctx context.Context, tx *database.Tx, family database.TokenFamily, presentedHash []byte) (api.TokenPair, error) {
-	tokens, refreshHash, err := s.signTokenPair(family.ID, family.ExpiresAt)
+	tokens, refreshHash, err := s.signTokenPair(family.UID, family.ID, family.ExpiresAt)
 	if err != nil {
 		return api.TokenPair{}, err
 	}

@@ -35,7 +35,7 @@ func (s *Service) IssueTokens(ctx context.Context, actor Actor) (api.TokenPair, 
 		UID:       actor.UID,
 		ExpiresAt: s.Clock.Now().Add(lifetime),
 	}
-	tokens, refreshHash, err := s.signTokenPair(family.ID, family.ExpiresAt)
+	tokens, refreshHash, err := s.signTokenPair(family.UID, family.ID, family.ExpiresAt)
 	if err != nil {
 		return api.TokenPair{}, err
 	}
@@ -67,7 +67,7 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Actor, 
 }
 
 // signTokenPair hashes the refresh token's random ID, not the JWT, because bcrypt reads 72 bytes.
-func (s *Service) signTokenPair(familyID uuid.UUID, expiresAt time.Time) (api.TokenPair, []byte, error) {
+func (s *Service) signTokenPair(uid, familyID uuid.UUID, expiresAt time.Time) (api.TokenPair, []byte, error) {
 	randomBytes := make([]byte, refreshTokenIDSize)
 	rand.Read(randomBytes)
 	tokenID := base64.RawURLEncoding.EncodeToString(randomBytes)
@@ -84,5 +84,5 @@ func (s *Service) signTokenPair(familyID uuid.UUID, expiresAt time.Time) (api.To
 	if err != nil {
 		return api.TokenPair{}, nil, err
 	}
-	return api.TokenPair{AccessToken: accessToken, RefreshToken: refreshToken}, refreshHash, nil
+	return api.TokenPair{UID: uid, AccessToken: accessToken, RefreshToken: refreshToken}, refreshHash, nil
 }
