@@ -1,7 +1,6 @@
 package catalog
 
 import (
-	"bytes"
 	"encoding/csv"
 	"errors"
 	"fmt"
@@ -11,6 +10,7 @@ import (
 
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
+	"golang.org/x/text/unicode/norm"
 )
 
 const (
@@ -26,6 +26,8 @@ var (
 	// A spreadsheet in the Indonesian locale saves CSV with semicolons.
 	regionDelimiters     = []rune{',', ';', '\t'}
 	wordSeparatorRemover = strings.NewReplacer(" ", "", "_", "", "-", "")
+	// encoding/csv does not accept the lone CR that "CSV (Macintosh)" writes.
+	newlineNormalizer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 )
 
 // csvRecord is a record that has at least one value.
@@ -46,8 +48,9 @@ func readRegionRows(file io.Reader) ([]regionRow, error) {
 	if err != nil {
 		return nil, fmt.Errorf("read regions: %w", err)
 	}
+	text := newlineNormalizer.Replace(norm.NFKC.String(string(content)))
 	for _, delimiter := range regionDelimiters {
-		records, err := readRecords(content, delimiter)
+		records, err := readRecords(text, delimiter)
 		if err != nil {
 			return nil, err
 		}
@@ -58,8 +61,8 @@ func readRegionRows(file io.Reader) ([]regionRow, error) {
 	return nil, fmt.Errorf("no header row: expected a CSV file with the columns %s", strings.Join(regionColumns, ", "))
 }
 
-func readRecords(content []byte, delimiter rune) ([]csvRecord, error) {
-	reader := csv.NewReader(bytes.NewReader(content))
+func readRecords(text string, delimiter rune) ([]csvRecord, error) {
+	reader := csv.NewReader(strings.NewReader(text))
 	reader.Comma = delimiter
 	reader.FieldsPerRecord = -1
 	// Without LazyQuotes, a quoted file is a syntax error under every delimiter but its own.

@@ -25,6 +25,8 @@ func TestImportReadsCSVAsSpreadsheetsSaveIt(t *testing.T) {
 		"byte order mark":   "\uFEFF" + regionsCSV,
 		"UTF-16":            utf16CSV,
 		"CRLF":              strings.ReplaceAll(regionsCSV, "\n", "\r\n"),
+		"CR":                strings.ReplaceAll(regionsCSV, "\n", "\r"),
+		"full-width letter": strings.Replace(regionsCSV, "Godean", "\uFF27odean", 1),
 		"no final newline":  strings.TrimSpace(regionsCSV),
 		"header spelling":   "District Code,DISTRICT_NAME,villageCode,village-name,Postal code\n" + regionsBody,
 		"empty rows":        "\n" + regionsHeader + ",,,,\n\n" + regionsBody + " , ,,,\n",

@@ -20,7 +20,7 @@ var (
 	// The length limit also catches an unclosed quote, which absorbs the following lines.
 	regionNameFormat = valueFormat{
 		pattern:     regexp.MustCompile(`^[^"\p{Cc}]{1,100}$`),
-		description: "at most 100 characters, without double quotes",
+		description: "at most 100 characters, without double quotes or control characters",
 	}
 	formatByColumn = map[string]valueFormat{
 		columnDistrictCode: regionCodeFormat,
