@@ -76,8 +76,8 @@ func (s *Service) UpdateOffice(ctx context.Context, actor auth.Actor, input api.
 
 func newDefaultOfficeDetails() api.OfficeInput {
 	details := api.OfficeInput{
-		Name:     newText("Dinas Kependudukan dan Pencatatan Sipil", "Population and Civil Registration Office"),
-		Regency:  newText("Pemerintah Kabupaten", "Regency Government"),
+		Name:     NewText("Dinas Kependudukan dan Pencatatan Sipil", "Population and Civil Registration Office"),
+		Regency:  NewText("Pemerintah Kabupaten", "Regency Government"),
 		TimeZone: "Asia/Jakarta",
 		Holidays: []api.Holiday{},
 	}

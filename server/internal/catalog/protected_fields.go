@@ -28,38 +28,38 @@ const (
 
 var protectedFieldsByCode = map[api.DocumentCode][]api.FieldDef{
 	api.DocumentCodeKTP: {{
-		Key: FieldKeyMaritalStatus, Label: newText("Status perkawinan", "Marital status"),
+		Key: FieldKeyMaritalStatus, Label: NewText("Status perkawinan", "Marital status"),
 		Type: api.FieldTypeSelect, Required: true,
 		Options: []api.FieldOption{
-			{Value: MaritalStatusSingle, Label: newText("Belum kawin", "Single")},
-			{Value: MaritalStatusMarried, Label: newText("Kawin", "Married")},
-			{Value: MaritalStatusDivorced, Label: newText("Cerai hidup", "Divorced")},
-			{Value: MaritalStatusWidowed, Label: newText("Cerai mati", "Widowed")},
+			{Value: MaritalStatusSingle, Label: NewText("Belum kawin", "Single")},
+			{Value: MaritalStatusMarried, Label: NewText("Kawin", "Married")},
+			{Value: MaritalStatusDivorced, Label: NewText("Cerai hidup", "Divorced")},
+			{Value: MaritalStatusWidowed, Label: NewText("Cerai mati", "Widowed")},
 		},
 	}},
 	api.DocumentCodeKIA: {{
-		Key: FieldKeyChildName, Label: newText("Nama anak", "Child’s name"),
+		Key: FieldKeyChildName, Label: NewText("Nama anak", "Child’s name"),
 		Type: api.FieldTypeText, Required: true,
 	}, {
-		Key: FieldKeyBirthCertificateNumber, Label: newText("Nomor akta kelahiran", "Birth certificate number"),
+		Key: FieldKeyBirthCertificateNumber, Label: NewText("Nomor akta kelahiran", "Birth certificate number"),
 		Type: api.FieldTypeText, Required: true,
 	}, {
-		Key: FieldKeyChildBirthDate, Label: newText("Tanggal lahir anak", "Child’s date of birth"),
+		Key: FieldKeyChildBirthDate, Label: NewText("Tanggal lahir anak", "Child’s date of birth"),
 		Type: api.FieldTypeDate, Required: true,
 	}},
 }
 
 var amendmentFields = []api.FieldDef{{
-	Key: FieldKeyAmendedField, Label: newText("Data yang diubah", "Detail to change"),
+	Key: FieldKeyAmendedField, Label: NewText("Data yang diubah", "Detail to change"),
 	Type: api.FieldTypeSelect, Required: true, Reasons: []api.Reason{api.ReasonAmendment},
 	Options: []api.FieldOption{
-		{Value: "fullName", Label: newText("Nama", "Name")},
-		{Value: "birthDate", Label: newText("Tanggal lahir", "Date of birth")},
-		{Value: "address", Label: newText("Alamat", "Address")},
-		{Value: "other", Label: newText("Data lainnya", "Another detail")},
+		{Value: "fullName", Label: NewText("Nama", "Name")},
+		{Value: "birthDate", Label: NewText("Tanggal lahir", "Date of birth")},
+		{Value: "address", Label: NewText("Alamat", "Address")},
+		{Value: "other", Label: NewText("Data lainnya", "Another detail")},
 	},
 }, {
-	Key: FieldKeyNewValue, Label: newText("Data yang baru", "New value"),
+	Key: FieldKeyNewValue, Label: NewText("Data yang baru", "New value"),
 	Type: api.FieldTypeText, Required: true, Reasons: []api.Reason{api.ReasonAmendment},
 }}
 

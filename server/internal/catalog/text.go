@@ -38,6 +38,7 @@ func collapseSpaces(value string) string {
 	return strings.Join(strings.Fields(value), " ")
 }
 
-func newText(indonesian, english string) api.LocalizedText {
+// NewText returns a text that has both languages.
+func NewText(indonesian, english string) api.LocalizedText {
 	return api.LocalizedText{ID: indonesian, En: &english}
 }
