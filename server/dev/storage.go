@@ -9,7 +9,30 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+
+	"lontar/server/internal/blobstore"
+	"lontar/server/internal/encryption"
+	"lontar/server/internal/server"
 )
+
+const encryptionKey = "lontar development key, 32 bytes"
+
+func addStorage(ctx context.Context, deps *server.Dependencies, settings devSettings) error {
+	blobDirectory, err := prepareStorage(ctx, settings)
+	if err != nil {
+		return err
+	}
+	if deps.Blobs, err = blobstore.NewDisk(blobDirectory); err != nil {
+		return err
+	}
+	if deps.Keyring, err = encryption.NewKeyring(map[byte][]byte{1: []byte(encryptionKey)}); err != nil {
+		return err
+	}
+	if deps.DB, err = server.OpenDatabase(ctx, settings.DatabaseURL); err != nil {
+		return err
+	}
+	return server.RegisterEncryptionKeys(ctx, deps.DB, deps.Keyring)
+}
 
 // prepareStorage creates the database that DATABASE_URL names, and returns its blob directory.
 func prepareStorage(ctx context.Context, settings devSettings) (string, error) {
