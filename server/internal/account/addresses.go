@@ -34,7 +34,7 @@ func (s *Service) ListAddresses(ctx context.Context, actor auth.Actor) (api.Addr
 // CreateAddress adds a delivery address, which may be outside the regency.
 func (s *Service) CreateAddress(ctx context.Context, actor auth.Actor, input api.AddressInput) (api.Address, error) {
 	var address api.Address
-	err := s.runWithUserLock(ctx, actor, func(tx *database.Tx) error {
+	err := auth.RunWithUserLock(ctx, s.DB, actor, func(tx *database.Tx) error {
 		addressCount, err := tx.CountAddresses(ctx, actor.UID)
 		if err != nil {
 			return fmt.Errorf("count addresses of user %s: %w", actor.UID, err)

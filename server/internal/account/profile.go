@@ -34,7 +34,7 @@ func (s *Service) UpdateProfile(ctx context.Context, actor auth.Actor, input api
 	}
 
 	var user database.User
-	err = s.runWithUserLock(ctx, actor, func(tx *database.Tx) error {
+	err = auth.RunWithUserLock(ctx, s.DB, actor, func(tx *database.Tx) error {
 		user, err = tx.UpdateUserProfile(ctx, database.UpdateUserProfileParams{ID: actor.UID, ProfileCiphertext: ciphertext})
 		if err != nil {
 			return fmt.Errorf("update profile of user %s: %w", actor.UID, err)

@@ -5,6 +5,8 @@ import (
 	"log/slog"
 
 	"lontar/server/internal/application"
+	"lontar/server/internal/attachment"
+	"lontar/server/internal/auth"
 	"lontar/server/internal/catalog"
 	"lontar/server/internal/clock"
 	"lontar/server/internal/database"
@@ -17,6 +19,8 @@ type Service struct {
 	Clock        clock.Clock
 	Logger       *slog.Logger
 	Keyring      *encryption.Keyring
+	Auth         *auth.Service
 	Catalog      *catalog.Service
 	Applications *application.Service
+	Attachments  *attachment.Service
 }

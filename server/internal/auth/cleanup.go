@@ -6,6 +6,9 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
+
+	"lontar/server/internal/database"
 	"lontar/server/internal/jobs"
 )
 
@@ -29,6 +32,21 @@ func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 	)
 	if err != nil {
 		return fmt.Errorf("delete expired sign-in rows: %w", err)
+	}
+	return nil
+}
+
+// DeleteSignInRows removes the tokens, codes and throttle of a user who still has an identifier.
+func (s *Service) DeleteSignInRows(ctx context.Context, tx *database.Tx, uid uuid.UUID) error {
+	user, err := tx.GetUser(ctx, uid)
+	if err != nil {
+		return fmt.Errorf("get user %s: %w", uid, err)
+	}
+	if err := tx.DeleteSignInThrottle(ctx, s.computeIdentifierIndex(*user.Identifier)); err != nil {
+		return fmt.Errorf("delete sign-in throttle of user %s: %w", uid, err)
+	}
+	if err := tx.DeleteTokenFamiliesOfUser(ctx, uid); err != nil {
+		return fmt.Errorf("delete token families of user %s: %w", uid, err)
 	}
 	return nil
 }

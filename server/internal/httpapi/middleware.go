@@ -42,7 +42,12 @@ func (h *Handlers) logRequests(next http.Handler) http.Handler {
 func (h *Handlers) recoverPanics(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		defer func() {
-			if recovered := recover(); recovered != nil {
+			recovered := recover()
+			// net/http closes the connection when it recovers this value.
+			if recovered == http.ErrAbortHandler {
+				panic(recovered)
+			}
+			if recovered != nil {
 				h.writeError(w, r, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 			}
 		}()

@@ -117,7 +117,7 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 	}
 	services.Accounts = &account.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,
-		Catalog: services.Catalog, Applications: services.Applications,
+		Auth: services.Auth, Catalog: services.Catalog, Applications: services.Applications, Attachments: services.Attachments,
 	}
 	services.Notifications = &notification.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
