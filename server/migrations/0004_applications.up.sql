@@ -102,3 +102,17 @@ CREATE TABLE access_log (
 );
 
 CREATE INDEX access_log_by_resident ON access_log (resident_uid, id);
+
+-- Tells every replica to check a user's WebSockets. The argument names the column that holds the UID.
+CREATE FUNCTION notify_access_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('access_changes', to_jsonb(OLD) ->> TG_ARGV[0]);
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER token_family_deleted AFTER DELETE ON token_families
+    FOR EACH ROW EXECUTE FUNCTION notify_access_change('uid');
+
+CREATE TRIGGER user_access_changed AFTER UPDATE OF active, role ON users
+    FOR EACH ROW EXECUTE FUNCTION notify_access_change('id');

@@ -2,9 +2,6 @@
 package application
 
 import (
-	"log/slog"
-
-	"lontar/server/internal/catalog"
 	"lontar/server/internal/clock"
 	"lontar/server/internal/database"
 	"lontar/server/internal/encryption"
@@ -15,10 +12,8 @@ import (
 type Service struct {
 	DB      *database.DB
 	Clock   clock.Clock
-	Logger  *slog.Logger
 	Keyring *encryption.Keyring
 	Jobs    *jobs.Queue
-	Catalog *catalog.Service
 	// PaymentsEnabled is false when no payment gateway is configured, so every fee must be 0.
 	PaymentsEnabled bool
 }

@@ -66,6 +66,15 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Actor, 
 	return Actor{UID: user.ID, Role: user.Role}, nil
 }
 
+// GetAccessTokenExpiry returns the time until which Authenticate can accept accessToken.
+func (s *Service) GetAccessTokenExpiry(accessToken string) (time.Time, error) {
+	claims, err := s.parseToken(accessTokenKind, accessToken)
+	if err != nil {
+		return time.Time{}, err
+	}
+	return claims.ExpiresAt.Time, nil
+}
+
 // signTokenPair hashes the refresh token's random ID, not the JWT, because bcrypt reads 72 bytes.
 func (s *Service) signTokenPair(uid, familyID uuid.UUID, expiresAt time.Time) (api.TokenPair, []byte, error) {
 	randomBytes := make([]byte, refreshTokenIDSize)

@@ -15,6 +15,7 @@ import (
 	"lontar/server/internal/attachment"
 	"lontar/server/internal/auth"
 	"lontar/server/internal/catalog"
+	"lontar/server/internal/live"
 	"lontar/server/internal/metrics"
 	"lontar/server/internal/notification"
 	"lontar/server/internal/payment"
@@ -32,6 +33,7 @@ type Services struct {
 	Payments      *payment.Service
 	Notifications *notification.Service
 	Reports       *report.Service
+	LiveUpdates   *live.Hub
 }
 
 // Handlers implements api.StrictServerInterface, with one file per resource.
@@ -80,6 +82,7 @@ func NewRouter(h *Handlers) (chi.Router, error) {
 		Middlewares:      []api.MiddlewareFunc{h.enforcePolicies(policies)},
 		ErrorHandlerFunc: h.writeDecodeError,
 	})
+	router.Get("/application-updates", h.streamApplicationUpdates)
 	return router, nil
 }
 

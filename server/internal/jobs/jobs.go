@@ -39,11 +39,10 @@ func NewQueue(db *database.DB, logger *slog.Logger) (*Queue, error) {
 
 	var err error
 	queue.client, err = river.NewClient(riverpgxv5.New(db.Pool), &river.Config{
-		Logger:              logger,
-		Queues:              map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: workerCount}},
-		SoftStopTimeout:     shutdownTimeout,
-		SkipUnknownJobCheck: true,
-		Workers:             queue.workers,
+		Logger:          logger,
+		Queues:          map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: workerCount}},
+		SoftStopTimeout: shutdownTimeout,
+		Workers:         queue.workers,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("create River client: %w", err)

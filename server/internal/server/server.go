@@ -22,6 +22,7 @@ import (
 	"lontar/server/internal/encryption"
 	"lontar/server/internal/httpapi"
 	"lontar/server/internal/jobs"
+	"lontar/server/internal/live"
 	"lontar/server/internal/metrics"
 	"lontar/server/internal/notification"
 	"lontar/server/internal/payment"
@@ -89,6 +90,10 @@ func New(deps Dependencies) (*Server, error) {
 func (s *Server) RunBackgroundWork(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return s.jobQueue.Run(ctx) })
+	group.Go(func() error {
+		s.LiveUpdates.Run(ctx)
+		return nil
+	})
 	return group.Wait()
 }
 
@@ -103,8 +108,7 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 		SignInMethods: slices.Sorted(maps.Keys(deps.CodeSenders)), PaymentsEnabled: deps.PaymentGateway != nil,
 	}
 	services.Applications = &application.Service{
-		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger, Keyring: deps.Keyring,
-		Jobs: jobQueue, Catalog: services.Catalog,
+		DB: deps.DB, Clock: deps.Clock, Keyring: deps.Keyring, Jobs: jobQueue,
 		PaymentsEnabled: deps.PaymentGateway != nil,
 	}
 	services.Attachments = &attachment.Service{
@@ -127,5 +131,6 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
 		Catalog: services.Catalog,
 	}
+	services.LiveUpdates = live.NewHub(deps.DB, services.Auth, deps.Clock, deps.Logger)
 	return services
 }
