@@ -17,6 +17,9 @@ import (
 const (
 	workerCount     = 10
 	shutdownTimeout = 15 * time.Second
+	// rescueDelay is how long the job of a killed process waits for a retry. It must exceed
+	// River's job timeout of one minute.
+	rescueDelay = 2 * time.Minute
 )
 
 // Queue enqueues and runs jobs. Register every worker and periodic task before calling Run.
@@ -39,10 +42,11 @@ func NewQueue(db *database.DB, logger *slog.Logger) (*Queue, error) {
 
 	var err error
 	queue.client, err = river.NewClient(riverpgxv5.New(db.Pool), &river.Config{
-		Logger:          logger,
-		Queues:          map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: workerCount}},
-		SoftStopTimeout: shutdownTimeout,
-		Workers:         queue.workers,
+		Logger:               logger,
+		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: workerCount}},
+		RescueStuckJobsAfter: rescueDelay,
+		SoftStopTimeout:      shutdownTimeout,
+		Workers:              queue.workers,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("create River client: %w", err)
