@@ -11,6 +11,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"lontar/server/internal/mail"
+	"lontar/server/testkit/smtptest"
 )
 
 const recipient = "siti@example.com"
@@ -27,18 +28,18 @@ func sendMessage(t *testing.T, config mail.Config) error {
 
 func TestEnvelopeHasSenderAndRecipient(t *testing.T) {
 	t.Parallel()
-	config, messages := startSMTPServer(t, mail.TLSModeStartTLS)
+	config, messages := smtptest.StartServer(t, mail.TLSModeStartTLS)
 
 	require.NoError(t, sendMessage(t, config))
 
 	message := <-messages
-	require.Equal(t, "noreply@example.com", message.sender)
-	require.Equal(t, []string{recipient}, message.recipients)
+	require.Equal(t, "noreply@example.com", message.Sender)
+	require.Equal(t, []string{recipient}, message.Recipients)
 }
 
 func TestBodyArrivesAsUnchangedPlainText(t *testing.T) {
 	t.Parallel()
-	config, messages := startSMTPServer(t, mail.TLSModeStartTLS)
+	config, messages := smtptest.StartServer(t, mail.TLSModeStartTLS)
 	const body = "Nur’aini <b>=1+1</b>\r\n.\r\nBaris terakhir\r\n"
 
 	require.NoError(t, newSender(t, config).SendMessage(t.Context(), recipient, "Subject", body))
@@ -52,7 +53,7 @@ func TestBodyArrivesAsUnchangedPlainText(t *testing.T) {
 
 func TestLineBreakInSubjectAddsNoHeader(t *testing.T) {
 	t.Parallel()
-	config, messages := startSMTPServer(t, mail.TLSModeStartTLS)
+	config, messages := smtptest.StartServer(t, mail.TLSModeStartTLS)
 	const subject = "KTP-el – siap\r\nBcc: budi@example.com"
 
 	require.NoError(t, newSender(t, config).SendMessage(t.Context(), recipient, subject, "Body"))
@@ -71,17 +72,17 @@ func TestTLSModeSelectsEncryption(t *testing.T) {
 		mail.TLSModeImplicit: true,
 		mail.TLSModeNone:     false,
 	} {
-		config, messages := startSMTPServer(t, mode)
+		config, messages := smtptest.StartServer(t, mode)
 
 		require.NoError(t, sendMessage(t, config), mode)
 
-		require.Equal(t, expectsEncryption, (<-messages).isEncrypted, mode)
+		require.Equal(t, expectsEncryption, (<-messages).IsEncrypted, mode)
 	}
 }
 
 func TestDefaultModeRefusesServerWithoutTLS(t *testing.T) {
 	t.Parallel()
-	config, messages := startSMTPServer(t, mail.TLSModeNone)
+	config, messages := smtptest.StartServer(t, mail.TLSModeNone)
 	config.TLSMode = ""
 
 	require.ErrorContains(t, sendMessage(t, config), "STARTTLS")
@@ -90,7 +91,7 @@ func TestDefaultModeRefusesServerWithoutTLS(t *testing.T) {
 
 func TestUntrustedCertificateIsRefused(t *testing.T) {
 	t.Parallel()
-	config, _ := startSMTPServer(t, mail.TLSModeStartTLS)
+	config, _ := smtptest.StartServer(t, mail.TLSModeStartTLS)
 	config.RootCAs = x509.NewCertPool()
 
 	require.ErrorAs(t, sendMessage(t, config), &x509.UnknownAuthorityError{})
@@ -98,26 +99,26 @@ func TestUntrustedCertificateIsRefused(t *testing.T) {
 
 func TestSenderAuthenticatesWithCredentials(t *testing.T) {
 	t.Parallel()
-	config, messages := startSMTPServer(t, mail.TLSModeStartTLS)
-	config.Username, config.Password = smtpUsername, smtpPassword
+	config, messages := smtptest.StartServer(t, mail.TLSModeStartTLS)
+	config.Username, config.Password = smtptest.Username, smtptest.Password
 
 	require.NoError(t, sendMessage(t, config))
 
-	require.Equal(t, smtpUsername, (<-messages).username)
+	require.Equal(t, smtptest.Username, (<-messages).Username)
 }
 
 func TestWrongPasswordIsReported(t *testing.T) {
 	t.Parallel()
-	config, _ := startSMTPServer(t, mail.TLSModeStartTLS)
-	config.Username, config.Password = smtpUsername, "wrong"
+	config, _ := smtptest.StartServer(t, mail.TLSModeStartTLS)
+	config.Username, config.Password = smtptest.Username, "wrong"
 
 	require.ErrorContains(t, sendMessage(t, config), "SMTP AUTH failed")
 }
 
 func TestPasswordIsNotSentInCleartext(t *testing.T) {
 	t.Parallel()
-	config, messages := startSMTPServer(t, mail.TLSModeNone)
-	config.Username, config.Password = smtpUsername, smtpPassword
+	config, messages := smtptest.StartServer(t, mail.TLSModeNone)
+	config.Username, config.Password = smtptest.Username, smtptest.Password
 
 	require.Error(t, sendMessage(t, config))
 	require.Empty(t, messages)
@@ -125,17 +126,17 @@ func TestPasswordIsNotSentInCleartext(t *testing.T) {
 
 func TestRefusalReportsReplyCodeWithoutRecipient(t *testing.T) {
 	t.Parallel()
-	config, _ := startSMTPServer(t, mail.TLSModeStartTLS)
+	config, _ := smtptest.StartServer(t, mail.TLSModeStartTLS)
 
-	err := newSender(t, config).SendMessage(t.Context(), unknownRecipient, "Subject", "Body")
+	err := newSender(t, config).SendMessage(t.Context(), smtptest.UnknownRecipient, "Subject", "Body")
 
 	require.ErrorContains(t, err, "SMTP reply code 550")
-	require.NotContains(t, err.Error(), unknownRecipient)
+	require.NotContains(t, err.Error(), smtptest.UnknownRecipient)
 }
 
 func TestConcurrentMessagesAllArrive(t *testing.T) {
 	t.Parallel()
-	config, messages := startSMTPServer(t, mail.TLSModeStartTLS)
+	config, messages := smtptest.StartServer(t, mail.TLSModeStartTLS)
 	sender := newSender(t, config)
 
 	var group errgroup.Group

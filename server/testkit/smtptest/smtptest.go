@@ -1,13 +1,12 @@
-package mail_test
+// Package smtptest runs an SMTP server for a test.
+package smtptest
 
 import (
 	"bytes"
 	"crypto/tls"
-	"crypto/x509"
 	"io"
 	"log"
 	"net"
-	"net/http/httptest"
 	netmail "net/mail"
 	"testing"
 
@@ -16,25 +15,28 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lontar/server/internal/mail"
+	"lontar/server/testkit/tlstest"
 )
 
+// The only credentials that the server accepts, and the only recipient that it refuses.
 const (
-	smtpUsername     = "lontar"
-	smtpPassword     = "smtp-password"
-	unknownRecipient = "unknown@example.com"
+	Username         = "lontar"
+	Password         = "smtp-password"
+	UnknownRecipient = "unknown@example.com"
 )
 
-type receivedMessage struct {
+// Message is an accepted email with its envelope.
+type Message struct {
 	*netmail.Message
-	sender      string
-	recipients  []string
-	username    string
-	isEncrypted bool
+	Sender      string
+	Recipients  []string
+	Username    string
+	IsEncrypted bool
 }
 
-// startSMTPServer listens on loopback, and returns a matching Config and the accepted messages.
-func startSMTPServer(t *testing.T, mode mail.TLSMode) (mail.Config, <-chan receivedMessage) {
-	messages := make(chan receivedMessage, 100)
+// StartServer listens on loopback, and returns a matching Config and the accepted messages.
+func StartServer(t *testing.T, mode mail.TLSMode) (mail.Config, <-chan Message) {
+	messages := make(chan Message, 100)
 	server := smtp.NewServer(smtp.BackendFunc(func(conn *smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{conn: conn, messages: messages}, nil
 	}))
@@ -43,7 +45,7 @@ func startSMTPServer(t *testing.T, mode mail.TLSMode) (mail.Config, <-chan recei
 
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	tlsConfig, rootCAs := loadTestCertificate()
+	tlsConfig := &tls.Config{Certificates: []tls.Certificate{tlstest.GetCertificate()}}
 	switch mode {
 	case mail.TLSModeStartTLS:
 		server.TLSConfig = tlsConfig
@@ -57,48 +59,39 @@ func startSMTPServer(t *testing.T, mode mail.TLSMode) (mail.Config, <-chan recei
 		Host:    "127.0.0.1",
 		Port:    listener.Addr().(*net.TCPAddr).Port,
 		TLSMode: mode,
-		RootCAs: rootCAs,
+		RootCAs: tlstest.NewRootCAs(),
 		From:    "Disdukcapil <noreply@example.com>",
 	}, messages
 }
 
-// loadTestCertificate returns httptest's certificate for 127.0.0.1 and a pool that trusts it.
-func loadTestCertificate() (*tls.Config, *x509.CertPool) {
-	server := httptest.NewTLSServer(nil)
-	defer server.Close()
-	rootCAs := x509.NewCertPool()
-	rootCAs.AddCert(server.Certificate())
-	return &tls.Config{Certificates: server.TLS.Certificates}, rootCAs
-}
-
 type smtpSession struct {
 	conn     *smtp.Conn
-	messages chan<- receivedMessage
-	message  receivedMessage
+	messages chan<- Message
+	message  Message
 }
 
 func (s *smtpSession) AuthMechanisms() []string { return []string{sasl.Plain} }
 
 func (s *smtpSession) Auth(string) (sasl.Server, error) {
 	return sasl.NewPlainServer(func(_, username, password string) error {
-		if username != smtpUsername || password != smtpPassword {
+		if username != Username || password != Password {
 			return smtp.ErrAuthFailed
 		}
-		s.message.username = username
+		s.message.Username = username
 		return nil
 	}), nil
 }
 
 func (s *smtpSession) Mail(sender string, _ *smtp.MailOptions) error {
-	s.message.sender = sender
+	s.message.Sender = sender
 	return nil
 }
 
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
-	if recipient == unknownRecipient {
+	if recipient == UnknownRecipient {
 		return &smtp.SMTPError{Code: 550, Message: "<" + recipient + ">: no such mailbox"}
 	}
-	s.message.recipients = append(s.message.recipients, recipient)
+	s.message.Recipients = append(s.message.Recipients, recipient)
 	return nil
 }
 
@@ -110,7 +103,7 @@ func (s *smtpSession) Data(reader io.Reader) error {
 	if s.message.Message, err = netmail.ReadMessage(bytes.NewReader(content)); err != nil {
 		return err
 	}
-	_, s.message.isEncrypted = s.conn.TLSConnectionState()
+	_, s.message.IsEncrypted = s.conn.TLSConnectionState()
 	s.messages <- s.message
 	return nil
 }
