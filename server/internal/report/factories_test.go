@@ -1,0 +1,47 @@
+package report_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"lontar/server/api"
+	"lontar/server/internal/payment"
+	"lontar/server/testkit/apitest"
+)
+
+// setClock moves the clock to a time in the default office's zone, UTC+7.
+func setClock(t *testing.T, server *apitest.Server, localTime string) {
+	t.Helper()
+	target, err := time.Parse("2006-01-02 15:04 -07", localTime+" +07")
+	require.NoError(t, err)
+	server.Clock.Advance(target.Sub(server.Clock.Now()))
+}
+
+// newPrintableApplication returns a Paid identity card application, which is due in 3 working days.
+func newPrintableApplication(server *apitest.Server) *apitest.Application {
+	return server.NewApplicationInState(api.StatePaid, apitest.WithFulfilment(api.FulfilmentPickup))
+}
+
+func markPrintedAt(t *testing.T, server *apitest.Server, application *apitest.Application, localTime string) {
+	t.Helper()
+	setClock(t, server, localTime)
+	application.Officer.RenewTokens()
+	application.Officer.Post(application.GetPath("printed"), nil).RequireStatus(http.StatusOK)
+}
+
+// createRefundDue settles a payment after its application was cancelled.
+func createRefundDue(t *testing.T, server *apitest.Server) {
+	t.Helper()
+	application := server.NewApplicationInState(api.StateAwaitingPayment)
+	pendingPayment := application.Resident.StartPayment(application.ID)
+	application.Resident.Post(application.GetPath("cancel"), nil).RequireStatus(http.StatusOK)
+	require.NoError(t, server.PaymentGateway.SetOutcome(pendingPayment.ProviderRef, payment.OutcomePaid))
+	require.Equal(t, api.PaymentStatusRefundDue, application.Resident.SyncPayment(pendingPayment.ID).Status)
+}
+
+func getReport(server *apitest.Server, period api.ReportPeriod) api.OfficeReport {
+	return apitest.Decode[api.OfficeReport](server.NewUser(api.RoleAdmin).Get("/reports/office?period=" + string(period)))
+}
