@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 
 	"lontar/server/api"
+	"lontar/server/internal/database"
 	"lontar/server/internal/problem"
 )
 
@@ -60,7 +61,8 @@ var statusByErrorCode = map[api.ErrorCode]int{
 // writeError answers with the problem document for err, and logs an internal failure.
 func (h *Handlers) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	problemErr := convertToProblem(err)
-	if problemErr.Code == api.ErrorCodeInternalError && r.Context().Err() == nil {
+	isServerFault := problemErr.Code == api.ErrorCodeInternalError || database.IsUnavailable(err)
+	if isServerFault && r.Context().Err() == nil {
 		h.Logger.ErrorContext(r.Context(), "request failed", "requestId", w.Header().Get(requestIDHeader), "error", err)
 	}
 	writeProblem(w, problemErr)
@@ -109,6 +111,9 @@ func convertToProblem(err error) *problem.Error {
 	// A data exception is input that PostgreSQL cannot represent, such as a NUL character.
 	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok && pgerrcode.IsDataException(pgErr.Code) {
 		return problem.New(api.ErrorCodeBadRequest, "request holds a value that cannot be stored (SQLSTATE %s)", pgErr.Code)
+	}
+	if database.IsUnavailable(err) {
+		return problem.New(api.ErrorCodeServiceUnavailable, "database is unavailable")
 	}
 	return problem.New(api.ErrorCodeInternalError, "internal error; see the server log for requestId")
 }

@@ -30,7 +30,8 @@ func (c *Client) DialUpdates() *Socket {
 	t := c.server.t
 	t.Helper()
 	url := strings.Replace(c.server.HTTP.URL, "http", "ws", 1) + "/application-updates"
-	conn, response, err := websocket.DefaultDialer.DialContext(t.Context(), url, c.header)
+	dialer := websocket.Dialer{TLSClientConfig: c.server.getClientTLSConfig()}
+	conn, response, err := dialer.DialContext(t.Context(), url, c.header)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
 	t.Cleanup(func() { conn.Close() })
