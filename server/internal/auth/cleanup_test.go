@@ -21,20 +21,21 @@ func countSignInRows(t *testing.T, s signInServer) int {
 func TestPeriodicJobDeletesExpiredRows(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	s.signIn(emailAddress)
+	s.obtainTokens(emailAddress)
 	s.receiveCode(phoneNumber)
 	require.Equal(t, 4, countSignInRows(t, s))
 	s.Clock.Advance(30 * 24 * time.Hour)
 
 	s.StartBackgroundWork()
+	s.WaitForJobs("delete_expired_sign_in_rows")
 
-	require.Eventually(t, func() bool { return countSignInRows(t, s) == 0 }, time.Minute, 20*time.Millisecond)
+	require.Zero(t, countSignInRows(t, s))
 }
 
 func TestCleanupKeepsValidTokenFamily(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	tokens := s.signIn(emailAddress)
+	tokens := s.obtainTokens(emailAddress)
 	s.Clock.Advance(29 * 24 * time.Hour)
 
 	require.NoError(t, s.Auth.DeleteExpiredRows(t.Context()))

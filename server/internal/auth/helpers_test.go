@@ -49,8 +49,8 @@ func (s signInServer) sendWrongCodes(identifier string, attemptCount int) {
 	}
 }
 
-func (s signInServer) signIn(identifier string) api.TokenPair {
-	return apitest.Decode[api.TokenPair](s.verifyCode(identifier, s.receiveCode(identifier)))
+func (s signInServer) obtainTokens(identifier string) api.TokenPair {
+	return apitest.Decode[api.TokenPair](s.SignIn(identifier))
 }
 
 func (s signInServer) refreshTokens(tokens api.TokenPair) *apitest.Response {

@@ -65,7 +65,7 @@ func TestLockoutDoesNotAffectOtherIdentifiers(t *testing.T) {
 	s := newSignInServer(t)
 	s.sendWrongCodes(emailAddress, 5)
 
-	s.verifyCode(phoneNumber, s.receiveCode(phoneNumber)).RequireStatus(http.StatusOK)
+	s.SignIn(phoneNumber).RequireStatus(http.StatusOK)
 }
 
 func TestCodeFromBeforeLockoutIsVoid(t *testing.T) {
@@ -85,15 +85,15 @@ func TestFailureCountResetsAfterLockout(t *testing.T) {
 	s.Clock.Advance(15 * time.Minute)
 	s.sendWrongCodes(emailAddress, 4)
 
-	s.verifyCode(emailAddress, s.receiveCode(emailAddress)).RequireStatus(http.StatusOK)
+	s.SignIn(emailAddress).RequireStatus(http.StatusOK)
 }
 
 func TestSignInResetsFailureCount(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
 	s.sendWrongCodes(emailAddress, 4)
-	s.signIn(emailAddress)
+	s.obtainTokens(emailAddress)
 	s.sendWrongCodes(emailAddress, 4)
 
-	s.verifyCode(emailAddress, s.receiveCode(emailAddress)).RequireStatus(http.StatusOK)
+	s.SignIn(emailAddress).RequireStatus(http.StatusOK)
 }

@@ -19,7 +19,7 @@ func (s signInServer) requireRevoked(tokens api.TokenPair) {
 func TestRefreshReplacesExpiredAccessToken(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	tokens := s.signIn(emailAddress)
+	tokens := s.obtainTokens(emailAddress)
 	s.Clock.Advance(time.Hour)
 
 	s.getProfile(s.rotateTokens(tokens)).RequireStatus(http.StatusOK)
@@ -28,7 +28,7 @@ func TestRefreshReplacesExpiredAccessToken(t *testing.T) {
 func TestRefreshCanBeRepeatedAfterLostResponses(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	tokens := s.signIn(emailAddress)
+	tokens := s.obtainTokens(emailAddress)
 	s.rotateTokens(tokens)
 	s.rotateTokens(tokens)
 
@@ -40,7 +40,7 @@ func TestRefreshCanBeRepeatedAfterLostResponses(t *testing.T) {
 func TestStolenTokenUsedAfterTwoRotationsRevokesFamily(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	stolenTokens := s.signIn(emailAddress)
+	stolenTokens := s.obtainTokens(emailAddress)
 	ownerTokens := s.rotateTokens(s.rotateTokens(stolenTokens))
 
 	s.refreshTokens(stolenTokens).RequireStatus(http.StatusUnauthorized)
@@ -51,7 +51,7 @@ func TestStolenTokenUsedAfterTwoRotationsRevokesFamily(t *testing.T) {
 func TestStolenTokenRotatedByBothPartiesRevokesFamily(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	stolenTokens := s.signIn(emailAddress)
+	stolenTokens := s.obtainTokens(emailAddress)
 	ownerTokens := s.rotateTokens(stolenTokens)
 	attackerTokens := s.rotateTokens(stolenTokens)
 
@@ -63,7 +63,7 @@ func TestStolenTokenRotatedByBothPartiesRevokesFamily(t *testing.T) {
 func TestConcurrentRefreshesDoNotRevokeFamily(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	tokens := s.signIn(emailAddress)
+	tokens := s.obtainTokens(emailAddress)
 
 	responses := apitest.SendConcurrently(8, func(int) *apitest.Response { return s.refreshTokens(tokens) })
 
@@ -80,7 +80,7 @@ func TestFamilyLifetimeDependsOnRole(t *testing.T) {
 		api.RoleOfficer:  12 * time.Hour,
 		api.RoleAdmin:    12 * time.Hour,
 	} {
-		tokens := s.signIn(s.NewUser(role).Identifier)
+		tokens := s.obtainTokens(s.NewUser(role).Identifier)
 		s.Clock.Advance(lifetime - time.Second)
 		tokens = s.rotateTokens(tokens)
 
@@ -93,7 +93,7 @@ func TestFamilyLifetimeDependsOnRole(t *testing.T) {
 func TestDatabaseFailureIsNotReportedAsRefusedToken(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	tokens := s.signIn(emailAddress)
+	tokens := s.obtainTokens(emailAddress)
 	s.DB.Pool.Close()
 
 	require.GreaterOrEqual(t, s.refreshTokens(tokens).Status, http.StatusInternalServerError)
@@ -102,7 +102,7 @@ func TestDatabaseFailureIsNotReportedAsRefusedToken(t *testing.T) {
 func TestSignOutRevokesBothTokensImmediately(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	tokens := s.signIn(emailAddress)
+	tokens := s.obtainTokens(emailAddress)
 
 	s.signOut(tokens).RequireStatus(http.StatusNoContent)
 
@@ -112,9 +112,9 @@ func TestSignOutRevokesBothTokensImmediately(t *testing.T) {
 func TestSignOutKeepsOtherDevicesSignedIn(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	otherDeviceTokens := s.signIn(emailAddress)
+	otherDeviceTokens := s.obtainTokens(emailAddress)
 
-	s.signOut(s.signIn(emailAddress)).RequireStatus(http.StatusNoContent)
+	s.signOut(s.obtainTokens(emailAddress)).RequireStatus(http.StatusNoContent)
 
 	s.getProfile(otherDeviceTokens).RequireStatus(http.StatusOK)
 }
@@ -122,7 +122,7 @@ func TestSignOutKeepsOtherDevicesSignedIn(t *testing.T) {
 func TestSignOutIsIdempotent(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	tokens := s.signIn(emailAddress)
+	tokens := s.obtainTokens(emailAddress)
 	s.signOut(tokens)
 
 	s.signOut(tokens).RequireStatus(http.StatusNoContent)

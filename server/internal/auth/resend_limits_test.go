@@ -79,7 +79,7 @@ func TestGlobalSMSCapHoldsUnderConcurrency(t *testing.T) {
 func TestSignInDoesNotResetGlobalSMSCap(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t, withSMSCodesPerHour(1))
-	s.signIn(phoneNumber)
+	s.obtainTokens(phoneNumber)
 	s.Clock.Advance(20 * time.Minute)
 
 	requireRetryAfter(t, s.requestCode(phoneNumber), api.ErrorCodeRateLimited, 40*time.Minute)

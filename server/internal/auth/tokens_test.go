@@ -16,7 +16,7 @@ func TestAccessTokenExpiresAfterTenMinutes(t *testing.T) {
 		10*time.Minute - time.Second: http.StatusOK,
 		10 * time.Minute:             http.StatusUnauthorized,
 	} {
-		tokens := s.signIn(emailAddress)
+		tokens := s.obtainTokens(emailAddress)
 		s.Clock.Advance(age)
 
 		s.getProfile(tokens).RequireStatus(expectedStatus)
@@ -26,7 +26,7 @@ func TestAccessTokenExpiresAfterTenMinutes(t *testing.T) {
 func TestRefreshTokenIsRefusedAsAccessToken(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	tokens := s.signIn(emailAddress)
+	tokens := s.obtainTokens(emailAddress)
 
 	s.getProfile(api.TokenPair{AccessToken: tokens.RefreshToken}).RequireStatus(http.StatusUnauthorized)
 }
@@ -34,7 +34,7 @@ func TestRefreshTokenIsRefusedAsAccessToken(t *testing.T) {
 func TestAccessTokenIsRefusedAsRefreshToken(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	tokens := s.signIn(emailAddress)
+	tokens := s.obtainTokens(emailAddress)
 
 	s.refreshTokens(api.TokenPair{RefreshToken: tokens.AccessToken}).RequireStatus(http.StatusUnauthorized)
 }
@@ -42,7 +42,7 @@ func TestAccessTokenIsRefusedAsRefreshToken(t *testing.T) {
 func TestAccessTokenWithoutSignatureIsRefused(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	accessToken := s.signIn(emailAddress).AccessToken
+	accessToken := s.obtainTokens(emailAddress).AccessToken
 
 	unsignedToken := accessToken[:strings.LastIndex(accessToken, ".")+1]
 

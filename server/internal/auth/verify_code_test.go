@@ -16,7 +16,7 @@ func TestFirstSignInCreatesResidentWithoutProfile(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
 
-	profile := apitest.Decode[api.UserProfile](s.getProfile(s.signIn(emailAddress)))
+	profile := apitest.Decode[api.UserProfile](s.getProfile(s.obtainTokens(emailAddress)))
 
 	require.Equal(t, api.UserProfile{
 		UID: profile.UID, Role: api.RoleResident, Identifier: emailAddress,
@@ -27,7 +27,7 @@ func TestFirstSignInCreatesResidentWithoutProfile(t *testing.T) {
 func TestSpellingsOfOnePhoneNumberShareOneAccount(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
-	expectedUID := apitest.Decode[api.UserProfile](s.getProfile(s.signIn(phoneNumber))).UID
+	expectedUID := apitest.Decode[api.UserProfile](s.getProfile(s.obtainTokens(phoneNumber))).UID
 
 	s.requestCode("0812-3456-7890").RequireStatus(http.StatusOK)
 	tokens := apitest.Decode[api.TokenPair](s.verifyCode("62812 3456 7890", s.CodeSender.GetLatestCode(phoneNumber)))
@@ -39,7 +39,7 @@ func TestStaffMemberSignsInWithOwnRole(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
 
-	tokens := s.signIn(s.NewUser(api.RoleOfficer).Identifier)
+	tokens := s.obtainTokens(s.NewUser(api.RoleOfficer).Identifier)
 
 	require.Equal(t, api.RoleOfficer, apitest.Decode[api.UserProfile](s.getProfile(tokens)).Role)
 }
@@ -50,7 +50,7 @@ func TestLanguageOfSignInIsKeptByLaterSignInWithoutOne(t *testing.T) {
 	verification := api.CodeVerification{Identifier: emailAddress, Code: s.receiveCode(emailAddress), Language: new(api.LanguageEn)}
 	s.NewAnonymousClient().Post("/auth/verify", verification).RequireStatus(http.StatusOK)
 
-	tokens := s.signIn(emailAddress)
+	tokens := s.obtainTokens(emailAddress)
 
 	require.Equal(t, api.LanguageEn, apitest.Decode[api.UserProfile](s.getProfile(tokens)).Language)
 }
@@ -101,7 +101,7 @@ func TestSignInVoidsUnusedCodes(t *testing.T) {
 	s := newSignInServer(t)
 	unusedCode := s.receiveCode(phoneNumber)
 	s.Clock.Advance(time.Minute)
-	s.signIn(phoneNumber)
+	s.obtainTokens(phoneNumber)
 
 	s.verifyCode(phoneNumber, unusedCode).RequireProblem(http.StatusBadRequest, api.ErrorCodeInvalidCode)
 }
