@@ -1,0 +1,80 @@
+package attachment_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"lontar/server/api"
+	"lontar/server/testkit/apitest"
+)
+
+func (s slot) countRows() (rowCount int) {
+	s.t.Helper()
+	require.NoError(s.t, s.server.DB.Pool.QueryRow(s.t.Context(), "SELECT count(*) FROM attachments").Scan(&rowCount))
+	return rowCount
+}
+
+func TestCleanupErasesEveryReplacedFile(t *testing.T) {
+	t.Parallel()
+	slot := newSlot(t, api.StateDraft)
+	for range 3 {
+		slot.uploadFile(apitest.NewJPEG("photo"))
+	}
+
+	slot.runCleanup()
+
+	require.Len(t, slot.server.ReadBlobs(), 1)
+	require.Equal(t, 1, slot.countRows())
+}
+
+func TestCleanupKeepsOldUploadedFile(t *testing.T) {
+	t.Parallel()
+	slot := newSlot(t, api.StateDraft)
+	slot.uploadFile(apitest.NewJPEG("photo"))
+	slot.server.Clock.Advance(365 * 24 * time.Hour)
+	slot.Resident.RenewTokens()
+
+	slot.runCleanup()
+
+	require.Equal(t, apitest.NewJPEG("photo"), slot.downloadFile())
+}
+
+func TestCleanupDeletesUploadAbandonedForAnHour(t *testing.T) {
+	t.Parallel()
+	slot := newSlot(t, api.StateDraft)
+	slot.createUpload()
+	slot.server.Clock.Advance(time.Hour)
+
+	slot.runCleanup()
+
+	require.Zero(t, slot.countRows())
+}
+
+func TestCleanupContinuesPastOneBatch(t *testing.T) {
+	t.Parallel()
+	slot := newSlot(t, api.StateDraft)
+	_, err := slot.server.DB.Pool.Exec(t.Context(), `
+		INSERT INTO attachments (id, kind, storage_key, mime, size_bytes, status, created_at)
+		SELECT gen_random_uuid(), 'photo', gen_random_uuid(), 'image/jpeg', 100, 'uploaded', $1
+		FROM generate_series(1, 101)`, apitest.StartTime)
+	require.NoError(t, err)
+
+	slot.runCleanup()
+
+	require.Zero(t, slot.countRows())
+}
+
+func TestBackgroundWorkErasesFilesOfDeletedDraft(t *testing.T) {
+	t.Parallel()
+	slot := newSlot(t, api.StateDraft)
+	slot.UploadRequiredAttachments()
+	slot.Resident.Delete(slot.GetPath()).RequireStatus(http.StatusNoContent)
+
+	slot.server.StartBackgroundWork()
+	slot.server.WaitForJobs("delete_unused_attachments")
+
+	require.Empty(t, slot.server.ReadBlobs())
+}
