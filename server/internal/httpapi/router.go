@@ -20,6 +20,7 @@ import (
 	"lontar/server/internal/notification"
 	"lontar/server/internal/payment"
 	"lontar/server/internal/problem"
+	"lontar/server/internal/receipt"
 	"lontar/server/internal/report"
 )
 
@@ -32,6 +33,7 @@ type Services struct {
 	Attachments   *attachment.Service
 	Payments      *payment.Service
 	Notifications *notification.Service
+	Receipts      *receipt.Service
 	Reports       *report.Service
 	LiveUpdates   *live.Hub
 }

@@ -26,6 +26,7 @@ import (
 	"lontar/server/internal/metrics"
 	"lontar/server/internal/notification"
 	"lontar/server/internal/payment"
+	"lontar/server/internal/receipt"
 	"lontar/server/internal/report"
 	"lontar/server/internal/snap"
 )
@@ -126,6 +127,10 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 	services.Notifications = &notification.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
 		Catalog: services.Catalog, Senders: deps.MessageSenders,
+	}
+	services.Receipts = &receipt.Service{
+		DB: deps.DB, Clock: deps.Clock,
+		Applications: services.Applications,
 	}
 	services.Reports = &report.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,

@@ -1,0 +1,55 @@
+package receipt
+
+import (
+	"strings"
+
+	"lontar/server/api"
+)
+
+const (
+	headerPadding    = 30.0
+	letterheadGap    = 22.0
+	headerRuleHeight = 2.5
+)
+
+func (d document) drawHeader() {
+	const letterheadX = margin + logoSize + 8
+	regencyStyle, officeStyle := styleOverline.withColor(colorGold), styleBody.withColor(colorHeroSecondary)
+	regencyLines := d.wrapText(strings.ToUpper(d.localizeText(d.office.Regency)), regencyStyle, contentRight-letterheadX)
+	officeLines := d.wrapText(d.localizeText(d.office.Name), officeStyle, contentRight-letterheadX)
+
+	officeTop := headerPadding + 4 + float64(len(regencyLines))*regencyStyle.lineHeight
+	titleTop := officeTop + float64(len(officeLines))*officeStyle.lineHeight + letterheadGap
+	referenceTop := titleTop + styleTitle.lineHeight + 4
+	bottom := referenceTop + styleReference.lineHeight + letterheadGap
+
+	d.fillRectangle(rectangle{0, 0, pageWidth, bottom}, 0, colorNavy)
+	d.drawKawungPattern(bottom)
+	d.fillRectangle(rectangle{0, bottom, pageWidth, headerRuleHeight}, 0, colorGold)
+
+	d.drawLogo(margin-2, headerPadding)
+	d.drawLines(regencyLines, regencyStyle, letterheadX, headerPadding+4)
+	d.drawLines(officeLines, officeStyle, letterheadX, officeTop)
+
+	titleEndX := d.drawText(d.labels.title+" ", styleTitle, margin, titleTop)
+	d.drawText(d.labels.titleAccent, styleTitleAccent, titleEndX, titleTop)
+	referenceEndX := d.drawText(*d.application.Reference, styleReference, margin, referenceTop)
+	d.drawChip(d.labels.states[d.application.State], getStateTone(d.application.State), referenceEndX+12, referenceTop)
+
+	d.y = bottom + headerRuleHeight + rowGap
+}
+
+func getStateTone(state api.State) tone {
+	switch state {
+	case api.StateReturned, api.StateAwaitingPayment:
+		return toneWarning
+	case api.StateReadyForPickup, api.StateCollected, api.StateDelivered:
+		return toneSuccess
+	case api.StateRejected:
+		return toneDanger
+	case api.StateCancelled:
+		return toneNeutral
+	default:
+		return toneInfo
+	}
+}

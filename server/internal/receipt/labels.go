@@ -1,0 +1,33 @@
+package receipt
+
+import "lontar/server/api"
+
+// labels is every fixed text of a receipt in one language.
+type labels struct {
+	title, titleAccent string
+	states             map[api.State]string
+
+	pickupHeading, pickupInstruction string
+
+	applicationHeading, applicantName, nik, villageAndDistrict string
+	documentType, reason, submittedAt, childName, attachments  string
+	reasons                                                    map[api.Reason]string
+
+	deliveryHeading, recipient, address, courier, trackingNumber string
+
+	paymentHeading, fee, free                            string
+	feeUnconfirmed, feeUnpaid, feePaid, feeZero, feeVoid feeLabel
+	paymentStatuses                                      map[api.PaymentStatus]string
+	paymentDetailsFormat, refundDetailsFormat            string
+
+	officeHeading, openingHours, contact string
+
+	disclaimer, createdAtFormat, pageFormat string
+}
+
+type feeLabel struct{ status, explanation string }
+
+var labelsByLanguage = map[api.Language]labels{
+	api.LanguageID: indonesianLabels,
+	api.LanguageEn: englishLabels,
+}
