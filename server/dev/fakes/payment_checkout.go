@@ -9,9 +9,8 @@ import (
 	"slices"
 
 	"github.com/go-chi/chi/v5"
-	"golang.org/x/text/language"
-	"golang.org/x/text/message"
 
+	"lontar/server/internal/locale"
 	"lontar/server/internal/payment"
 )
 
@@ -47,7 +46,7 @@ func (g *PaymentGateway) serveCheckoutPage(w http.ResponseWriter, r *http.Reques
 	_ = checkoutPage.Execute(w, map[string]any{
 		"ProviderRef": charge.ProviderRef,
 		"Outcome":     charge.Outcome,
-		"Amount":      message.NewPrinter(language.Indonesian).Sprintf("Rp%d", charge.Amount),
+		"Amount":      locale.FormatRupiah(charge.Amount),
 	})
 }
 

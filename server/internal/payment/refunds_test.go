@@ -1,0 +1,96 @@
+package payment_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"lontar/server/api"
+	"lontar/server/internal/problem"
+	"lontar/server/testkit/apitest"
+)
+
+const refundNote = "Ditransfer ke rekening 0123456789"
+
+func postRefund(administrator *apitest.Client, paymentID uuid.UUID, note string) *apitest.Response {
+	return administrator.Post("/payments/"+paymentID.String()+"/refund", api.RefundInput{Note: note})
+}
+
+func TestResidentSeesACompletedRefundWithItsTrimmedNote(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	postRefund(f.server.NewUser(api.RoleAdmin), f.createRefundDue().ID, " "+refundNote+"\n").RequireStatus(http.StatusOK)
+
+	refundedPayment := f.getApplication().Payments[0]
+	require.Equal(t, api.PaymentStatusRefunded, refundedPayment.Status)
+	require.Equal(t, new(refundNote), refundedPayment.RefundNote)
+	require.WithinDuration(t, apitest.StartTime, *refundedPayment.RefundedAt, 0)
+}
+
+func TestRefundIsLoggedWithItsActorButNotItsNote(t *testing.T) {
+	t.Parallel()
+	logs := &apitest.LogRecorder{}
+	f := newFixture(t, apitest.WithLogRecorder(logs))
+	administrator, paymentID := f.server.NewUser(api.RoleAdmin), f.createRefundDue().ID
+
+	postRefund(administrator, paymentID, refundNote).RequireStatus(http.StatusOK)
+
+	records := logs.FindRecords(t, "payment refunded")
+	require.Len(t, records, 1)
+	require.Subset(t, records[0], map[string]any{
+		"actorUid":  administrator.Actor.UID.String(),
+		"paymentId": paymentID.String(),
+		"amount":    float64(apitest.DefaultFee),
+	})
+	require.NotContains(t, logs.String(), refundNote)
+}
+
+func TestSecondRefundGives409AndKeepsTheFirstNote(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	administrator, paymentID := f.server.NewUser(api.RoleAdmin), f.createRefundDue().ID
+	postRefund(administrator, paymentID, refundNote).RequireStatus(http.StatusOK)
+
+	postRefund(administrator, paymentID, "Tunai").RequireProblem(http.StatusConflict, api.ErrorCodeRefundNotDue)
+
+	require.Equal(t, new(refundNote), f.getApplication().Payments[0].RefundNote)
+}
+
+func TestRefundOfAPaidPaymentGives409(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	paidPayment := f.resident.PayApplication(f.application.ID)
+
+	response := postRefund(f.server.NewUser(api.RoleAdmin), paidPayment.ID, refundNote)
+
+	response.RequireProblem(http.StatusConflict, api.ErrorCodeRefundNotDue)
+}
+
+func TestRefundOfAnUnknownPaymentGives404(t *testing.T) {
+	t.Parallel()
+
+	response := postRefund(apitest.NewServer(t).NewUser(api.RoleAdmin), uuid.New(), refundNote)
+
+	response.RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+}
+
+func TestRefundRequiresANote(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	response := postRefund(f.server.NewUser(api.RoleAdmin), f.createRefundDue().ID, " ")
+
+	response.RequireFieldErrors(problem.Fields{"note": api.FieldErrorCodeRequired})
+}
+
+func TestSyncDoesNotMakeACompletedRefundDueAgain(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	paymentID := f.createRefundDue().ID
+	postRefund(f.server.NewUser(api.RoleAdmin), paymentID, refundNote).RequireStatus(http.StatusOK)
+
+	require.Equal(t, api.PaymentStatusRefunded, f.resident.SyncPayment(paymentID).Status)
+}
