@@ -5,7 +5,6 @@ import (
 	"flag"
 	"log"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
@@ -47,10 +46,11 @@ func (m *paymentModel) Check(t *rapid.T) {
 	require.Subset(t, m.collectedAmounts, mapRecordedAmounts(m.application))
 }
 
-// pollUntilIdle ends any outage and lets only the background job catch up.
+// pollUntilIdle ends any outage and lets only the background job catch up. It advances past the
+// polling period, so no Payment of this sequence is polled during the next one.
 func (m *paymentModel) pollUntilIdle(t *rapid.T) {
 	m.gateway.clearHooks()
-	m.server.Clock.Advance(time.Hour)
+	m.server.Clock.Advance(pollingPeriod)
 	for hasQueries := true; hasQueries; hasQueries = len(m.gateway.drainQueriedRefs()) > 0 {
 		m.PollPayments(t)
 	}
