@@ -47,6 +47,9 @@ func newDevServer(ctx context.Context, settings devSettings, logOutput io.Writer
 			return nil, fmt.Errorf("load sample data (retry with RESET_DATABASE=true): %w", err)
 		}
 	}
+	if err := dev.restoreCharges(ctx); err != nil {
+		return nil, err
+	}
 	if dev.Server, err = server.New(deps); err != nil {
 		return nil, err
 	}
