@@ -12,6 +12,7 @@ import (
 	"lontar/server/internal/auth"
 	"lontar/server/internal/database"
 	"lontar/server/internal/problem"
+	"lontar/server/internal/whitespace"
 )
 
 const maxAddressCount = 10
@@ -112,11 +113,11 @@ func (s *Service) convertAddress(row database.Address) (api.Address, error) {
 
 func normalizeAddress(input api.AddressInput) api.AddressInput {
 	return api.AddressInput{
-		Label:      collapseWhitespace(input.Label),
-		Recipient:  collapseWhitespace(input.Recipient),
-		Line:       collapseWhitespace(input.Line),
-		Village:    collapseWhitespace(input.Village),
-		District:   collapseWhitespace(input.District),
+		Label:      whitespace.Collapse(input.Label),
+		Recipient:  whitespace.Collapse(input.Recipient),
+		Line:       whitespace.Collapse(input.Line),
+		Village:    whitespace.Collapse(input.Village),
+		District:   whitespace.Collapse(input.District),
 		PostalCode: input.PostalCode,
 	}
 }

@@ -10,6 +10,7 @@ import (
 	"lontar/server/internal/catalog"
 	"lontar/server/internal/identifier"
 	"lontar/server/internal/problem"
+	"lontar/server/internal/whitespace"
 )
 
 // parseProfileInput applies the checks that validate tags cannot express, and normalizes input.
@@ -24,7 +25,7 @@ func (s *Service) parseProfileInput(ctx context.Context, input api.ProfileInput)
 		return api.Applicant{}, err
 	}
 	phone, isValidPhone := identifier.NormalizePhoneNumber(input.Phone)
-	fullName := collapseWhitespace(input.FullName)
+	fullName := whitespace.Collapse(input.FullName)
 
 	fields := problem.Fields{}
 	if strings.ContainsFunc(fullName, unicode.IsControl) {
@@ -50,11 +51,7 @@ func (s *Service) parseProfileInput(ctx context.Context, input api.ProfileInput)
 		BirthDate:   input.BirthDate,
 		Village:     input.Village,
 		District:    input.District,
-		AddressLine: collapseWhitespace(input.AddressLine),
+		AddressLine: whitespace.Collapse(input.AddressLine),
 		Phone:       phone,
 	}, nil
-}
-
-func collapseWhitespace(text string) string {
-	return strings.Join(strings.Fields(text), " ")
 }

@@ -14,6 +14,7 @@ import (
 	"lontar/server/internal/database"
 	"lontar/server/internal/identifier"
 	"lontar/server/internal/problem"
+	"lontar/server/internal/whitespace"
 )
 
 // ListStaff returns every officer and administrator, active or not, by name.
@@ -97,7 +98,7 @@ func (s *Service) upsertStaffMember(ctx context.Context, input api.StaffInput) (
 	if err != nil {
 		return api.StaffMember{}, err
 	}
-	fullName := collapseWhitespace(input.FullName)
+	fullName := whitespace.Collapse(input.FullName)
 	if fullName == "" {
 		return api.StaffMember{}, problem.NewValidation(problem.Fields{"fullName": api.FieldErrorCodeRequired})
 	}

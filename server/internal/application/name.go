@@ -5,6 +5,8 @@ import (
 	"unicode"
 
 	"golang.org/x/text/unicode/norm"
+
+	"lontar/server/internal/whitespace"
 )
 
 const apostrophes = "'’‘ʼ`´"
@@ -22,5 +24,5 @@ func normalizeName(name string) string {
 			return unicode.ToLower(character)
 		}
 	}, norm.NFD.String(name))
-	return strings.Join(strings.Fields(letters), " ")
+	return whitespace.Collapse(letters)
 }

@@ -8,6 +8,7 @@ import (
 	"unicode"
 
 	"lontar/server/api"
+	"lontar/server/internal/whitespace"
 )
 
 // maxKeyStemLength leaves room for a numeric suffix within the contract's 64 characters.
@@ -47,5 +48,5 @@ func buildKeyStem(label, prefix string) string {
 
 // normalizeLabel removes differences of letter case, spacing and apostrophes.
 func normalizeLabel(label string) string {
-	return strings.ToLower(collapseSpaces(apostropheRemover.Replace(label)))
+	return strings.ToLower(whitespace.Collapse(apostropheRemover.Replace(label)))
 }

@@ -11,6 +11,8 @@ import (
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 	"golang.org/x/text/unicode/norm"
+
+	"lontar/server/internal/whitespace"
 )
 
 const (
@@ -78,7 +80,7 @@ func readRecords(text string, delimiter rune) ([]csvRecord, error) {
 			return nil, err
 		}
 		for index, cell := range cells {
-			cells[index] = collapseSpaces(cell)
+			cells[index] = whitespace.Collapse(cell)
 		}
 		if strings.Join(cells, "") != "" {
 			lineNumber, _ := reader.FieldPos(0)

@@ -34,10 +34,6 @@ func trimOptionalString(value *string) *string {
 	return new(strings.TrimSpace(*value))
 }
 
-func collapseSpaces(value string) string {
-	return strings.Join(strings.Fields(value), " ")
-}
-
 // NewText returns a text that has both languages.
 func NewText(indonesian, english string) api.LocalizedText {
 	return api.LocalizedText{ID: indonesian, En: &english}
