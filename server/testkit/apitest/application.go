@@ -60,20 +60,20 @@ func (a *Application) advanceTo(state api.State, settings applicationSettings) {
 	switch state {
 	case api.StateSubmitted:
 		a.UploadRequiredAttachments()
-		a.postAction(a.Resident, api.ActionSubmit, api.SubmitInput{ConsentAccepted: true})
+		a.PostAction(a.Resident, api.ActionSubmit, api.SubmitInput{ConsentAccepted: true})
 	case api.StateReturned:
 		a.advanceTo(api.StateSubmitted, settings)
 		a.returnItems(settings.returnedItems)
 	case api.StateResubmitted:
 		a.advanceTo(api.StateReturned, settings)
 		a.replaceReturnedAttachments()
-		a.postAction(a.Resident, api.ActionResubmit, nil)
+		a.PostAction(a.Resident, api.ActionResubmit, nil)
 	case api.StateRejected:
 		a.advanceTo(api.StateSubmitted, settings)
-		a.postAction(a.Officer, api.ActionReject, api.RejectInput{ExpectedVersion: a.Version, RejectReason: "Data tidak sesuai."})
+		a.PostAction(a.Officer, api.ActionReject, api.RejectInput{ExpectedVersion: a.Version, RejectReason: "Data tidak sesuai."})
 	case api.StateCancelled:
 		a.advanceTo(api.StateSubmitted, settings)
-		a.postAction(a.Resident, api.ActionCancel, nil)
+		a.PostAction(a.Resident, api.ActionCancel, nil)
 	case api.StateAwaitingPayment:
 		a.advanceTo(api.StateSubmitted, settings)
 		a.approveWithFee(cmp.Or(settings.fee, DefaultFee))
@@ -89,24 +89,25 @@ func (a *Application) advanceTo(state api.State, settings applicationSettings) {
 	case api.StateReadyForPickup:
 		settings.fulfilment = api.FulfilmentPickup
 		a.advanceTo(api.StatePaid, settings)
-		a.postAction(a.Officer, api.ActionPrinted, nil)
+		a.PostAction(a.Officer, api.ActionPrinted, nil)
 	case api.StateCollected:
 		a.advanceTo(api.StateReadyForPickup, settings)
-		a.postAction(a.Officer, api.ActionCollect, api.CollectInput{PickupCode: *a.GetAs(a.Resident).PickupCode})
+		a.PostAction(a.Officer, api.ActionCollect, api.CollectInput{PickupCode: *a.GetAs(a.Resident).PickupCode})
 	case api.StatePrinted:
 		settings.fulfilment = api.FulfilmentDelivery
 		a.advanceTo(api.StatePaid, settings)
-		a.postAction(a.Officer, api.ActionPrinted, nil)
+		a.PostAction(a.Officer, api.ActionPrinted, nil)
 	case api.StateDispatched:
 		a.advanceTo(api.StatePrinted, settings)
-		a.postAction(a.Officer, api.ActionDispatch, api.TrackingInput{Courier: "Pos Indonesia", TrackingNo: "P2701040001"})
+		a.PostAction(a.Officer, api.ActionDispatch, api.TrackingInput{Courier: "Pos Indonesia", TrackingNo: "P2701040001"})
 	case api.StateDelivered:
 		a.advanceTo(api.StateDispatched, settings)
-		a.postAction(a.Officer, api.ActionDeliver, nil)
+		a.PostAction(a.Officer, api.ActionDeliver, nil)
 	}
 }
 
-func (a *Application) postAction(client *Client, action api.Action, body any) {
+// PostAction performs action as client, requires success and stores the response.
+func (a *Application) PostAction(client *Client, action api.Action, body any) {
 	a.Application = Decode[api.Application](client.Post(a.GetPath(string(action)), body))
 }
 
@@ -114,7 +115,7 @@ func (a *Application) returnItems(items []string) {
 	if len(items) == 0 {
 		items = []string{"attachment:" + a.DocumentType.RequiredAttachments[0].Kind}
 	}
-	a.postAction(a.Officer, api.ActionReturn, api.ReturnInput{ExpectedVersion: a.Version, ReturnedItems: items, Note: "Mohon diperbaiki."})
+	a.PostAction(a.Officer, api.ActionReturn, api.ReturnInput{ExpectedVersion: a.Version, ReturnedItems: items, Note: "Mohon diperbaiki."})
 }
 
 func (a *Application) replaceReturnedAttachments() {
@@ -130,7 +131,7 @@ func (a *Application) approveWithFee(fee int) {
 	if fee > a.Fee {
 		input.Note = new("Denda keterlambatan.")
 	}
-	a.postAction(a.Officer, api.ActionApprove, input)
+	a.PostAction(a.Officer, api.ActionApprove, input)
 }
 
 func (a *Application) chooseFulfilment(fulfilment api.Fulfilment) {
@@ -138,5 +139,5 @@ func (a *Application) chooseFulfilment(fulfilment api.Fulfilment) {
 	if fulfilment == api.FulfilmentDelivery {
 		input.AddressID = new(a.Resident.CreateAddress().ID)
 	}
-	a.postAction(a.Resident, api.ActionFulfilment, input)
+	a.PostAction(a.Resident, api.ActionFulfilment, input)
 }
