@@ -12,6 +12,7 @@ import (
 	"lontar/server/internal/clock"
 	"lontar/server/internal/config"
 	"lontar/server/internal/database"
+	"lontar/server/internal/identifier"
 	"lontar/server/internal/server"
 )
 
@@ -26,7 +27,11 @@ func runMigrate(ctx context.Context, call invocation) error {
 }
 
 func runCreateAdmin(ctx context.Context, call invocation) error {
-	identifier, fullName := call.arguments[0], call.arguments[1]
+	typedIdentifier, fullName := call.arguments[0], call.arguments[1]
+	normalizedIdentifier, err := identifier.Normalize(typedIdentifier)
+	if err != nil {
+		return fmt.Errorf("IDENTIFIER %q is not an email address or an Indonesian mobile number", typedIdentifier)
+	}
 	db, err := openDatabase(ctx, call.environ)
 	if err != nil {
 		return err
@@ -34,9 +39,9 @@ func runCreateAdmin(ctx context.Context, call invocation) error {
 	defer db.Pool.Close()
 
 	accounts := account.Service{DB: db, Clock: clock.System{}, Logger: slog.New(slog.NewJSONHandler(call.stderr, nil))}
-	administrator, err := accounts.CreateAdministrator(ctx, identifier, fullName)
+	administrator, err := accounts.CreateAdministrator(ctx, normalizedIdentifier, fullName)
 	if err != nil {
-		return fmt.Errorf("IDENTIFIER %q, NAME %q: %w", identifier, fullName, err)
+		return fmt.Errorf("%s: %w", normalizedIdentifier, err)
 	}
 	fmt.Fprintf(call.stdout, "Created administrator %s, who signs in as %s.\n", administrator.FullName, administrator.Identifier)
 	return nil

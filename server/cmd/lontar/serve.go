@@ -3,6 +3,7 @@ package main
 import (
 	"context"
 	"crypto/tls"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -61,7 +62,11 @@ func runReplica(ctx context.Context, replica *server.Server, settings config.Lis
 	apiHandler := httpapi.RequireHTTPS(replica.Router, settings.TrustedProxies)
 	group.Go(func() error { return listener.Serve(ctx, apiSocket, apiHandler, logger) })
 	group.Go(func() error { return replica.RunBackgroundWork(ctx) })
-	return group.Wait()
+	// A signal that arrives while the background work starts is not a failure.
+	if err := group.Wait(); !errors.Is(err, context.Canceled) {
+		return err
+	}
+	return nil
 }
 
 func bindAPIAddress(settings config.Listener) (net.Listener, error) {
