@@ -1,0 +1,19 @@
+import { getErrorMessage } from '../../utils/errors';
+import { Notice } from './Notice';
+import { useAnnouncement } from './useAnnouncement';
+
+/** Shows and announces a failed request. Renders nothing without an `error`. */
+export function ErrorNotice({ error }) {
+  const message = error ? getErrorMessage(error) : null;
+  useAnnouncement(message);
+  return (
+    message && (
+      <Notice
+        role="alert"
+        tone="danger"
+        icon="alert-circle-outline"
+        message={message}
+      />
+    )
+  );
+}

@@ -1,0 +1,67 @@
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { createThemedStyles, radius, spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errors';
+import { Icon } from '../display/Icon';
+import { Row } from '../layout/Row';
+import { Text } from '../text/Text';
+
+const toastConfig = {
+  success: ({ text1, isVisible }) =>
+    isVisible && (
+      <ToastCard icon="checkmark-circle" tone="success" message={text1} />
+    ),
+  error: ({ text1, isVisible }) =>
+    isVisible && (
+      <ToastCard icon="alert-circle" tone="danger" message={text1} />
+    ),
+};
+
+/** A toast is drawn under an open Sheet, so a Sheet shows its errors with ErrorNotice. */
+export function showToast(message, type = 'success') {
+  Toast.show({ type, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error) {
+  showToast(getErrorMessage(error), 'error');
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + spacing.sm}
+      visibilityTime={3000}
+    />
+  );
+}
+
+function ToastCard({ icon, tone, message }) {
+  const styles = useStyles();
+  return (
+    <Row gap="sm" style={styles.card}>
+      <Icon name={icon} color={tone} />
+      <Text variant="bodyStrong" style={styles.message}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    // Leaves the header's buttons uncovered.
+    maxWidth: '66%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: `0 6px 20px -8px ${colors.scrim}`,
+  },
+  message: { flexShrink: 1 },
+}));

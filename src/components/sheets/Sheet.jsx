@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, radius, spacing } from '../../theme';
+import { IconButton } from '../buttons/IconButton';
+import { FadeIn } from '../feedback/FadeIn';
+import { Column } from '../layout/Column';
+import { Row } from '../layout/Row';
+import { ScrollToViewContext } from '../screen/Screen';
+import { Text } from '../text/Text';
+
+/** A modal bottom sheet, open while it is mounted. Android's back button and the scrim call `onClose`. */
+export function Sheet({ title, footer, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeAreaSpacing = {
+    marginTop: insets.top + spacing.xl,
+    paddingBottom: insets.bottom + spacing.md,
+  };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <FadeIn distance={0} style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={() => onClose()}
+        />
+        <FadeIn
+          distance={64}
+          style={[styles.sheet, safeAreaSpacing]}
+          onAccessibilityEscape={onClose}
+        >
+          <Row style={styles.gutters}>
+            <Text fill role="heading" variant="title">
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.gutters, styles.content]}
+          >
+            <ScrollToViewContext value={null}>{children}</ScrollToViewContext>
+          </ScrollView>
+          {footer && (
+            <Column gap="sm" style={styles.gutters}>
+              {footer}
+            </Column>
+          )}
+        </FadeIn>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  scrim: { backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  gutters: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md, paddingBottom: spacing.xs },
+}));

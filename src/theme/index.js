@@ -1,0 +1,4 @@
+export { getToneFill } from './colors';
+export { radius, sizes, spacing } from './metrics';
+export { createThemedStyles, ThemeProvider, useTheme } from './ThemeProvider';
+export { fontAssets, fonts, textVariants } from './typography';

@@ -1,0 +1,27 @@
+import { i18n } from '../i18n';
+import { formatCountdown } from './format';
+
+/** Translates an ApiError. Any other error gets the generic message. */
+export function getErrorMessage(error) {
+  return i18n.t([`errors.codes.${error.code}`, 'errors.codes.internal_error'], {
+    replace: {
+      ...error.params,
+      waitTime: formatCountdown(error.retryAfterSeconds ?? 0),
+    },
+  });
+}
+
+export function getFieldErrorMessage(fieldErrorCode) {
+  return i18n.t([`errors.fields.${fieldErrorCode}`, 'errors.fields.invalid']);
+}
+
+/** Shows the field errors of a 422 response beside the inputs of a react-hook-form `form`. */
+export function applyFieldErrors(form, error) {
+  Object.entries(error.fields ?? {}).forEach(([name, code], index) => {
+    form.setError(
+      name,
+      { message: getFieldErrorMessage(code) },
+      { shouldFocus: index === 0 },
+    );
+  });
+}
