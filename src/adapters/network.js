@@ -1,0 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
+
+export const network = {
+  /** Calls `onChange(isOnline)` until the returned function is called. */
+  subscribeToConnectivity(healthUrl, onChange) {
+    // Where the system reports no reachability, NetInfo would probe a third party's URL.
+    NetInfo.configure({
+      reachabilityUrl: healthUrl,
+      reachabilityMethod: 'GET',
+      reachabilityTest: async response => response.status < 500,
+    });
+    // null means "not determined yet", which counts as online.
+    return NetInfo.addEventListener(state =>
+      onChange(
+        state.isConnected !== false && state.isInternetReachable !== false,
+      ),
+    );
+  },
+};

@@ -1,0 +1,77 @@
+import { ApiError } from './ApiError';
+
+const UNAUTHORIZED_CLOSE_CODE = 4401;
+const MIN_RECONNECT_DELAY_MS = 1000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
+
+/**
+ * Keeps a WebSocket open, reconnecting with exponential backoff, until the returned function is called.
+ * `onReady` runs after each connection, when the caller must refetch what it may have missed.
+ * @param {{
+ *   api: import('./client').ApiClient,
+ *   createWebSocket: (url: string) => WebSocket,
+ *   onReady: () => void,
+ *   onUpdate: (update: { applicationId: string, version: number }) => void,
+ * }} options
+ */
+export function subscribeToUpdates({
+  api,
+  createWebSocket,
+  onReady,
+  onUpdate,
+}) {
+  const url = api.resolveUrl('/application-updates').replace(/^http/, 'ws');
+  let socket;
+  let reconnectTimer;
+  let failureCount = 0;
+  let isStopped = false;
+
+  function listenUntilClosed(accessToken) {
+    if (isStopped) return Promise.resolve();
+    return new Promise((resolve, reject) => {
+      socket = createWebSocket(url);
+      socket.onopen = () => socket.send(JSON.stringify({ accessToken }));
+      socket.onmessage = event => handleMessage(JSON.parse(event.data));
+      socket.onclose = event =>
+        event.code === UNAUTHORIZED_CLOSE_CODE
+          ? reject(new ApiError({ status: 401 }))
+          : resolve();
+    });
+  }
+
+  function handleMessage(message) {
+    if (message.ready) {
+      failureCount = 0;
+      onReady();
+    } else {
+      onUpdate(message);
+    }
+  }
+
+  function scheduleReconnect() {
+    if (isStopped) return;
+    const delayMs = Math.min(
+      MIN_RECONNECT_DELAY_MS * 2 ** failureCount,
+      MAX_RECONNECT_DELAY_MS,
+    );
+    failureCount += 1;
+    // Jitter spreads the reconnections that follow a server restart.
+    reconnectTimer = setTimeout(
+      openConnection,
+      delayMs * (0.5 + Math.random() / 2),
+    );
+  }
+
+  function openConnection() {
+    api
+      .runAuthorized(listenUntilClosed)
+      .then(scheduleReconnect, scheduleReconnect);
+  }
+
+  openConnection();
+  return () => {
+    isStopped = true;
+    clearTimeout(reconnectTimer);
+    socket?.close();
+  };
+}

@@ -1,0 +1,74 @@
+import { buildCredentials } from '../../testkit/factories';
+import { createTestRuntime } from '../../testkit/renderApp';
+import { subscribeToUpdates } from './liveUpdates';
+
+async function openSubscription() {
+  const { runtime, adapters } = await createTestRuntime({
+    routes: {
+      'POST /auth/refresh': buildCredentials({ accessToken: 'access-2' }),
+    },
+  });
+  const options = {
+    api: runtime.api,
+    createWebSocket: adapters.createWebSocket,
+    onReady: jest.fn(),
+    onUpdate: jest.fn(),
+  };
+  const getSocket = () => adapters.createWebSocket.mock.results.at(-1).value;
+  return { ...options, getSocket, unsubscribe: subscribeToUpdates(options) };
+}
+
+test('connects over WSS when the API uses HTTPS', async () => {
+  const { createWebSocket } = await openSubscription();
+  expect(createWebSocket).toHaveBeenCalledWith(
+    'wss://lontar.example/application-updates',
+  );
+});
+
+test('reports an update', async () => {
+  const { getSocket, onUpdate } = await openSubscription();
+  getSocket().onmessage({ data: '{"applicationId":"a","version":3}' });
+  expect(onUpdate).toHaveBeenCalledWith({ applicationId: 'a', version: 3 });
+});
+
+test('reports readiness after reconnecting', async () => {
+  const { createWebSocket, getSocket, onReady } = await openSubscription();
+
+  getSocket().onclose({ code: 1006 });
+  await jest.advanceTimersByTimeAsync(1000);
+  getSocket().onmessage({ data: '{"ready":true}' });
+
+  expect(createWebSocket).toHaveBeenCalledTimes(2);
+  expect(onReady).toHaveBeenCalledTimes(1);
+});
+
+test('waits longer after a second failure', async () => {
+  const { createWebSocket, getSocket } = await openSubscription();
+  getSocket().onclose({ code: 1006 });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  getSocket().onclose({ code: 1006 });
+  await jest.advanceTimersByTimeAsync(999);
+
+  expect(createWebSocket).toHaveBeenCalledTimes(2);
+});
+
+test('renews a refused token before reconnecting', async () => {
+  const { getSocket } = await openSubscription();
+
+  getSocket().onclose({ code: 4401 });
+  await jest.advanceTimersByTimeAsync(0);
+  getSocket().onopen();
+
+  expect(getSocket().send).toHaveBeenCalledWith('{"accessToken":"access-2"}');
+});
+
+test('does not reconnect after unsubscribing', async () => {
+  const { createWebSocket, getSocket, unsubscribe } = await openSubscription();
+
+  unsubscribe();
+  getSocket().onclose({ code: 1000 });
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(createWebSocket).toHaveBeenCalledTimes(1);
+});

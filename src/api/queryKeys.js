@@ -1,0 +1,14 @@
+/** Keys that more than one feature reads or invalidates. A feature appends its filters to a prefix. */
+export const queryKeys = {
+  office: ['office'],
+  profile: ['profile'],
+  documentTypes: ['documentTypes'],
+  applicationLists: ['applicationLists'],
+  applicationDetails: ['applicationDetails'],
+  queue: ['queue'],
+  notifications: ['notifications'],
+};
+
+export function getApplicationKey(applicationId) {
+  return [...queryKeys.applicationDetails, applicationId];
+}

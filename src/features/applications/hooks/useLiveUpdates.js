@@ -1,0 +1,51 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { subscribeToUpdates } from '../../../api/liveUpdates';
+import { queryKeys } from '../../../api/queryKeys';
+import { useIsForeground } from '../../../hooks/useIsForeground';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import {
+  invalidateApplication,
+  invalidateApplicationLists,
+} from '../utils/applicationCache';
+
+// Staff receive every change in the office, so a burst of updates shares one list refetch.
+const LIST_REFETCH_DELAY_MS = 400;
+
+/** Refetches applications as the server reports changes, while the app is online and in the foreground. */
+export function useLiveUpdates() {
+  const { adapters, api } = useRuntime();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (!isOnline || !isForeground) return undefined;
+    let listRefetchTimer = null;
+
+    function refetchLists() {
+      listRefetchTimer = null;
+      invalidateApplicationLists(queryClient);
+    }
+
+    const unsubscribe = subscribeToUpdates({
+      api,
+      createWebSocket: adapters.createWebSocket,
+      onReady: () => {
+        queryClient.invalidateQueries({
+          queryKey: queryKeys.applicationDetails,
+        });
+        invalidateApplicationLists(queryClient);
+      },
+      onUpdate: ({ applicationId }) => {
+        invalidateApplication(queryClient, applicationId);
+        listRefetchTimer ??= setTimeout(refetchLists, LIST_REFETCH_DELAY_MS);
+      },
+    });
+    return () => {
+      clearTimeout(listRefetchTimer);
+      unsubscribe();
+    };
+  }, [adapters, api, queryClient, isOnline, isForeground]);
+}

@@ -1,0 +1,66 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildOffice } from '../../../../testkit/factories';
+import { buildProblem, NETWORK_FAILURE } from '../../../../testkit/fakeServer';
+import { renderApp } from '../../../../testkit/renderApp';
+
+async function requestCodeWithResult(result) {
+  const { user } = await renderApp({
+    profile: null,
+    routes: { 'POST /auth/request-code': result },
+  });
+  await user.paste(screen.getByLabelText('Phone number'), '0812-0000-0001');
+  await user.press(screen.getByRole('button', { name: 'Send code' }));
+}
+
+test('leads to code entry once the code is sent', async () => {
+  await requestCodeWithResult({ resendAfterSeconds: 60 });
+  expect(await screen.findByText('Check your messages')).toBeOnTheScreen();
+});
+
+test('leads to code entry when a code was sent moments ago', async () => {
+  await requestCodeWithResult(
+    buildProblem(429, 'resend_cooldown', { headers: { 'retry-after': '41' } }),
+  );
+  expect(await screen.findByText('Resend in 0:41')).toBeOnTheScreen();
+});
+
+test('keeps the typed number when the server is unreachable', async () => {
+  await requestCodeWithResult(NETWORK_FAILURE);
+  expect(
+    await screen.findByText(/Check your connection and try again/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue(
+    '0812-0000-0001',
+  );
+});
+
+test('shows a refused number as a field error', async () => {
+  await requestCodeWithResult(buildProblem(422, 'validation_failed'));
+  expect(
+    await screen.findByText(/Enter an Indonesian mobile number/),
+  ).toBeOnTheScreen();
+});
+
+test('offers email only when the office has no SMS gateway', async () => {
+  await renderApp({
+    profile: null,
+    routes: { 'GET /office': buildOffice({ signInMethods: ['email'] }) },
+  });
+  await waitFor(() => expect(screen.queryByText('Phone number')).toBeNull());
+  expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('switches the language', async () => {
+  const { user } = await renderApp({ profile: null });
+  await user.press(screen.getByRole('button', { name: 'Language' }));
+  await user.press(screen.getByRole('radio', { name: 'Bahasa Indonesia' }));
+  expect(
+    await screen.findByRole('button', { name: 'Kirim kode' }),
+  ).toBeOnTheScreen();
+});
+
+test('opens the privacy notice, which names the office', async () => {
+  const { user } = await renderApp({ profile: null });
+  await user.press(screen.getByRole('button', { name: 'Privacy notice' }));
+  expect(await screen.findByText('Jl. Merdeka 1')).toBeOnTheScreen();
+});

@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '../../../api/queryKeys';
+import { persistedQueryOptions } from '../../../api/queryOptions';
+import { useApi } from '../../../runtime/RuntimeContext';
+import { getOffice } from '../api/catalogApi';
+
+export function useOffice() {
+  const api = useApi();
+  return useQuery({
+    ...persistedQueryOptions,
+    queryKey: queryKeys.office,
+    queryFn: () => getOffice(api),
+  });
+}

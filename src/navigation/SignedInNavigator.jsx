@@ -1,0 +1,25 @@
+import { QueryContent, Screen } from '../components';
+import { useLiveUpdates } from '../features/applications/hooks/useLiveUpdates';
+import { SignOutButton } from '../features/auth/components/SignOutButton';
+import { useLanguageSync } from '../features/preferences/hooks/useLanguageSync';
+import { useProfile } from '../features/profile/hooks/useProfile';
+import { ResidentNavigator } from './ResidentNavigator';
+import { StaffNavigator } from './StaffNavigator';
+
+export function SignedInNavigator() {
+  const profileQuery = useProfile();
+  const profile = profileQuery.data;
+  useLiveUpdates();
+  useLanguageSync();
+
+  if (!profile) {
+    const isBlocked = profileQuery.isError || profileQuery.isPaused;
+    return (
+      <Screen footer={isBlocked && <SignOutButton />}>
+        <QueryContent query={profileQuery} />
+      </Screen>
+    );
+  }
+  if (profile.role !== 'resident') return <StaffNavigator />;
+  return <ResidentNavigator />;
+}

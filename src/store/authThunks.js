@@ -1,0 +1,61 @@
+import { revokeTokens, verifyCode } from '../features/auth/api/authApi';
+import { restoreDeviceState } from './deviceState';
+import { selectUid, setSignedIn, setSignedOut } from './slices/authSlice';
+import { selectLanguage } from './slices/preferencesSlice';
+import { QUERY_CACHE_ITEM } from './userStorage';
+
+/** Loads what the phone stored. Unreadable credentials lead to the sign-in screen. */
+export const restoreApp =
+  () =>
+  async (dispatch, _getState, { credentialStore }) => {
+    await Promise.allSettled([
+      dispatch(restoreDeviceState()),
+      credentialStore.loadCredentials(),
+    ]);
+    const credentials = credentialStore.getCredentials();
+    dispatch(
+      credentials
+        ? setSignedIn(credentials.uid)
+        : setSignedOut({ hasExpired: false }),
+    );
+  };
+
+export const signInWithCode =
+  ({ identifier, code }) =>
+  async (dispatch, getState, { api, credentialStore }) => {
+    const language = selectLanguage(getState());
+    const credentials = await verifyCode(api, { identifier, code, language });
+    await credentialStore.saveCredentials(credentials);
+    dispatch(setSignedIn(credentials.uid));
+  };
+
+/** Signs out at the user's request and deletes everything that the phone holds for them. */
+export const signOut =
+  () =>
+  async (
+    dispatch,
+    _getState,
+    { adapters, api, credentialStore, userStorage },
+  ) => {
+    const credentials = credentialStore.getCredentials();
+    if (!credentials) return;
+    // Signing out must work offline; a token that is not revoked is deleted here and expires.
+    revokeTokens(api, credentials.refreshToken).catch(() => {});
+    await credentialStore.clearCredentials();
+    dispatch(setSignedOut({ hasExpired: false }));
+    await userStorage.deleteStorage(credentials.uid);
+    await adapters.downloads.deleteDownloads();
+  };
+
+/** Signs out after the server refused the refresh token. The user's drafts stay for their next sign-in. */
+export const expireSignIn =
+  () =>
+  async (dispatch, getState, { adapters, credentialStore, userStorage }) => {
+    const uid = selectUid(getState());
+    const storage = userStorage.openStorage(uid);
+    userStorage.closeStorage(uid);
+    await credentialStore.clearCredentials();
+    dispatch(setSignedOut({ hasExpired: true }));
+    await storage.removeItem(QUERY_CACHE_ITEM);
+    await adapters.downloads.deleteDownloads();
+  };

@@ -1,0 +1,20 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { createDeviceStateListener } from './deviceState';
+import { authSlice } from './slices/authSlice';
+import { clockSlice } from './slices/clockSlice';
+import { preferencesSlice } from './slices/preferencesSlice';
+
+/** The store holds client state only. Thunks receive `services` as their third argument. */
+export function createStore(services) {
+  return configureStore({
+    reducer: {
+      auth: authSlice.reducer,
+      clock: clockSlice.reducer,
+      preferences: preferencesSlice.reducer,
+    },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({ thunk: { extraArgument: services } }).prepend(
+        createDeviceStateListener().middleware,
+      ),
+  });
+}

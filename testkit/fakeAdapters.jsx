@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { TextInput } from 'react-native';
+
+export function createFakeAdapters(overrides) {
+  return {
+    createWebSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
+    crypto: fakeCrypto,
+    DatePicker: FakeDatePicker,
+    downloads: {
+      downloadAndShare: jest.fn(async () => {}),
+      deleteDownloads: jest.fn(async () => {}),
+    },
+    network: { subscribeToConnectivity: () => () => {} },
+    openSettings: jest.fn(),
+    PdfViewer: jest.fn(() => null),
+    secureStore: createFakeSecureStore(),
+    ...overrides,
+  };
+}
+
+function createFakeSecureStore() {
+  const items = new Map();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+    removeItem: async key => items.delete(key),
+  };
+}
+
+const fakeCrypto = {
+  generateId: randomUUID,
+  generateKey: async () => randomUUID(),
+  encryptText: async (text, key) => key + Buffer.from(text).toString('base64'),
+  async decryptText(ciphertext, key) {
+    if (!ciphertext.startsWith(key))
+      throw new Error('ciphertext was encrypted with another key');
+    return Buffer.from(ciphertext.slice(key.length), 'base64').toString();
+  },
+};
+
+function FakeDatePicker({ label, value, onChange, children }) {
+  return (
+    <>
+      {children}
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
+    </>
+  );
+}

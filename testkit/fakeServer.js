@@ -1,0 +1,64 @@
+import { AxiosError } from 'axios';
+
+class FailedResponse {
+  constructor(response) {
+    this.response = response;
+  }
+}
+
+/** A route result that answers with a problem document. */
+export function buildProblem(status, code, { headers = {}, ...details } = {}) {
+  return new FailedResponse({
+    status,
+    headers,
+    data: { status, code, ...details },
+  });
+}
+
+/** A route result for a request that gets no response. */
+export const NETWORK_FAILURE = new FailedResponse(undefined);
+
+/** A route result for a request that stays in flight. */
+export const PENDING_RESPONSE = new Promise(() => {});
+
+/**
+ * An axios adapter that answers from `routes`, keyed as "GET /me".
+ * A route is a response body, or a function from `{ body, params, headers }` to one.
+ */
+export function createFakeServer(initialRoutes) {
+  const routes = { ...initialRoutes };
+  const requests = [];
+
+  async function httpAdapter(config) {
+    const request = {
+      route: `${config.method.toUpperCase()} ${config.url}`,
+      body: config.data && JSON.parse(config.data),
+      params: config.params,
+      headers: config.headers,
+    };
+    requests.push(request);
+    const handler =
+      request.route in routes
+        ? routes[request.route]
+        : buildProblem(404, 'not_found');
+    const result = await (typeof handler === 'function'
+      ? handler(request)
+      : handler);
+    if (result instanceof FailedResponse) {
+      throw new AxiosError(
+        `${request.route} failed`,
+        undefined,
+        config,
+        undefined,
+        result.response,
+      );
+    }
+    return { status: 200, headers: {}, data: result, config };
+  }
+
+  return {
+    httpAdapter,
+    setRoutes: newRoutes => Object.assign(routes, newRoutes),
+    getRequests: route => requests.filter(request => request.route === route),
+  };
+}

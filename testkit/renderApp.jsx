@@ -1,0 +1,67 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, render, userEvent, waitFor } from '@testing-library/react-native';
+import { App } from '../src/App';
+import { i18n } from '../src/i18n';
+import { RootNavigator } from '../src/navigation/RootNavigator';
+import { createRuntime } from '../src/runtime/createRuntime';
+import {
+  buildCredentials,
+  buildDocumentType,
+  buildOffice,
+  buildProfile,
+} from './factories';
+import { createFakeAdapters } from './fakeAdapters';
+import { createFakeServer } from './fakeServer';
+
+/** Builds a runtime on a fake server, signed in as `profile` unless it is null. */
+export async function createTestRuntime({
+  profile = buildProfile(),
+  routes,
+  adapters,
+} = {}) {
+  const server = createFakeServer({
+    'GET /office': buildOffice(),
+    'GET /me': profile,
+    'GET /document-types': { items: [buildDocumentType()] },
+    ...routes,
+  });
+  const runtime = createRuntime({
+    apiUrl: 'https://lontar.example',
+    adapters: createFakeAdapters({
+      ...adapters,
+      httpAdapter: server.httpAdapter,
+    }),
+  });
+  if (profile)
+    await runtime.credentialStore.saveCredentials(
+      buildCredentials({ uid: profile.uid }),
+    );
+  return { runtime, server, adapters: runtime.adapters };
+}
+
+/**
+ * Renders the whole app and opens `route`, which holds the arguments of `navigate`.
+ * To simulate a restart, unmount and render again with the `adapters` that this returns.
+ */
+export async function renderApp({ route, ...runtimeOptions } = {}) {
+  await i18n.changeLanguage('en');
+  const testRuntime = await createTestRuntime(runtimeOptions);
+  const navigation = createNavigationContainerRef();
+  render(
+    <App runtime={testRuntime.runtime}>
+      <RootNavigator ref={navigation} />
+    </App>,
+  );
+  await waitFor(() => expect(navigation.isReady()).toBe(true));
+  if (route) await act(async () => navigation.navigate(...route));
+  return { ...testRuntime, navigation, user: userEvent.setup() };
+}
+
+export function setOnline(isOnline) {
+  return act(async () => onlineManager.setOnline(isOnline));
+}
+
+export function advanceTime(milliseconds) {
+  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
