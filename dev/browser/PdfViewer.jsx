@@ -1,0 +1,13 @@
+import { View } from 'react-native';
+
+export function PdfViewer({ url, style }) {
+  return (
+    <View style={style}>
+      <iframe
+        title="PDF"
+        src={`${url}#toolbar=0&view=FitH`}
+        style={{ flex: 1, border: 0 }}
+      />
+    </View>
+  );
+}

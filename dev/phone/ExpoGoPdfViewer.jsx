@@ -1,0 +1,15 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { Button, Column, Text } from '../../src/components';
+
+export function ExpoGoPdfViewer({ url, style }) {
+  return (
+    <Column align="center" justify="center" style={style}>
+      <Text color="onHeroSecondary">Expo Go has no PDF viewer.</Text>
+      <Button
+        variant="secondary"
+        label="Open in the browser"
+        onPress={() => openBrowserAsync(url)}
+      />
+    </Column>
+  );
+}
