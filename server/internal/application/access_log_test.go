@@ -1,0 +1,47 @@
+package application_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"lontar/server/api"
+	"lontar/server/testkit/apitest"
+)
+
+func listAccessLog(resident *apitest.Client) []api.AccessLogEntry {
+	return apitest.Decode[api.AccessLogPage](resident.Get("/me/access-log")).Items
+}
+
+func TestEachResponseThatShowsApplicationToStaffIsLogged(t *testing.T) {
+	t.Parallel()
+	for name, testCase := range map[string]struct {
+		state       api.State
+		sendRequest func(*apitest.Application) *apitest.Response
+	}{
+		"detail":        {api.StateSubmitted, func(a *apitest.Application) *apitest.Response { return a.Officer.Get(a.GetPath()) }},
+		"review next":   {api.StateSubmitted, func(a *apitest.Application) *apitest.Response { return requestNext(a.Officer) }},
+		"decision":      {api.StateSubmitted, func(a *apitest.Application) *apitest.Response { return sendAction(a, api.ActionApprove) }},
+		"pickup lookup": {api.StateReadyForPickup, func(a *apitest.Application) *apitest.Response { return lookUpCode(a.Officer, *a.PickupCode) }},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			application := apitest.NewServer(t).NewApplicationInState(testCase.state)
+			previousEntryCount := len(listAccessLog(application.Resident))
+
+			testCase.sendRequest(application).RequireStatus(http.StatusOK)
+
+			require.Len(t, listAccessLog(application.Resident), previousEntryCount+1)
+		})
+	}
+}
+
+func TestOwnersReadIsNotLogged(t *testing.T) {
+	t.Parallel()
+	application := apitest.NewServer(t).NewApplicationInState(api.StateSubmitted)
+
+	application.GetAs(application.Resident)
+
+	require.Empty(t, listAccessLog(application.Resident))
+}

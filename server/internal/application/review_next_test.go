@@ -1,0 +1,110 @@
+package application_test
+
+import (
+	"net/http"
+	"slices"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"lontar/server/api"
+	"lontar/server/testkit/apitest"
+)
+
+func requestNext(officer *apitest.Client) *apitest.Response {
+	return officer.Post("/queue/next", api.NextReviewInput{})
+}
+
+func TestReviewNextLeasesOldestApplication(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	oldest := newLaterApplication(server, api.StateResubmitted)
+	newLaterApplication(server, api.StateSubmitted)
+
+	next := apitest.Decode[api.Application](requestNext(oldest.Officer))
+
+	require.Equal(t, oldest.ID, next.ID)
+	require.Equal(t, oldest.Officer.Actor.UID, next.Lease.OfficerUID)
+}
+
+func TestReviewNextSkipsColleaguesLease(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	newLeasedApplication(server)
+	unleased := newLaterApplication(server, api.StateSubmitted)
+
+	require.Equal(t, unleased.ID, apitest.Decode[api.Application](requestNext(unleased.Officer)).ID)
+}
+
+func TestReviewNextReopensOwnLease(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	leased := newLeasedApplication(server)
+	newLaterApplication(server, api.StateSubmitted)
+
+	require.Equal(t, leased.ID, apitest.Decode[api.Application](requestNext(leased.Officer)).ID)
+}
+
+func TestReviewNextTakesExpiredLease(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	leased := newLeasedApplication(server)
+	server.Clock.Advance(10 * time.Minute)
+
+	require.Equal(t, leased.ID, apitest.Decode[api.Application](requestNext(server.NewUser(api.RoleOfficer))).ID)
+}
+
+func TestReviewNextAppliesQueueFilters(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	newLaterApplication(server, api.StateSubmitted, withFailedCheck(server))
+	newLaterApplication(server, api.StateSubmitted, apitest.WithDocumentCode(api.DocumentCodeKK))
+	expected := newLaterApplication(server, api.StateSubmitted, apitest.WithDocumentCode(api.DocumentCodeKK), withFailedCheck(server))
+
+	response := expected.Officer.Post("/queue/next", api.NextReviewInput{TypeID: &expected.TypeID, Flagged: new(true)})
+
+	require.Equal(t, expected.ID, apitest.Decode[api.Application](response).ID)
+}
+
+func TestReviewNextGives204WhenNothingIsWaiting(t *testing.T) {
+	t.Parallel()
+	application := apitest.NewServer(t).NewApplicationInState(api.StateReturned)
+
+	requestNext(application.Officer).RequireStatus(http.StatusNoContent)
+}
+
+func TestSixOfficersDecide300ApplicationsExactlyOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	applications := make([]*apitest.Application, 300)
+	for index := range applications {
+		applications[index] = server.NewApplicationInState(api.StateSubmitted)
+	}
+
+	decidedIDsByOfficer := make([][]uuid.UUID, 6)
+	var officers sync.WaitGroup
+	for index := range decidedIDsByOfficer {
+		officer := server.NewUser(api.RoleOfficer)
+		officers.Go(func() { decidedIDsByOfficer[index] = approveUntilQueueIsEmpty(officer) })
+	}
+	officers.Wait()
+
+	require.ElementsMatch(t, listIDs(applications), slices.Concat(decidedIDsByOfficer...))
+}
+
+// approveUntilQueueIsEmpty fails the test when a colleague has decided the leased application first.
+func approveUntilQueueIsEmpty(officer *apitest.Client) []uuid.UUID {
+	var approvedIDs []uuid.UUID
+	for {
+		response := requestNext(officer)
+		if response.Status == http.StatusNoContent {
+			return approvedIDs
+		}
+		application := &apitest.Application{Application: apitest.Decode[api.Application](response), Officer: officer}
+		performAction(application, api.ActionApprove)
+		approvedIDs = append(approvedIDs, application.ID)
+	}
+}
