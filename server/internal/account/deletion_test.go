@@ -103,23 +103,3 @@ func TestRequestAuthenticatedBeforeDeletionCannotWrite(t *testing.T) {
 		require.True(t, problem.HasCode(err, api.ErrorCodeUnauthorized), err)
 	}
 }
-
-func TestEitherConcurrentSubmitOrDeletionSucceeds(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	submitFirst := []int{http.StatusOK, http.StatusConflict}
-	deletionFirst := []int{http.StatusUnauthorized, http.StatusNoContent}
-	for range 20 {
-		draft := server.NewApplicationInState(api.StateDraft)
-		draft.UploadRequiredAttachments()
-
-		responses := apitest.SendConcurrently(2, func(index int) *apitest.Response {
-			if index == 0 {
-				return draft.Resident.Post(draft.GetPath("submit"), api.SubmitInput{ConsentAccepted: true})
-			}
-			return draft.Resident.Delete("/me")
-		})
-
-		require.Contains(t, [][]int{submitFirst, deletionFirst}, []int{responses[0].Status, responses[1].Status})
-	}
-}

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"crypto/rand"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -44,7 +45,7 @@ func (h *Handlers) recoverPanics(next http.Handler) http.Handler {
 		defer func() {
 			recovered := recover()
 			// net/http closes the connection when it recovers this value.
-			if recovered == http.ErrAbortHandler {
+			if err, ok := recovered.(error); ok && errors.Is(err, http.ErrAbortHandler) {
 				panic(recovered)
 			}
 			if recovered != nil {
