@@ -26,13 +26,18 @@ func FormatRupiah(amount int) string {
 	return message.NewPrinter(textlanguage.Indonesian).Sprintf("Rp%d", amount)
 }
 
-// FormatDateTime returns timestamp in its own time zone, as "4 Januari 2027, 09:00 WIB".
-func FormatDateTime(timestamp time.Time, language api.Language) string {
+// FormatDate returns the date of timestamp in its own time zone, as "4 Januari 2027".
+func FormatDate(timestamp time.Time, language api.Language) string {
 	monthName := indonesianMonthNames[timestamp.Month()-1]
 	if language == api.LanguageEn {
 		monthName = timestamp.Month().String()
 	}
-	return fmt.Sprintf("%d %s %s", timestamp.Day(), monthName, timestamp.Format("2006, 15:04 MST"))
+	return fmt.Sprintf("%d %s %d", timestamp.Day(), monthName, timestamp.Year())
+}
+
+// FormatDateTime returns timestamp in its own time zone, as "4 Januari 2027, 09:00 WIB".
+func FormatDateTime(timestamp time.Time, language api.Language) string {
+	return FormatDate(timestamp, language) + timestamp.Format(", 15:04 MST")
 }
 
 // FormatOpeningHours returns one line, such as "Senin–Kamis 08:00–15:00", for each run of

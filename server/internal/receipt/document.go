@@ -36,6 +36,8 @@ func renderDocument(application api.Application, office catalog.Office, language
 	d.drawHeader()
 	if application.PickupCode != nil {
 		d.drawPickupTicket(*application.PickupCode)
+	} else if application.State != api.StateRejected && application.State != api.StateCancelled {
+		d.drawProgressSection()
 	}
 	d.drawApplicationSection()
 	if application.DeliveryAddress != nil {

@@ -7,7 +7,7 @@ import (
 
 const (
 	columnCount = 3
-	columnGap   = 16.0
+	columnGap   = 12.0
 	columnWidth = (contentWidth - (columnCount-1)*columnGap) / columnCount
 	rowGap      = 10.0
 )
@@ -25,7 +25,7 @@ func (c *canvas) drawSectionHeading(heading string, firstBlockHeight float64) {
 	c.y += headingHeight
 }
 
-// drawFieldSection draws rows of up to columnCount fields under heading.
+// drawFieldSection draws rows of up to columnCount fields under heading, without the empty fields.
 func (c *canvas) drawFieldSection(heading string, valueStyle textStyle, rows ...[]field) {
 	c.drawSectionHeading(heading, styleCaption.lineHeight+valueStyle.lineHeight)
 	for _, fields := range rows {

@@ -15,12 +15,13 @@ const (
 func (d document) drawHeader() {
 	const letterheadX = margin + logoSize + 8
 	regencyStyle, officeStyle := styleOverline.withColor(colorGold), styleBody.withColor(colorHeroSecondary)
-	regencyLines := d.wrapText(strings.ToUpper(d.localizeText(d.office.Regency)), regencyStyle, contentRight-letterheadX)
-	officeLines := d.wrapText(d.localizeText(d.office.Name), officeStyle, contentRight-letterheadX)
+	regencyName, officeName := normalizeText(d.localizeText(d.office.Regency)), normalizeText(d.localizeText(d.office.Name))
+	regencyLines := d.wrapText(strings.ToUpper(regencyName), regencyStyle, contentRight-letterheadX)
+	officeLines := d.wrapText(officeName, officeStyle, contentRight-letterheadX)
 
 	officeTop := headerPadding + 4 + float64(len(regencyLines))*regencyStyle.lineHeight
 	titleTop := officeTop + float64(len(officeLines))*officeStyle.lineHeight + letterheadGap
-	referenceTop := titleTop + styleTitle.lineHeight + 4
+	referenceTop := titleTop + styleTitle.lineHeight + 7
 	bottom := referenceTop + styleReference.lineHeight + letterheadGap
 
 	d.fillRectangle(rectangle{0, 0, pageWidth, bottom}, 0, colorNavy)

@@ -7,6 +7,9 @@ type labels struct {
 	title, titleAccent string
 	states             map[api.State]string
 
+	progressHeading string
+	steps           [len(stepCompletionStates)]string
+
 	pickupHeading, pickupInstruction string
 
 	applicationHeading, applicantName, nik, villageAndDistrict string
@@ -18,7 +21,7 @@ type labels struct {
 	paymentHeading, fee, free                            string
 	feeUnconfirmed, feeUnpaid, feePaid, feeZero, feeVoid feeLabel
 	paymentStatuses                                      map[api.PaymentStatus]string
-	paymentDetailsFormat, refundDetailsFormat            string
+	paymentDetailsFormat, refundedAtFormat               string
 
 	officeHeading, openingHours, contact string
 

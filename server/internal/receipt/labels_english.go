@@ -20,6 +20,9 @@ var englishLabels = labels{
 		api.StateCancelled:       "Cancelled",
 	},
 
+	progressHeading: "Progress",
+	steps:           [...]string{"Submission", "Verification", "Payment", "Printing", "Handover"},
+
 	pickupHeading:     "Pickup code",
 	pickupInstruction: "Show this code and your ID at the counter.\nIt works once, so keep it safe.",
 
@@ -60,7 +63,7 @@ var englishLabels = labels{
 		api.PaymentStatusRefunded:  "Refunded",
 	},
 	paymentDetailsFormat: "%s · Transaction %s",
-	refundDetailsFormat:  "Refunded on %s · %s",
+	refundedAtFormat:     "Refunded on %s",
 
 	officeHeading: "Office",
 	openingHours:  "Opening hours",

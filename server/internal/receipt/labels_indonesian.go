@@ -20,6 +20,9 @@ var indonesianLabels = labels{
 		api.StateCancelled:       "Dibatalkan",
 	},
 
+	progressHeading: "Tahapan",
+	steps:           [...]string{"Pengajuan", "Verifikasi", "Pembayaran", "Pencetakan", "Penyerahan"},
+
 	pickupHeading:     "Kode pengambilan",
 	pickupInstruction: "Tunjukkan kode ini dan identitas Anda di loket.\nKode hanya berlaku sekali, jadi simpan dengan aman.",
 
@@ -60,7 +63,7 @@ var indonesianLabels = labels{
 		api.PaymentStatusRefunded:  "Dana sudah dikembalikan",
 	},
 	paymentDetailsFormat: "%s · No. transaksi %s",
-	refundDetailsFormat:  "Dikembalikan pada %s · %s",
+	refundedAtFormat:     "Dikembalikan pada %s",
 
 	officeHeading: "Kantor pelayanan",
 	openingHours:  "Jam pelayanan",

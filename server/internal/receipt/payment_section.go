@@ -59,7 +59,7 @@ func (d document) drawFeeCard(summary feeSummary) {
 
 	chipTop := d.y + 13
 	titleEndX := d.drawText(d.labels.fee, styleValue, left, chipTop+(styleChip.lineHeight-styleValue.lineHeight)/2)
-	d.drawChip(summary.status, summary.tone, titleEndX+8, chipTop)
+	d.drawChip(summary.status, tone{text: summary.tone.text, fill: colorWhite}, titleEndX+8, chipTop)
 	d.drawText(summary.explanation, styleCaption, left, chipTop+styleChip.lineHeight+3)
 	d.drawRightAlignedText(summary.amount, styleAmount, contentRight-cardPadding, d.y+(feeCardHeight-styleAmount.lineHeight)/2)
 	d.y += feeCardHeight + rowGap
@@ -69,7 +69,9 @@ func (d document) drawPayment(payment api.Payment, paymentTone tone) {
 	const left, right = margin + cardPadding, contentRight - cardPadding
 	details := fmt.Sprintf(d.labels.paymentDetailsFormat, d.formatTime(*cmp.Or(payment.PaidAt, &payment.CreatedAt)), payment.ProviderRef)
 	if payment.RefundedAt != nil {
-		details += "\n" + fmt.Sprintf(d.labels.refundDetailsFormat, d.formatTime(*payment.RefundedAt), getOptionalText(payment.RefundNote))
+		details += "\n" + fmt.Sprintf(d.labels.refundedAtFormat, d.formatTime(*payment.RefundedAt))
+		// Without its line breaks, the longest note fits one page.
+		details += "\n" + normalizeText(getOptionalText(payment.RefundNote))
 	}
 	lines := d.wrapText(details, styleCaption, right-left)
 

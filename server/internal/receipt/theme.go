@@ -60,7 +60,7 @@ var (
 	stylePickupCode  = textStyle{font: fontSemiBold, size: 28, lineHeight: 36, letterSpacing: 3, color: colorNavy}
 	styleAmount      = textStyle{font: fontSemiBold, size: 22, lineHeight: 28, letterSpacing: -0.3, color: colorAccent}
 	styleReference   = textStyle{font: fontSemiBold, size: 14, lineHeight: 20, letterSpacing: 0.8, color: colorWhite}
-	styleValue       = textStyle{font: fontSemiBold, size: 10.5, lineHeight: 15, color: colorNavy}
+	styleValue       = textStyle{font: fontSemiBold, size: 10, lineHeight: 15, color: colorNavy}
 	styleBody        = textStyle{font: fontRegular, size: 9.5, lineHeight: 14, color: colorNavy}
 	styleCaption     = textStyle{font: fontRegular, size: 8.5, lineHeight: 13, color: colorSecondary}
 	styleOverline    = textStyle{font: fontSemiBold, size: 8.5, lineHeight: 13, letterSpacing: 1.1, color: colorSecondary}

@@ -1,0 +1,84 @@
+package receipt_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"lontar/server/api"
+	"lontar/server/testkit/apitest"
+)
+
+func submitAs(server *apitest.Server, fullName string) *apitest.Application {
+	resident := server.NewResident(func(profile *api.ProfileInput) { profile.FullName = fullName })
+	return server.NewApplicationInState(api.StateSubmitted, apitest.WithResident(resident))
+}
+
+func requireTextInsideMargins(t *testing.T, content []byte) {
+	t.Helper()
+	const rightMarginX, bottomMarginY = 552.0, 20.0
+	textBounds := listTextBounds(t, content)
+	require.NotEmpty(t, textBounds)
+	for _, bounds := range textBounds {
+		require.Less(t, bounds.Right, rightMarginX)
+		require.Greater(t, bounds.Bottom, bottomMarginY)
+	}
+}
+
+func TestNameIsUnchanged(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, fullName := range []string{"Nur'aini Contoh", "Nur\u2019aini Contoh", "Désirée Nguyễn, S.Pd.", `Ani (Tj) \ <b> 100%s`} {
+		require.Contains(t, readEnglishReceipt(t, submitAs(server, fullName)), fullName)
+	}
+}
+
+func TestCombiningAccentIsComposed(t *testing.T) {
+	t.Parallel()
+	require.Contains(t, readEnglishReceipt(t, submitAs(apitest.NewServer(t), "Andre\u0301 Contoh")), "Andr\u00e9 Contoh")
+}
+
+func TestCharacterMissingFromFontIsDrawnAsPlaceholder(t *testing.T) {
+	t.Parallel()
+	require.Contains(t, readEnglishReceipt(t, submitAs(apitest.NewServer(t), "Siti 🌸\uFE0F Contoh")), "Siti □ Contoh")
+}
+
+func TestLongestNameLosesNoCharacter(t *testing.T) {
+	t.Parallel()
+	text := readEnglishReceipt(t, submitAs(apitest.NewServer(t), strings.Repeat("Ŵ", 500)))
+
+	require.Equal(t, 500, strings.Count(text, "Ŵ"))
+}
+
+func TestLongestValuesStayInsideMargins(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	longText := strings.Repeat("W", 500)
+	saveOffice(server, func(office *api.OfficeInput) {
+		office.Name.ID, office.Regency.ID, office.Address, office.Phone = longText, longText, longText, &longText
+	})
+
+	requireTextInsideMargins(t, downloadEnglishReceipt(submitAs(server, longText)))
+}
+
+func TestRefundNoteWithManyLinesStaysInsideMargins(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	application, refundDue := newApplicationWithRefundDue(t, server)
+	input := api.RefundInput{Note: strings.Repeat("W\n", 500)}
+	server.NewUser(api.RoleAdmin).Post("/payments/"+refundDue.ID.String()+"/refund", input).RequireStatus(http.StatusOK)
+
+	requireTextInsideMargins(t, downloadEnglishReceipt(application))
+}
+
+func TestPaidReceiptFitsOnePage(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, state := range []api.State{api.StateReadyForPickup, api.StateDelivered} {
+		application := server.NewApplicationInState(state, apitest.WithFee(25_000), apitest.WithDocumentCode(api.DocumentCodeKIA))
+
+		require.Contains(t, readEnglishReceipt(t, application), "Page 1 of 1")
+	}
+}
