@@ -54,7 +54,7 @@ func run() error {
 	dev.logger.Info("Lontar dev server is listening", "address", socket.Addr())
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return dev.RunBackgroundWork(ctx) })
-	group.Go(func() error { return listener.Serve(ctx, socket, dev.Router, dev.logger) })
+	group.Go(func() error { return listener.Serve(ctx, socket, dev, dev.logger) })
 	return group.Wait()
 }
 

@@ -9,6 +9,12 @@ import (
 	"lontar/server/internal/identifier"
 )
 
+// ServeHTTP takes the Date header from the dev clock, because the app derives its edit times from it.
+func (s *devServer) ServeHTTP(w http.ResponseWriter, r *http.Request) {
+	w.Header().Set("Date", s.clock.Now().Format(http.TimeFormat))
+	s.Router.ServeHTTP(w, r)
+}
+
 func (s *devServer) addRoutes() {
 	s.Router.Get("/dev/codes", s.getLatestCode)
 	s.Router.Post("/dev/clock", s.advanceClock)

@@ -56,6 +56,9 @@ func Load(ctx context.Context, deps server.Dependencies) error {
 			return fmt.Errorf("advance %s of %s: %w", event.run.documentType.Name.ID, event.run.resident.fullName, err)
 		}
 	}
+	if err := l.markOldNotificationsRead(ctx, residents["resident"].actor); err != nil {
+		return err
+	}
 	return deleteNotificationJobs(ctx, deps.DB)
 }
 
@@ -72,6 +75,15 @@ func newLoader(deps server.Dependencies, startTime time.Time) (*loader, error) {
 	var err error
 	l.Server, err = server.New(deps)
 	return l, err
+}
+
+func (l *loader) markOldNotificationsRead(ctx context.Context, actor auth.Actor) error {
+	const unreadCount = 2
+	inbox, err := l.Notifications.ListNotifications(ctx, actor, api.ListNotificationsParams{})
+	if err != nil {
+		return err
+	}
+	return l.Notifications.MarkNotificationsRead(ctx, actor, api.NotificationReadInput{LastID: inbox.Items[unreadCount].ID})
 }
 
 // deleteNotificationJobs keeps the messages about past events out of the dev server's log.
