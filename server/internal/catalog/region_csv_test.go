@@ -77,3 +77,11 @@ func TestImportNamesTheLineAndTheFaultOfARow(t *testing.T) {
 		assert.ErrorContains(t, importRegions(t, server, regionsCSV+"\n"+row), "line 6: "+expectedCause)
 	}
 }
+
+func TestImportRefusesMoreVillagesThanARegencyHas(t *testing.T) {
+	t.Parallel()
+
+	err := importRegions(t, apitest.NewServer(t), regionsHeader+strings.Repeat(regionsBody, 667))
+
+	assert.ErrorContains(t, err, "file has 2001 villages")
+}

@@ -7,6 +7,9 @@ import (
 	"unicode/utf8"
 )
 
+// maxVillageCount is well above any regency's, and bounds the pairwise comparison of rows.
+const maxVillageCount = 2000
+
 type valueFormat struct {
 	pattern     *regexp.Regexp
 	description string
@@ -33,11 +36,13 @@ var (
 
 // validateRegionRows returns an error that names the first faulty line.
 func validateRegionRows(rows []regionRow) error {
+	if len(rows) > maxVillageCount {
+		return fmt.Errorf("file has %d villages, expected those of one regency (at most %d)", len(rows), maxVillageCount)
+	}
 	for index, row := range rows {
 		if err := validateRegionValues(row); err != nil {
 			return fmt.Errorf("line %d: %w", row.lineNumber, err)
 		}
-		// A regency has under 1,000 villages, so a pairwise comparison is fast enough.
 		for _, earlierRow := range rows[:index] {
 			if err := validateRegionPair(row, earlierRow); err != nil {
 				return fmt.Errorf("line %d: %w on line %d", row.lineNumber, err, earlierRow.lineNumber)
