@@ -1,5 +1,4 @@
--- Each figure of the office report reads one index range, so its cost depends on the period and
--- not on the size of the table.
+-- With these, the cost of the office report depends on its period and not on the size of the tables.
 CREATE INDEX applications_by_ready_time ON applications (ready_at) INCLUDE (submitted_at, due_at)
     WHERE ready_at IS NOT NULL;
 CREATE INDEX applications_backlog ON applications (state) WHERE is_open;

@@ -27,8 +27,8 @@ type exporter struct {
 }
 
 // ExportOfficeReport returns an XLSX file in actor's language, with a period's figures, applications
-// and payments. The file leaves the server's access log, so it holds no applicant data, form value
-// or officer's note.
+// and payments. Reads of a downloaded file cannot be logged, so it holds no applicant data, form
+// value or officer's note.
 func (s *Service) ExportOfficeReport(ctx context.Context, actor auth.Actor, periodName api.ReportPeriod) (*bytes.Buffer, error) {
 	exporter, err := s.newExporter(ctx, actor, periodName)
 	if err != nil {

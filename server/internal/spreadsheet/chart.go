@@ -6,23 +6,26 @@ import (
 	"github.com/xuri/excelize/v2"
 )
 
-// chartRowCount is the number of rows of default height that a chart covers, with a margin.
-const chartRowCount = 16
+// chartAnchorCell is to the right of the sections, so the chart is visible without scrolling.
+const chartAnchorCell = "D5"
 
 var seriesColors = []string{"0F6B8C", "C99A1E"}
 
-// addChart draws section at topRowNumber. The section's heading row must be chartRowCount below it.
-func (w *Workbook) addChart(sheetName string, section Section, topRowNumber int) error {
-	headingRowNumber := topRowNumber + chartRowCount
+// addChart draws section, whose heading is in row headingRowNumber.
+func (w *Workbook) addChart(sheetName string, section Section, headingRowNumber int) error {
 	formatValueRange := func(column rune) string {
 		return fmt.Sprintf("'%s'!$%c$%d:$%c$%d", sheetName, column, headingRowNumber+1, column, headingRowNumber+len(section.Rows))
 	}
+	axisFont := excelize.Font{Color: colorGrey}
+	labelFormat := excelize.ChartNumFmt{CustomNumFmt: string(section.Rows[0][0].Format)}
 	chart := &excelize.Chart{
 		Type:       excelize.Col,
-		Dimension:  excelize.ChartDimension{Width: 600, Height: 280},
+		Dimension:  excelize.ChartDimension{Width: 600, Height: 340},
+		Format:     excelize.GraphicOptions{OffsetX: 16},
 		Legend:     excelize.ChartLegend{Position: "top"},
 		VaryColors: new(false),
-		YAxis:      excelize.ChartAxis{MajorGridLines: true},
+		XAxis:      excelize.ChartAxis{Font: axisFont, NumFmt: labelFormat},
+		YAxis:      excelize.ChartAxis{Font: axisFont, MajorGridLines: true},
 	}
 	for index := range section.Headings[1:] {
 		column := 'B' + rune(index)
@@ -33,5 +36,5 @@ func (w *Workbook) addChart(sheetName string, section Section, topRowNumber int)
 			Fill:       newSolidFill(seriesColors[index%len(seriesColors)]),
 		})
 	}
-	return w.file.AddChart(sheetName, fmt.Sprint("A", topRowNumber), chart)
+	return w.file.AddChart(sheetName, chartAnchorCell, chart)
 }

@@ -22,6 +22,7 @@ const (
 )
 
 const (
+	fontFamily  = "Calibri"
 	colorNavy   = "0B1B32"
 	colorWhite  = "FFFFFF"
 	colorGrey   = "5B616B"
@@ -55,8 +56,8 @@ func registerStyles(file *excelize.File) (styleIDs, error) {
 	}
 
 	styles := styleIDs{
-		title:           registerStyle(excelize.Style{Font: &excelize.Font{Size: 18, Bold: true, Color: colorNavy}}),
-		subtitle:        registerStyle(excelize.Style{Font: &excelize.Font{Color: colorGrey}}),
+		title:           registerStyle(excelize.Style{Font: &excelize.Font{Family: fontFamily, Size: 18, Bold: true, Color: colorNavy}}),
+		subtitle:        registerStyle(excelize.Style{Font: &excelize.Font{Family: fontFamily, Size: 11, Color: colorGrey}}),
 		byFormat:        map[Format]int{},
 		headingByFormat: map[Format]int{},
 	}
@@ -68,7 +69,7 @@ func registerStyles(file *excelize.File) (styleIDs, error) {
 			Border:       []excelize.Border{{Type: "bottom", Style: 1, Color: colorBorder}},
 		})
 		styles.headingByFormat[format] = registerStyle(excelize.Style{
-			Font:      &excelize.Font{Bold: true, Color: colorWhite},
+			Font:      &excelize.Font{Family: fontFamily, Size: 11, Bold: true, Color: colorWhite},
 			Fill:      newSolidFill(colorNavy),
 			Alignment: alignment,
 		})

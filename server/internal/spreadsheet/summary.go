@@ -19,7 +19,7 @@ type Summary struct {
 type Section struct {
 	Headings []string
 	Rows     [][]Cell
-	// HasChart draws the other columns as a column chart above the section.
+	// HasChart draws the other columns as a column chart. At most one section may set it.
 	HasChart bool
 }
 
@@ -34,7 +34,7 @@ func (w *Workbook) WriteSummary(summary Summary) error {
 	err := errors.Join(
 		w.file.SetSheetName(w.file.GetSheetName(0), summary.SheetName),
 		w.file.SetSheetView(summary.SheetName, 0, &excelize.ViewOptions{ShowGridLines: new(false)}),
-		w.file.SetColWidth(summary.SheetName, "A", "A", 44),
+		w.file.SetColWidth(summary.SheetName, "A", "A", 40),
 		w.file.SetColWidth(summary.SheetName, "B", "C", 20),
 		w.fitToPageWidth(summary.SheetName, "portrait"),
 	)
@@ -55,7 +55,6 @@ func (w *Workbook) WriteSummary(summary Summary) error {
 			if err := w.addChart(summary.SheetName, section, len(rows)+1); err != nil {
 				return err
 			}
-			rows = append(rows, make([][]any, chartRowCount)...)
 		}
 		rows = append(rows, w.buildSectionRows(section)...)
 	}

@@ -53,7 +53,7 @@ func TestTableFreezesItsHeadingRow(t *testing.T) {
 func TestTableContinuesOnANewSheetAtTheRowLimit(t *testing.T) {
 	t.Parallel()
 	values := make([]any, excelize.TotalRows)
-	values[len(values)-2], values[len(values)-1] = "last of the first sheet", "first of the second sheet"
+	values[len(values)-1] = "first of the second sheet"
 
 	file := writeColumn(t, spreadsheet.FormatText, values...)
 
