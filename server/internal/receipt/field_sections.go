@@ -8,6 +8,7 @@ import (
 	"lontar/server/api"
 	"lontar/server/internal/catalog"
 	"lontar/server/internal/locale"
+	"lontar/server/internal/wording"
 )
 
 func (d document) drawApplicationSection() {
@@ -20,7 +21,7 @@ func (d document) drawApplicationSection() {
 		},
 		[]field{
 			{d.labels.documentType, d.localizeText(d.application.DocumentType.Name)},
-			{d.labels.reason, d.labels.reasons[d.application.Reason]},
+			{d.labels.reason, d.localizeText(wording.ReasonNames[d.application.Reason])},
 			{d.labels.submittedAt, d.formatTime(*d.application.SubmittedAt)},
 		},
 		[]field{

@@ -5,7 +5,6 @@ import "lontar/server/api"
 // labels is every fixed text of a receipt in one language.
 type labels struct {
 	title, titleAccent string
-	states             map[api.State]string
 
 	progressHeading string
 	steps           [len(stepCompletionStates)]string
@@ -14,7 +13,6 @@ type labels struct {
 
 	applicationHeading, applicantName, nik, villageAndDistrict string
 	documentType, reason, submittedAt, childName, attachments  string
-	reasons                                                    map[api.Reason]string
 
 	deliveryHeading, recipient, address, courier, trackingNumber string
 

@@ -5,20 +5,6 @@ import "lontar/server/api"
 var englishLabels = labels{
 	title:       "Application",
 	titleAccent: "receipt",
-	states: map[api.State]string{
-		api.StateSubmitted:       "Submitted",
-		api.StateReturned:        "Returned",
-		api.StateResubmitted:     "Resubmitted",
-		api.StateAwaitingPayment: "Awaiting payment",
-		api.StatePaid:            "Paid",
-		api.StatePrinted:         "Printed",
-		api.StateReadyForPickup:  "Ready for pickup",
-		api.StateDispatched:      "Dispatched",
-		api.StateCollected:       "Collected",
-		api.StateDelivered:       "Delivered",
-		api.StateRejected:        "Rejected",
-		api.StateCancelled:       "Cancelled",
-	},
 
 	progressHeading: "Progress",
 	steps:           [...]string{"Submission", "Verification", "Payment", "Printing", "Handover"},
@@ -35,12 +21,6 @@ var englishLabels = labels{
 	submittedAt:        "Submitted on",
 	childName:          "Child’s name",
 	attachments:        "Attachments received",
-	reasons: map[api.Reason]string{
-		api.ReasonNew:       "New",
-		api.ReasonAmendment: "Amendment",
-		api.ReasonLost:      "Lost",
-		api.ReasonDamaged:   "Damaged",
-	},
 
 	deliveryHeading: "Delivery",
 	recipient:       "Recipient",

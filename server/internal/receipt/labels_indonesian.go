@@ -5,20 +5,6 @@ import "lontar/server/api"
 var indonesianLabels = labels{
 	title:       "Tanda bukti",
 	titleAccent: "permohonan",
-	states: map[api.State]string{
-		api.StateSubmitted:       "Menunggu Verifikasi",
-		api.StateReturned:        "Perlu Perbaikan",
-		api.StateResubmitted:     "Diajukan Ulang",
-		api.StateAwaitingPayment: "Menunggu Pembayaran",
-		api.StatePaid:            "Sedang Diproses",
-		api.StatePrinted:         "Sudah Dicetak",
-		api.StateReadyForPickup:  "Siap Diambil",
-		api.StateDispatched:      "Dalam Pengiriman",
-		api.StateCollected:       "Sudah Diambil",
-		api.StateDelivered:       "Diterima Pemohon",
-		api.StateRejected:        "Ditolak",
-		api.StateCancelled:       "Dibatalkan",
-	},
 
 	progressHeading: "Tahapan",
 	steps:           [...]string{"Pengajuan", "Verifikasi", "Pembayaran", "Pencetakan", "Penyerahan"},
@@ -35,12 +21,6 @@ var indonesianLabels = labels{
 	submittedAt:        "Diajukan pada",
 	childName:          "Nama anak",
 	attachments:        "Lampiran yang diterima",
-	reasons: map[api.Reason]string{
-		api.ReasonNew:       "Baru",
-		api.ReasonAmendment: "Perubahan Data",
-		api.ReasonLost:      "Hilang",
-		api.ReasonDamaged:   "Rusak",
-	},
 
 	deliveryHeading: "Pengiriman",
 	recipient:       "Penerima",
