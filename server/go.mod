@@ -3,7 +3,6 @@ module lontar/server
 go 1.26.8
 
 require (
-	codeberg.org/go-pdf/fpdf v0.12.0
 	git.sr.ht/~sbinet/gg v0.8.0
 	github.com/aws/aws-sdk-go-v2 v1.52.1
 	github.com/aws/aws-sdk-go-v2/credentials v1.22.9

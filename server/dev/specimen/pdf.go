@@ -1,10 +1,6 @@
 package specimen
 
-import (
-	"bytes"
-
-	"codeberg.org/go-pdf/fpdf"
-)
+import "github.com/signintech/gopdf"
 
 // RenderPDF returns one A4 page with the document's image, as a scanner makes it.
 func (d Document) RenderPDF() ([]byte, error) {
@@ -15,15 +11,16 @@ func (d Document) RenderPDF() ([]byte, error) {
 	if err != nil {
 		return nil, err
 	}
+	pageImage, err := gopdf.ImageHolderByBytes(scan)
+	if err != nil {
+		return nil, err
+	}
 
-	pdf := fpdf.New(fpdf.OrientationPortrait, fpdf.UnitMillimeter, fpdf.PageSizeA4, "")
+	var pdf gopdf.GoPdf
+	pdf.Start(gopdf.Config{PageSize: *gopdf.PageSizeA4})
 	pdf.AddPage()
-	pageWidth, pageHeight := pdf.GetPageSize()
-	options := fpdf.ImageOptions{ImageType: "JPEG"}
-	pdf.RegisterImageOptionsReader("scan", options, bytes.NewReader(scan))
-	pdf.ImageOptions("scan", 0, 0, pageWidth, pageHeight, false, options, 0, "")
-
-	var output bytes.Buffer
-	err = pdf.Output(&output)
-	return output.Bytes(), err
+	if err := pdf.ImageByHolder(pageImage, 0, 0, gopdf.PageSizeA4); err != nil {
+		return nil, err
+	}
+	return pdf.GetBytesPdfReturnErr()
 }
