@@ -40,7 +40,6 @@ type Services struct {
 
 // Handlers implements api.StrictServerInterface, with one file per resource.
 type Handlers struct {
-	api.StrictServerInterface
 	Services
 	Logger *slog.Logger
 	// AllowedOrigins enables CORS for these origins. Phones need none.
