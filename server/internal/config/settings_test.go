@@ -3,9 +3,11 @@ package config_test
 import (
 	"encoding/base64"
 	"net/netip"
+	"os"
 	"strings"
 	"testing"
 
+	"github.com/caarlos0/env/v11"
 	"github.com/stretchr/testify/require"
 
 	"lontar/server/internal/config"
@@ -108,4 +110,18 @@ func TestErrorDoesNotQuoteEncryptionKey(t *testing.T) {
 
 	require.Error(t, err)
 	require.NotContains(t, err.Error(), encodedKey)
+}
+
+func TestDeploymentGuideListsEveryVariable(t *testing.T) {
+	t.Parallel()
+	guide, err := os.ReadFile("../../../docs/deployment.md")
+	require.NoError(t, err)
+
+	for _, settings := range []any{&config.Serve{}, &config.S3{}, &config.Kannel{}, &config.SNAP{}} {
+		fields, err := env.GetFieldParams(settings)
+		require.NoError(t, err)
+		for _, field := range fields {
+			require.True(t, strings.Contains(string(guide), "`"+field.Key+"`"), "%s is not documented", field.Key)
+		}
+	}
 }
