@@ -2,7 +2,14 @@ import { revokeTokens, verifyCode } from '../features/auth/api/authApi';
 import { restoreDeviceState } from './deviceState';
 import { selectUid, setSignedIn, setSignedOut } from './slices/authSlice';
 import { selectLanguage } from './slices/preferencesSlice';
+import { restoreUserState } from './userState';
 import { QUERY_CACHE_ITEM } from './userStorage';
+
+// The user slices load first, so that no screen can overwrite what was saved.
+const completeSignIn = uid => async dispatch => {
+  await dispatch(restoreUserState(uid));
+  dispatch(setSignedIn(uid));
+};
 
 /** Loads what the phone stored. Unreadable credentials lead to the sign-in screen. */
 export const restoreApp =
@@ -13,9 +20,9 @@ export const restoreApp =
       credentialStore.loadCredentials(),
     ]);
     const credentials = credentialStore.getCredentials();
-    dispatch(
+    await dispatch(
       credentials
-        ? setSignedIn(credentials.uid)
+        ? completeSignIn(credentials.uid)
         : setSignedOut({ hasExpired: false }),
     );
   };
@@ -26,7 +33,7 @@ export const signInWithCode =
     const language = selectLanguage(getState());
     const credentials = await verifyCode(api, { identifier, code, language });
     await credentialStore.saveCredentials(credentials);
-    dispatch(setSignedIn(credentials.uid));
+    await dispatch(completeSignIn(credentials.uid));
   };
 
 /** Signs out at the user's request and deletes everything that the phone holds for them. */

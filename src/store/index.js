@@ -3,6 +3,7 @@ import { createDeviceStateListener } from './deviceState';
 import { authSlice } from './slices/authSlice';
 import { clockSlice } from './slices/clockSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
+import { createUserStateListener, userReducers } from './userState';
 
 /** The store holds client state only. Thunks receive `services` as their third argument. */
 export function createStore(services) {
@@ -11,10 +12,12 @@ export function createStore(services) {
       auth: authSlice.reducer,
       clock: clockSlice.reducer,
       preferences: preferencesSlice.reducer,
+      ...userReducers,
     },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({ thunk: { extraArgument: services } }).prepend(
         createDeviceStateListener().middleware,
+        createUserStateListener(services.userStorage).middleware,
       ),
   });
 }

@@ -1,6 +1,7 @@
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
+import { isValid } from 'date-fns/isValid';
 import { enGB } from 'date-fns/locale/en-GB';
 import { id } from 'date-fns/locale/id';
 import { parseISO } from 'date-fns/parseISO';
@@ -33,6 +34,11 @@ export function formatShortDate(isoText) {
 /** 5 Jan, 09:12 */
 export function formatDateTime(isoText) {
   return `${formatShortDate(isoText)}, ${formatWithPattern(isoText, 'HH:mm')}`;
+}
+
+/** True for an existing date written as YYYY-MM-DD. */
+export function isCalendarDate(text) {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 }
 
 /** Returns the device's date as YYYY-MM-DD. */

@@ -3,6 +3,15 @@
 
 /**
  * @param {ApiClient} api
+ * @param {{ state?: Schemas['State'][], cursor?: string, limit?: number }} params
+ * @returns {Promise<Schemas['ApplicationPage']>}
+ */
+export function listApplications(api, params) {
+  return api.get('/applications', params);
+}
+
+/**
+ * @param {ApiClient} api
  * @param {string} applicationId
  * @returns {Promise<Schemas['Application']>}
  */
