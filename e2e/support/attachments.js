@@ -1,0 +1,15 @@
+import { DOCUMENT_IMAGE_PATH } from './applications';
+
+export function getSlot(page, label) {
+  return page.getByRole('group', { name: label, exact: true });
+}
+
+/** Presses a slot's `sourceName` button and picks `file`, a path or `{ name, mimeType, buffer }`. */
+export async function pickFile(
+  slot,
+  { file = DOCUMENT_IMAGE_PATH, sourceName = /^(Gallery|Galeri)/ } = {},
+) {
+  const fileChooser = slot.page().waitForEvent('filechooser');
+  await slot.getByRole('button', { name: sourceName }).click();
+  await (await fileChooser).setFiles(file);
+}

@@ -1,0 +1,63 @@
+import { selectUid } from '../../../store/slices/authSlice';
+import { setSlotActivity } from '../../../store/slices/uploadActivitySlice';
+import {
+  dequeueUpload,
+  enqueueUpload,
+  selectSlotUpload,
+  selectUploads,
+} from '../../../store/slices/uploadsSlice';
+import { playErrorHaptic } from '../../../utils/haptics';
+import { FileError } from './fileRules';
+import { prepareFile } from './prepareFile';
+
+/** Queues `pickedFile` for `slot`. A refused file leaves the slot as it was. */
+export const attachFile =
+  (slot, pickedFile) =>
+  async (dispatch, getState, { adapters }) => {
+    const uid = selectUid(getState());
+    dispatch(setSlotActivity({ slot, isPreparing: true }));
+
+    let file;
+    try {
+      file = await prepareFile(adapters, uid, pickedFile);
+    } catch (error) {
+      dispatch(
+        refuseFile(
+          slot,
+          error instanceof FileError ? error.code : 'file_unreadable',
+        ),
+      );
+      return;
+    }
+
+    // After a sign-out during the conversion, the queue belongs to another user.
+    if (selectUid(getState()) !== uid) {
+      await adapters.fileStore.deleteFile(uid, file.fileName);
+      return;
+    }
+    const replacedUpload = selectSlotUpload(getState(), slot);
+    dispatch(enqueueUpload({ ...slot, ...file }));
+    dispatch(setSlotActivity({ slot, isPreparing: false }));
+    if (replacedUpload) await dispatch(removeUpload(replacedUpload));
+  };
+
+export const refuseFile = (slot, refusalCode) => dispatch => {
+  playErrorHaptic();
+  dispatch(setSlotActivity({ slot, refusalCode }));
+};
+
+/** Takes `upload` off the queue, which aborts its transfer, and deletes its file. */
+export const removeUpload =
+  upload =>
+  async (dispatch, getState, { adapters }) => {
+    dispatch(dequeueUpload(upload));
+    await adapters.fileStore.deleteFile(selectUid(getState()), upload.fileName);
+  };
+
+/** Removes the queued files of an application that was deleted or can no longer be edited. */
+export const discardUploads = applicationId => (dispatch, getState) =>
+  Promise.all(
+    selectUploads(getState())
+      .filter(upload => upload.applicationId === applicationId)
+      .map(upload => dispatch(removeUpload(upload))),
+  );
