@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
+import { createFakeFileAdapters } from './fakeFileAdapters';
 
 export function createFakeAdapters(overrides) {
   return {
@@ -14,6 +15,7 @@ export function createFakeAdapters(overrides) {
     openSettings: jest.fn(),
     PdfViewer: jest.fn(() => null),
     secureStore: createFakeSecureStore(),
+    ...createFakeFileAdapters(),
     ...overrides,
   };
 }

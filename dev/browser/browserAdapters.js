@@ -1,14 +1,22 @@
+import { camera } from '../../src/adapters/camera';
+import { convertPhoto } from '../../src/adapters/convertPhoto';
 import { crypto } from '../../src/adapters/crypto';
+import { filePicker } from '../../src/adapters/filePicker';
 import { DatePicker } from './DatePicker';
 import { downloads } from './downloads';
+import { fileStore } from './fileStore';
 import { network } from './network';
 import { PdfViewer } from './PdfViewer';
 
 export const browserAdapters = {
+  camera,
+  convertPhoto,
   createWebSocket: url => new WebSocket(url),
   crypto,
   DatePicker,
   downloads,
+  filePicker,
+  fileStore,
   httpAdapter: 'xhr',
   network,
   openSettings: async () => window.alert('A phone opens its settings here.'),

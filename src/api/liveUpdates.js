@@ -1,8 +1,7 @@
+import { getBackoffDelay } from '../utils/backoff';
 import { ApiError } from './ApiError';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
-const MIN_RECONNECT_DELAY_MS = 1000;
-const MAX_RECONNECT_DELAY_MS = 30_000;
 
 /**
  * Keeps a WebSocket open, reconnecting with exponential backoff, until the returned function is called.
@@ -50,11 +49,8 @@ export function subscribeToUpdates({
 
   function scheduleReconnect() {
     if (isStopped) return;
-    const delayMs = Math.min(
-      MIN_RECONNECT_DELAY_MS * 2 ** failureCount,
-      MAX_RECONNECT_DELAY_MS,
-    );
     failureCount += 1;
+    const delayMs = getBackoffDelay(failureCount);
     // Jitter spreads the reconnections that follow a server restart.
     reconnectTimer = setTimeout(
       openConnection,

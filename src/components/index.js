@@ -41,6 +41,7 @@ export { Divider } from './layout/Divider';
 export { HeroCard } from './layout/HeroCard';
 export { Row } from './layout/Row';
 export { ScrollRow } from './layout/ScrollRow';
+export { MediaFrame } from './screen/MediaFrame';
 export { Screen } from './screen/Screen';
 export { ScreenFrame } from './screen/ScreenFrame';
 export { ScreenHeader } from './screen/ScreenHeader';

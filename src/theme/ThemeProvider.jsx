@@ -28,6 +28,11 @@ export function ThemeProvider({ appearance, children }) {
   );
 }
 
+/** Gives its children the dark theme, whatever the appearance. */
+export function DarkThemeProvider({ children }) {
+  return <ThemeContext value={themes.dark}>{children}</ThemeContext>;
+}
+
 export function useTheme() {
   return useContext(ThemeContext);
 }

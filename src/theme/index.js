@@ -1,4 +1,9 @@
 export { getToneFill } from './colors';
 export { radius, sizes, spacing } from './metrics';
-export { createThemedStyles, ThemeProvider, useTheme } from './ThemeProvider';
+export {
+  createThemedStyles,
+  DarkThemeProvider,
+  ThemeProvider,
+  useTheme,
+} from './ThemeProvider';
 export { fontAssets, fonts, textVariants } from './typography';

@@ -5,17 +5,26 @@ import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { Text } from '../text/Text';
 
-/** A back button, then a title or `children`, then `trailing`. */
-export function ScreenHeader({ title, subtitle, trailing, onBack, children }) {
+/** A back button or `leading`, then a title or `children`, then `trailing`. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onBack,
+  children,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Row>
-      <IconButton
-        icon="chevron-back"
-        label={t('common.back')}
-        onPress={onBack ?? (() => navigation.goBack())}
-      />
+      {leading ?? (
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
       <Column fill gap="none">
         {title ? (
           <Text role="heading" variant="heading" numberOfLines={2}>
