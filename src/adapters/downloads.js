@@ -2,8 +2,11 @@ import { fetch } from 'expo/fetch';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ApiError } from '../api/ApiError';
+import { deleteIfExists } from './deleteIfExists';
 
-const getDownloadDirectory = () => new Directory(Paths.cache, 'downloads');
+/** Deleted at each start and at sign-out. */
+export const getDownloadDirectory = () =>
+  new Directory(Paths.cache, 'downloads');
 
 export const downloads = {
   /** Streams `url` to the cache and opens the system sheet that saves or shares the file. */
@@ -22,7 +25,6 @@ export const downloads = {
   },
 
   async deleteDownloads() {
-    const directory = getDownloadDirectory();
-    if (directory.exists) directory.delete();
+    deleteIfExists(getDownloadDirectory());
   },
 };

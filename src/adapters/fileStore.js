@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { deleteIfExists } from './deleteIfExists';
 
 const getUserDirectory = uid => new Directory(Paths.document, 'uploads', uid);
 const getStoredFile = (uid, fileName) =>
@@ -47,7 +48,3 @@ export const fileStore = {
   deleteUserFiles: async uid => deleteIfExists(getUserDirectory(uid)),
   deleteTemporaryFile: async uri => deleteIfExists(new File(uri)),
 };
-
-function deleteIfExists(entry) {
-  if (entry.exists) entry.delete();
-}

@@ -1,15 +1,26 @@
 import { CanEditOfflineContext } from '../components';
+import { useUploadQueue } from '../features/attachments/hooks/useUploadQueue';
+import { AttachmentViewerScreen } from '../features/attachments/screens/AttachmentViewerScreen';
+import { CameraScreen } from '../features/attachments/screens/CameraScreen';
 import { PrivacyNoticeScreen } from '../features/auth/screens/PrivacyNoticeScreen';
 import { ProfileScreen } from '../features/profile/screens/ProfileScreen';
-import { screenOptions, Stack, Tabs } from './navigators';
+import { mediaScreenOptions, screenOptions, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
 
 export function ResidentNavigator() {
+  useUploadQueue();
   return (
     <CanEditOfflineContext value={true}>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={ResidentTabs} />
         <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
+        <Stack.Group screenOptions={mediaScreenOptions}>
+          <Stack.Screen name="Camera" component={CameraScreen} />
+          <Stack.Screen
+            name="AttachmentViewer"
+            component={AttachmentViewerScreen}
+          />
+        </Stack.Group>
       </Stack.Navigator>
     </CanEditOfflineContext>
   );

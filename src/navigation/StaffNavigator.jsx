@@ -1,11 +1,17 @@
 import { SettingsScreen } from '../features/admin/screens/SettingsScreen';
-import { screenOptions, Stack, Tabs } from './navigators';
+import { AttachmentViewerScreen } from '../features/attachments/screens/AttachmentViewerScreen';
+import { mediaScreenOptions, screenOptions, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
 
 export function StaffNavigator() {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={StaffTabs} />
+      <Stack.Screen
+        name="AttachmentViewer"
+        component={AttachmentViewerScreen}
+        options={mediaScreenOptions}
+      />
     </Stack.Navigator>
   );
 }

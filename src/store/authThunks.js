@@ -14,10 +14,12 @@ const completeSignIn = uid => async dispatch => {
 /** Loads what the phone stored. Unreadable credentials lead to the sign-in screen. */
 export const restoreApp =
   () =>
-  async (dispatch, _getState, { credentialStore }) => {
+  async (dispatch, _getState, { adapters, credentialStore }) => {
     await Promise.allSettled([
       dispatch(restoreDeviceState()),
       credentialStore.loadCredentials(),
+      // A process that ended with a PDF on screen could not delete its copy.
+      adapters.downloads.deleteDownloads(),
     ]);
     const credentials = credentialStore.getCredentials();
     await dispatch(
@@ -51,6 +53,7 @@ export const signOut =
     await credentialStore.clearCredentials();
     dispatch(setSignedOut({ hasExpired: false }));
     await userStorage.deleteStorage(credentials.uid);
+    await adapters.fileStore.deleteUserFiles(credentials.uid);
     await adapters.downloads.deleteDownloads();
   };
 

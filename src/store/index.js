@@ -3,6 +3,7 @@ import { createDeviceStateListener } from './deviceState';
 import { authSlice } from './slices/authSlice';
 import { clockSlice } from './slices/clockSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
+import { uploadActivitySlice } from './slices/uploadActivitySlice';
 import { createUserStateListener, userReducers } from './userState';
 
 /** The store holds client state only. Thunks receive `services` as their third argument. */
@@ -12,6 +13,7 @@ export function createStore(services) {
       auth: authSlice.reducer,
       clock: clockSlice.reducer,
       preferences: preferencesSlice.reducer,
+      uploadActivity: uploadActivitySlice.reducer,
       ...userReducers,
     },
     middleware: getDefaultMiddleware =>

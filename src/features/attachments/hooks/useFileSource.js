@@ -13,6 +13,13 @@ import { getAttachmentUrl } from '../api/attachmentsApi';
 export function useFileSource(file) {
   const query = useFileUri(file);
   const [errorCount, setErrorCount] = useState(0);
+  const [loadedKey, setLoadedKey] = useState(null);
+  const loadKey = query.dataUpdatedAt;
+
+  function handleLoad() {
+    setErrorCount(0);
+    setLoadedKey(loadKey);
+  }
 
   // Image and PDF views report no HTTP status, so a first error is treated as an expired URL.
   function handleError() {
@@ -28,8 +35,9 @@ export function useFileSource(file) {
   return {
     status: getSourceStatus(query, errorCount),
     uri: query.data,
-    loadKey: query.dataUpdatedAt,
-    onLoad: () => setErrorCount(0),
+    loadKey,
+    isLoaded: loadedKey === loadKey,
+    onLoad: handleLoad,
     onError: handleError,
     reloadFile,
   };

@@ -1,3 +1,4 @@
+import { selectIsDraftLocalOnly } from '../../../store/slices/draftsSlice';
 import {
   selectPreparingSlots,
   selectTransfer,
@@ -6,8 +7,11 @@ import { selectUploads } from '../../../store/slices/uploadsSlice';
 
 /** Uploads run one at a time, so on a weak signal each finishes as early as it can. */
 export function selectCurrentUploadId(state) {
+  const sendableUploads = selectUploads(state).filter(
+    upload => !selectIsDraftLocalOnly(state, upload.applicationId),
+  );
   const findByStatus = status =>
-    selectUploads(state).find(
+    sendableUploads.find(
       upload => selectTransfer(state, upload.id).status === status,
     );
   return (findByStatus('uploading') ?? findByStatus('waiting'))?.id;

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Column, EmptyState } from '../../../components';
+import { useAdapters } from '../../../runtime/RuntimeContext';
+import { createThemedStyles, spacing, useTheme } from '../../../theme';
+import { useFileSource } from '../hooks/useFileSource';
+import { PDF_MIME } from '../utils/fileRules';
+import { AttachmentImage } from './AttachmentImage';
+import { RotatedView } from './RotatedView';
+import { ZoomableView } from './ZoomableView';
+
+/** One file of the viewer, or its loading, offline or failed state. */
+export function ViewerPage({ file, ...viewProps }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const source = useFileSource(file);
+
+  if (source.status === 'offline') {
+    return (
+      <Column fill justify="center" style={styles.gutters}>
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="warning"
+          title={t('common.offlineTitle')}
+          message={t('common.offlineMessage')}
+        />
+      </Column>
+    );
+  }
+  if (source.status === 'failed') {
+    return (
+      <Column fill justify="center" style={styles.gutters}>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('attachments.viewer.failedTitle')}
+          message={t('attachments.viewer.failedMessage')}
+          action={{
+            icon: 'refresh',
+            label: t('common.retry'),
+            onPress: source.reloadFile,
+          }}
+        />
+      </Column>
+    );
+  }
+  return (
+    <>
+      {source.status === 'ready' && (
+        <FileView file={file} source={source} {...viewProps} />
+      )}
+      {!source.isLoaded && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          size="large"
+          color={colors.accent}
+          style={[StyleSheet.absoluteFill, styles.spinner]}
+        />
+      )}
+    </>
+  );
+}
+
+function FileView({
+  file,
+  source,
+  size,
+  quarterTurns,
+  isZoomed,
+  onZoomChange,
+}) {
+  const { PdfViewer } = useAdapters();
+  const styles = useStyles();
+
+  // The PDF view zooms by itself, and redraws its text at each scale.
+  if (file.mime === PDF_MIME) {
+    return (
+      <RotatedView size={size} quarterTurns={quarterTurns}>
+        <PdfViewer
+          key={source.loadKey}
+          url={source.uri}
+          style={styles.pdf}
+          onLoad={source.onLoad}
+          onError={source.onError}
+          onZoomChange={onZoomChange}
+        />
+      </RotatedView>
+    );
+  }
+  return (
+    <ZoomableView size={size} isZoomed={isZoomed} onZoomChange={onZoomChange}>
+      <RotatedView size={size} quarterTurns={quarterTurns}>
+        <AttachmentImage
+          accessible
+          accessibilityLabel={file.label}
+          file={file}
+          source={source}
+          contentFit="contain"
+          allowDownscaling={false}
+        />
+      </RotatedView>
+    </ZoomableView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  gutters: { paddingHorizontal: spacing.lg },
+  spinner: { pointerEvents: 'none' },
+  pdf: { flex: 1, backgroundColor: colors.background },
+}));
