@@ -1,4 +1,6 @@
 import { CanEditOfflineContext } from '../components';
+import { DraftSyncProvider } from '../features/apply/components/DraftSyncProvider';
+import { StartApplicationProvider } from '../features/apply/components/StartApplicationProvider';
 import { useUploadQueue } from '../features/attachments/hooks/useUploadQueue';
 import { AttachmentViewerScreen } from '../features/attachments/screens/AttachmentViewerScreen';
 import { CameraScreen } from '../features/attachments/screens/CameraScreen';
@@ -11,17 +13,24 @@ export function ResidentNavigator() {
   useUploadQueue();
   return (
     <CanEditOfflineContext value={true}>
-      <Stack.Navigator screenOptions={screenOptions}>
-        <Stack.Screen name="Tabs" component={ResidentTabs} />
-        <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
-        <Stack.Group screenOptions={mediaScreenOptions}>
-          <Stack.Screen name="Camera" component={CameraScreen} />
-          <Stack.Screen
-            name="AttachmentViewer"
-            component={AttachmentViewerScreen}
-          />
-        </Stack.Group>
-      </Stack.Navigator>
+      <DraftSyncProvider>
+        <StartApplicationProvider>
+          <Stack.Navigator screenOptions={screenOptions}>
+            <Stack.Screen name="Tabs" component={ResidentTabs} />
+            <Stack.Screen
+              name="PrivacyNotice"
+              component={PrivacyNoticeScreen}
+            />
+            <Stack.Group screenOptions={mediaScreenOptions}>
+              <Stack.Screen name="Camera" component={CameraScreen} />
+              <Stack.Screen
+                name="AttachmentViewer"
+                component={AttachmentViewerScreen}
+              />
+            </Stack.Group>
+          </Stack.Navigator>
+        </StartApplicationProvider>
+      </DraftSyncProvider>
     </CanEditOfflineContext>
   );
 }

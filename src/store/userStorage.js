@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createSerialQueue } from '../utils/createSerialQueue';
 
 /** An item's name ends with the version of its format. */
 export const QUERY_CACHE_ITEM = 'queries.v1';
@@ -9,13 +10,8 @@ const getItemPrefix = uid => `lontar.user.${uid}.`;
 /** AsyncStorage divided by uid and encrypted with a per-user key in the secure store. */
 export function createUserStorage({ secureStore, crypto }) {
   const openHandles = new Map();
-  let lastOperation = Promise.resolve();
-
   // Encryption is asynchronous, so without a queue an older write could finish last.
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueueOperation = createSerialQueue();
 
   async function readItem(uid, name) {
     const ciphertext = await AsyncStorage.getItem(getItemPrefix(uid) + name);

@@ -22,11 +22,15 @@ export function storeSyncedDraft(queryClient, application) {
   }
 }
 
-/** Removes a draft from the list. An open screen refetches it and learns what became of it. */
+/** Removes a draft from the cache. A screen that shows it refetches it and learns its new state. */
 export function evictDraft(queryClient, applicationId) {
   replaceQueryData(queryClient, unfinishedApplicationsKey, rows =>
     rows?.filter(row => row.id !== applicationId || row.state !== 'Draft'),
   );
+  queryClient.removeQueries({
+    queryKey: getApplicationKey(applicationId),
+    type: 'inactive',
+  });
   invalidateApplication(queryClient, applicationId);
 }
 
