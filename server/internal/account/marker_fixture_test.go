@@ -42,6 +42,7 @@ func newMarkerFixture(t *testing.T, identifier string) markerFixture {
 	f.addDeliveredApplication()
 	f.addCollectedApplication()
 	f.addRejectedApplication()
+	f.addApplicationCancelledAfterReturn()
 	f.addRefundedApplication(t)
 	f.addDraft()
 	searchApplications(f.admin, markerNIK)
@@ -88,10 +89,14 @@ func (f markerFixture) addCollectedApplication() {
 
 func (f markerFixture) addRejectedApplication() {
 	application := f.addApplication(api.StateSubmitted)
+	application.PostAction(f.admin, api.ActionReject, api.RejectInput{ExpectedVersion: application.Version, RejectReason: markerName})
+}
+
+func (f markerFixture) addApplicationCancelledAfterReturn() {
+	application := f.addApplication(api.StateSubmitted)
 	items := []string{"profile:nik", "field:" + f.getTextFieldKey()}
 	application.PostAction(f.admin, api.ActionReturn, api.ReturnInput{ExpectedVersion: application.Version, ReturnedItems: items, Note: markerName})
-	application.PostAction(f.resident, api.ActionResubmit, nil)
-	application.PostAction(f.admin, api.ActionReject, api.RejectInput{ExpectedVersion: application.Version, RejectReason: markerName})
+	application.PostAction(f.resident, api.ActionCancel, nil)
 }
 
 func (f markerFixture) addRefundedApplication(t *testing.T) {

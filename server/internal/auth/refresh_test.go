@@ -72,6 +72,19 @@ func TestConcurrentRefreshesDoNotRevokeFamily(t *testing.T) {
 	}
 }
 
+func TestConcurrentUseOfCurrentAndPreviousTokenIsDetected(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	for range 10 {
+		previousTokens := s.obtainTokens(emailAddress)
+		tokenPairs := []api.TokenPair{previousTokens, s.rotateTokens(previousTokens)}
+
+		responses := apitest.SendConcurrently(2, func(index int) *apitest.Response { return s.refreshTokens(tokenPairs[index]) })
+
+		require.Equal(t, map[int]int{http.StatusOK: 1, http.StatusUnauthorized: 1}, apitest.CountStatuses(responses))
+	}
+}
+
 func TestFamilyLifetimeDependsOnRole(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
