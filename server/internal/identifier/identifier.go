@@ -3,6 +3,7 @@ package identifier
 
 import (
 	"strings"
+	"unicode"
 
 	"github.com/go-playground/validator/v10"
 	"github.com/nyaruka/phonenumbers/v2"
@@ -40,16 +41,16 @@ func GetMethod(identifier string) api.SignInMethod {
 // NormalizePhoneNumber returns a contact number in E.164 format. Unlike Normalize, it accepts
 // landlines and foreign numbers, because no SMS is sent to a contact number.
 func NormalizePhoneNumber(input string) (normalized string, isValid bool) {
-	number, err := phonenumbers.Parse(input, indonesiaRegionCode)
-	if err != nil {
+	number, isValid := parsePhoneNumber(input)
+	if !isValid {
 		return "", false
 	}
-	return phonenumbers.Format(number, phonenumbers.E164), phonenumbers.IsValidNumber(number)
+	return phonenumbers.Format(number, phonenumbers.E164), true
 }
 
 func normalizeMobileNumber(input string) (normalized string, isValid bool) {
-	number, err := phonenumbers.Parse(input, indonesiaRegionCode)
-	if err != nil {
+	number, isValid := parsePhoneNumber(input)
+	if !isValid {
 		return "", false
 	}
 	isIndonesian := phonenumbers.IsValidNumberForRegion(number, indonesiaRegionCode)
@@ -57,7 +58,16 @@ func normalizeMobileNumber(input string) (normalized string, isValid bool) {
 	return phonenumbers.Format(number, phonenumbers.E164), isIndonesian && isMobile
 }
 
+// parsePhoneNumber refuses letters, which the library would drop or convert to keypad digits.
+func parsePhoneNumber(input string) (number *phonenumbers.PhoneNumber, isValid bool) {
+	if strings.ContainsFunc(input, unicode.IsLetter) {
+		return nil, false
+	}
+	number, err := phonenumbers.Parse(input, indonesiaRegionCode)
+	return number, err == nil && phonenumbers.IsValidNumber(number)
+}
+
 func normalizeEmailAddress(input string) (normalized string, isValid bool) {
 	address := strings.ToLower(strings.TrimSpace(input))
-	return address, validate.Var(address, "max=254,printascii,email") == nil
+	return address, validate.Var(address, `max=254,printascii,excludes=",email`) == nil
 }

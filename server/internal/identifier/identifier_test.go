@@ -35,6 +35,7 @@ func TestNormalizeRefusesMalformedInput(t *testing.T) {
 	t.Parallel()
 	for _, input := range []string{
 		"", "siti", "0812", "siti@", "@example.com", "siti@example", "siti rahayu@example.com",
+		"0812345siti", "siti081234567890", `"siti rahayu"@example.com`,
 		"Siti <siti@example.com>", "siti@example.com, budi@example.com", "siti\x00@example.com",
 		"siti@example.com\r\nBcc: budi@example.com", strings.Repeat("a", 250) + "@example.com",
 	} {
