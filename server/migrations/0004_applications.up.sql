@@ -116,3 +116,5 @@ CREATE TRIGGER token_family_deleted AFTER DELETE ON token_families
 
 CREATE TRIGGER user_access_changed AFTER UPDATE OF active, role ON users
     FOR EACH ROW EXECUTE FUNCTION notify_access_change('id');
+-- Without it, the foreign key check of each deleted draft scans the whole log.
+CREATE INDEX access_log_by_application ON access_log (application_id);
