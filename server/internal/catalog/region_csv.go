@@ -50,7 +50,7 @@ func readRegionRows(file io.Reader) ([]regionRow, error) {
 	if err != nil {
 		return nil, fmt.Errorf("read regions: %w", err)
 	}
-	text := newlineNormalizer.Replace(norm.NFKC.String(string(content)))
+	text := newlineNormalizer.Replace(norm.NFC.String(string(content)))
 	for _, delimiter := range regionDelimiters {
 		records, err := readRecords(text, delimiter)
 		if err != nil {

@@ -26,7 +26,6 @@ func TestImportReadsCSVAsSpreadsheetsSaveIt(t *testing.T) {
 		"UTF-16":            utf16CSV,
 		"CRLF":              strings.ReplaceAll(regionsCSV, "\n", "\r\n"),
 		"CR":                strings.ReplaceAll(regionsCSV, "\n", "\r"),
-		"full-width letter": strings.Replace(regionsCSV, "Godean", "\uFF27odean", 1),
 		"no final newline":  strings.TrimSpace(regionsCSV),
 		"header spelling":   "District Code,DISTRICT_NAME,villageCode,village-name,Postal code\n" + regionsBody,
 		"empty rows":        "\n" + regionsHeader + ",,,,\n\n" + regionsBody + " , ,,,\n",
@@ -84,4 +83,13 @@ func TestImportRefusesMoreVillagesThanARegencyHas(t *testing.T) {
 	err := importRegions(t, apitest.NewServer(t), regionsHeader+strings.Repeat(regionsBody, 667))
 
 	assert.ErrorContains(t, err, "file has 2001 villages")
+}
+
+func TestImportComposesAccentedLetters(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	require.NoError(t, importRegions(t, server, strings.Replace(regionsCSV, "Berbah", "Be\u0301rbah", 1)))
+
+	assert.Equal(t, "B\u00E9rbah", listDistricts(server)[0].Name)
 }
