@@ -67,7 +67,7 @@ func (s *Service) insertDraft(ctx context.Context, tx *database.Tx, actor auth.A
 	if input.UpdatedAt != nil {
 		editedAt = *input.UpdatedAt
 	}
-	draft.UpdatedAt = s.capEditTime(editedAt).Truncate(updatedAtPrecision)
+	draft.UpdatedAt = s.clampEditTime(editedAt).Truncate(updatedAtPrecision)
 	if draft.FormCiphertext, err = s.Keyring.EncryptJSON(input.FormData); err != nil {
 		return err
 	}

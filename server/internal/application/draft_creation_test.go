@@ -50,6 +50,17 @@ func TestDraftBegunOfflineKeepsItsEditTime(t *testing.T) {
 	require.Equal(t, *input.UpdatedAt, draft.UpdatedAt.UTC())
 }
 
+func TestEditTimeOutsideJSONDateRangeIsClamped(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	input := newDraftInput(server)
+	input.UpdatedAt = new(time.Date(0, time.January, 1, 0, 0, 0, 0, time.FixedZone("", 14*60*60)))
+
+	draft := apitest.Decode[api.Application](server.NewResident().Post("/applications", input))
+
+	require.Equal(t, time.Unix(0, 0).UTC(), draft.UpdatedAt.UTC())
+}
+
 func TestConcurrentPostsOfOneIDCreateOneDraft(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

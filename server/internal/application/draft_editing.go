@@ -101,12 +101,18 @@ func (s *Service) applyPatch(ctx context.Context, tx *database.Tx, row database.
 			return err
 		}
 	}
-	return saveRow(ctx, tx, row, s.capEditTime(patch.UpdatedAt))
+	return saveRow(ctx, tx, row, s.clampEditTime(patch.UpdatedAt))
 }
 
-func (s *Service) capEditTime(editedAt time.Time) time.Time {
-	if latest := s.Clock.Now().Add(maxClockSkew); editedAt.After(latest) {
+// clampEditTime also has a lower bound, because JSON cannot represent a time before the year 0.
+func (s *Service) clampEditTime(editedAt time.Time) time.Time {
+	earliest, latest := time.Unix(0, 0), s.Clock.Now().Add(maxClockSkew)
+	switch {
+	case editedAt.Before(earliest):
+		return earliest
+	case editedAt.After(latest):
 		return latest
+	default:
+		return editedAt
 	}
-	return editedAt
 }

@@ -1,6 +1,7 @@
 package application_test
 
 import (
+	"net/http"
 	"slices"
 	"testing"
 
@@ -84,6 +85,14 @@ func TestSearchOmitsDrafts(t *testing.T) {
 	draft := server.NewApplicationInState(api.StateDraft, withFullName(server, "Wulan Sari"))
 
 	require.Empty(t, searchApplications(draft.Officer, "Wulan").Items)
+}
+
+func TestReferenceFindsApplicationOfDeletedAccount(t *testing.T) {
+	t.Parallel()
+	application := apitest.NewServer(t).NewApplicationInState(api.StateCollected)
+	application.Resident.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	requireOnlyMatch(t, application, *application.Reference)
 }
 
 func TestSearchPagesNewestFirst(t *testing.T) {
