@@ -93,6 +93,7 @@ function FileView({
       <RotatedView size={size} quarterTurns={quarterTurns}>
         <AttachmentImage
           accessible
+          role="img"
           accessibilityLabel={file.label}
           file={file}
           source={source}

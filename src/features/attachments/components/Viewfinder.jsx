@@ -14,8 +14,7 @@ export function Viewfinder({ hint, capture, onOpenGallery, onMountError }) {
   const { CameraView } = useAdapters().camera;
   const cameraRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isFacingBack, setIsFacingBack] = useState(true);
+  const { isTorchOn, isFacingBack } = capture;
 
   return (
     <Column fill gap="lg" style={styles.container}>
@@ -39,7 +38,7 @@ export function Viewfinder({ hint, capture, onOpenGallery, onMountError }) {
                 ? 'attachments.camera.torchOff'
                 : 'attachments.camera.torchOn',
             )}
-            onPress={() => setIsTorchOn(!isTorchOn)}
+            onPress={capture.toggleTorch}
           />
         )}
       </View>
@@ -74,7 +73,7 @@ export function Viewfinder({ hint, capture, onOpenGallery, onMountError }) {
           icon="camera-reverse-outline"
           label={t('attachments.camera.switchCamera')}
           disabled={capture.isCapturing}
-          onPress={() => setIsFacingBack(!isFacingBack)}
+          onPress={capture.switchCamera}
         />
       </Row>
     </Column>

@@ -43,12 +43,13 @@ export function ZoomableView({ size, isZoomed, onZoomChange, children }) {
     .numberOfTaps(2)
     .maxDistance(24)
     .onStart(({ x, y }) => {
-      if (!isZoomed) {
+      const isZoomingIn = zoom.get().scale === 1;
+      if (isZoomingIn) {
         zoom.set(
           withTiming(scaleZoom(NO_ZOOM, DOUBLE_TAP_SCALE, { x, y }, size)),
         );
       }
-      scheduleOnRN(onZoomChange, !isZoomed);
+      scheduleOnRN(onZoomChange, isZoomingIn);
     });
 
   const animatedStyle = useAnimatedStyle(() => {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAdapters } from '../../../runtime/RuntimeContext';
 import { attachFile } from '../utils/uploadThunks';
@@ -9,6 +9,8 @@ export function usePhotoCapture(slot, onAccepted) {
   const { fileStore } = useAdapters();
   const dispatch = useDispatch();
   const isAccepted = useRef(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isFacingBack, setIsFacingBack] = useState(true);
   const capture = useMutation({
     mutationFn: cameraView => cameraView.takePictureAsync(),
   });
@@ -32,8 +34,12 @@ export function usePhotoCapture(slot, onAccepted) {
 
   return {
     photoUri,
+    isTorchOn,
+    isFacingBack,
     isCapturing: capture.isPending,
     hasCaptureFailed: capture.isError,
+    toggleTorch: () => setIsTorchOn(!isTorchOn),
+    switchCamera: () => setIsFacingBack(!isFacingBack),
     takePhoto: capture.mutate,
     discardPhoto: capture.reset,
     acceptPhoto,

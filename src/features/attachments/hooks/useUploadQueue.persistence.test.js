@@ -1,0 +1,119 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  buildApplication,
+  buildCredentials,
+  buildProfile,
+} from '../../../../testkit/factories';
+import { PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { advanceTime } from '../../../../testkit/renderApp';
+import {
+  CREATE_ATTACHMENT_ROUTE,
+  renderAppWithDraft,
+} from '../../../../testkit/uploads';
+import {
+  expireSignIn,
+  signInWithCode,
+  signOut,
+} from '../../../store/authThunks';
+
+async function renderWithUploadInFlight() {
+  const app = await renderAppWithDraft();
+  app.fileStore.uploadFile.mockReturnValueOnce(PENDING_RESPONSE);
+  await app.attachPhoto();
+  return app;
+}
+
+const signInAs = (uid, server) => dispatch => {
+  server.setRoutes({
+    'POST /auth/verify': buildCredentials({ uid }),
+    'GET /me': buildProfile({ uid }),
+  });
+  return dispatch(
+    signInWithCode({ identifier: `${uid}@example.com`, code: '482913' }),
+  );
+};
+
+test('resumes an interrupted upload after a restart', async () => {
+  const { adapters, fileStore } = await renderWithUploadInFlight();
+  screen.unmount();
+
+  await renderAppWithDraft({ adapters });
+
+  await waitFor(() => expect(fileStore.listFiles('resident-1')).toEqual([]));
+  expect(fileStore.uploadFile).toHaveBeenCalledTimes(2);
+});
+
+test('does not repeat an upload that completed while the app was closed', async () => {
+  const { adapters, fileStore } = await renderWithUploadInFlight();
+  screen.unmount();
+
+  await renderAppWithDraft({
+    adapters,
+    routes: {
+      'GET /applications/application-1': buildApplication({ state: 'Draft' }),
+    },
+  });
+
+  await waitFor(() => expect(fileStore.listFiles('resident-1')).toEqual([]));
+  expect(fileStore.uploadFile).toHaveBeenCalledTimes(1);
+});
+
+test('persists neither a URL nor an absolute path', async () => {
+  const { runtime } = await renderWithUploadInFlight();
+
+  const savedText = await runtime.userStorage
+    .openStorage('resident-1')
+    .getItem('uploads.v1');
+
+  expect(JSON.parse(savedText).queue).toHaveLength(1);
+  expect(savedText).not.toMatch(/upload-1|file:/);
+});
+
+test('aborts the transfer at sign-out', async () => {
+  const { dispatch, fileStore } = await renderWithUploadInFlight();
+  await dispatch(signOut());
+  expect(fileStore.uploadFile.mock.lastCall[1].signal.aborted).toBe(true);
+});
+
+test('deletes the queued files at sign-out', async () => {
+  const { dispatch, fileStore } = await renderWithUploadInFlight();
+  await dispatch(signOut());
+  expect(fileStore.listFiles('resident-1')).toEqual([]);
+});
+
+test('resumes when the same user signs in after a forced sign-out', async () => {
+  const { dispatch, fileStore, server } = await renderWithUploadInFlight();
+  await dispatch(expireSignIn());
+
+  await dispatch(signInAs('resident-1', server));
+  await advanceTime(1000);
+
+  expect(fileStore.uploadFile).toHaveBeenCalledTimes(2);
+});
+
+test('sends nothing when another user signs in after a forced sign-out', async () => {
+  const { dispatch, fileStore, server } = await renderWithUploadInFlight();
+  await dispatch(expireSignIn());
+
+  await dispatch(signInAs('resident-2', server));
+  await advanceTime(1000);
+
+  expect(server.getRequests(CREATE_ATTACHMENT_ROUTE)).toHaveLength(1);
+  expect(fileStore.listFiles('resident-1')).toHaveLength(1);
+});
+
+test('drops a photo when the user changes during its conversion', async () => {
+  const { adapters, attachPhoto, fileStore, runtime, server } =
+    await renderAppWithDraft();
+  adapters.convertPhoto.mockImplementation(async () => {
+    await runtime.store.dispatch(signOut());
+    await runtime.store.dispatch(signInAs('resident-2', server));
+    return 'file:///cache/converted.jpg';
+  });
+
+  await attachPhoto();
+  await advanceTime(1000);
+
+  expect(server.getRequests(CREATE_ATTACHMENT_ROUTE)).toEqual([]);
+  expect(fileStore.listFiles('resident-1')).toEqual([]);
+});

@@ -1,0 +1,162 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  buildPermission,
+  createFakeFileAdapters,
+} from '../../../../testkit/fakeFileAdapters';
+import {
+  FAMILY_CARD_SLOT,
+  renderAppWithDraft,
+} from '../../../../testkit/uploads';
+
+const deniedForGood = buildPermission('denied', { canAskAgain: false });
+
+const findButton = name => screen.findByRole('button', { name });
+
+async function renderCamera(permission = buildPermission('granted')) {
+  const { camera } = createFakeFileAdapters();
+  camera.getPermission.mockResolvedValue(permission);
+  const app = await renderAppWithDraft({
+    adapters: { camera },
+    route: ['Camera', { slot: FAMILY_CARD_SLOT, label: 'Family card' }],
+  });
+  return {
+    ...app,
+    camera,
+    pressButton: async name => app.user.press(await findButton(name)),
+  };
+}
+
+test('asks for permission on first use', async () => {
+  const { camera } = await renderCamera(buildPermission('undetermined'));
+  expect(await findButton('Take photo')).toBeEnabled();
+  expect(camera.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('converts and uploads an accepted photo', async () => {
+  const { adapters, fileStore, pressButton } = await renderCamera();
+  await pressButton('Take photo');
+
+  await pressButton('Use photo');
+
+  await waitFor(() => expect(fileStore.uploadFile).toHaveBeenCalledTimes(1));
+  expect(adapters.convertPhoto).toHaveBeenCalledWith(
+    'file:///cache/camera.jpg',
+  );
+});
+
+test.each(['Retake', 'Close'])(
+  '%s deletes the photo under review',
+  async buttonName => {
+    const { fileStore, pressButton } = await renderCamera();
+    await pressButton('Take photo');
+    await screen.findByText('Can you read every word?');
+
+    await pressButton(buttonName);
+
+    await waitFor(() =>
+      expect(fileStore.deleteTemporaryFile).toHaveBeenCalledWith(
+        'file:///cache/camera.jpg',
+      ),
+    );
+    expect(fileStore.saveFile).not.toHaveBeenCalled();
+  },
+);
+
+test('turns on the torch', async () => {
+  const { pressButton } = await renderCamera();
+  await pressButton('Turn on the light');
+  expect(screen.getByTestId('camera-view')).toHaveProp('enableTorch', true);
+});
+
+test('switches to the front camera', async () => {
+  const { pressButton } = await renderCamera();
+  await pressButton('Switch camera');
+  expect(screen.getByTestId('camera-view')).toHaveProp('facing', 'front');
+});
+
+test('keeps the chosen camera for a retake', async () => {
+  const { pressButton } = await renderCamera();
+  await pressButton('Switch camera');
+  await pressButton('Take photo');
+
+  await pressButton('Retake');
+
+  expect(await screen.findByTestId('camera-view')).toHaveProp(
+    'facing',
+    'front',
+  );
+});
+
+test('reports a failed capture', async () => {
+  const { camera, pressButton } = await renderCamera();
+  camera.takePictureAsync.mockRejectedValue(new Error('capture failed'));
+
+  await pressButton('Take photo');
+
+  expect(
+    await screen.findByText('The photo wasn’t taken. Please try again.'),
+  ).toBeOnTheScreen();
+});
+
+test('retries a camera that did not start', async () => {
+  const { pressButton } = await renderCamera();
+  fireEvent(await screen.findByTestId('camera-view'), 'mountError');
+
+  await pressButton('Retry');
+
+  expect(await findButton('Take photo')).toBeEnabled();
+});
+
+describe.each([
+  ['denied', buildPermission('denied')],
+  ['denied for good', deniedForGood],
+])('with the permission %s', (_description, permission) => {
+  test('uploads a photo from the gallery instead', async () => {
+    const { fileStore, navigation, pressButton } =
+      await renderCamera(permission);
+
+    await pressButton('Choose from gallery');
+
+    await waitFor(() => expect(fileStore.uploadFile).toHaveBeenCalledTimes(1));
+    expect(navigation.getCurrentRoute().name).not.toBe('Camera');
+  });
+
+  test('links to the device settings', async () => {
+    const { adapters, pressButton } = await renderCamera(permission);
+    await pressButton('Open settings');
+    expect(adapters.openSettings).toHaveBeenCalled();
+  });
+});
+
+test('stays open when the gallery is cancelled', async () => {
+  const { adapters, navigation, pressButton } = await renderCamera();
+  adapters.filePicker.pickPhoto.mockResolvedValue(null);
+
+  await pressButton('Choose from gallery');
+
+  expect(navigation.getCurrentRoute().name).toBe('Camera');
+});
+
+test('asks again after a first denial', async () => {
+  const { pressButton } = await renderCamera(buildPermission('denied'));
+  await pressButton('Allow camera');
+  expect(await findButton('Take photo')).toBeEnabled();
+});
+
+test('does not offer to ask again when the system would show no prompt', async () => {
+  await renderCamera(deniedForGood);
+  await findButton('Open settings');
+  expect(screen.queryByRole('button', { name: 'Allow camera' })).toBeNull();
+});
+
+test('starts the camera on returning from the settings with permission', async () => {
+  const { camera } = await renderCamera(deniedForGood);
+  await findButton('Open settings');
+  await act(async () => focusManager.setFocused(false));
+  camera.getPermission.mockResolvedValue(buildPermission('granted'));
+
+  await act(async () => focusManager.setFocused(true));
+
+  expect(await findButton('Take photo')).toBeEnabled();
+});
