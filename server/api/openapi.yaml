@@ -372,7 +372,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createDraft
-      summary: Create a draft. Idempotent on id.
+      summary: Create a draft. Idempotent on id; a repeat with a newer updatedAt is applied as an edit.
       x-roles: [resident]
       requestBody:
         required: true
@@ -889,6 +889,7 @@ paths:
           schema: { type: string, format: uuid }
         - name: flagged
           in: query
+          description: True keeps only applications that failed an automatic check; false keeps all.
           schema: { type: boolean }
         - { $ref: '#/components/parameters/Cursor' }
         - { $ref: '#/components/parameters/Limit' }
@@ -1081,7 +1082,8 @@ paths:
       description:
         'The client first sends `{ accessToken }`. The server answers `{ ready: true }`, then
         sends `{ applicationId, version }` for each change that the caller may read. It closes with
-        code 4401 when the token is refused, expired or revoked.'
+        code 4401 when the token is refused, expired or revoked. After any other close the client
+        reconnects and refetches. A change to a lease, an attachment or a payment repeats the version.'
 
 components:
   securitySchemes:
@@ -1963,11 +1965,11 @@ components:
         returnedItems:
           type: array
           items: { type: string }
-          description: '`attachment:<kind>`, `field:<key>` or `profile:<key>`.'
+          description: '`attachment:<kind>`, `field:<key>` or `profile:<key>`. Empty except in Returned and Resubmitted.'
         changes:
           type: array
           items: { $ref: '#/components/schemas/ItemChange' }
-          description: Staff only.
+          description: Staff only, in Resubmitted.
         lease:
           allOf:
             - { $ref: '#/components/schemas/Lease' }
