@@ -24,6 +24,8 @@ export async function createTestRuntime({
     'GET /office': buildOffice(),
     'GET /me': profile,
     'GET /document-types': { items: [buildDocumentType()] },
+    'GET /applications': { items: [], stateCounts: {} },
+    'GET /notifications': { items: [], unreadCount: 0 },
     ...routes,
   });
   const runtime = createRuntime({

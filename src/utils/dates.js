@@ -36,6 +36,12 @@ export function formatDateTime(isoText) {
   return `${formatShortDate(isoText)}, ${formatWithPattern(isoText, 'HH:mm')}`;
 }
 
+/** Returns the wall-clock time in the office's zone as YYYY-MM-DDTHH:mm. `instant` is any argument of Date. */
+export function convertToOfficeTime(instant, { utcOffsetMinutes }) {
+  const shiftedTime = new Date(instant).getTime() + utcOffsetMinutes * 60_000;
+  return new Date(shiftedTime).toISOString().slice(0, 16);
+}
+
 /** True for an existing date written as YYYY-MM-DD. */
 export function isCalendarDate(text) {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 
-/** @param {{ variant?: 'selected' | 'warning' | 'danger' }} props A card with `onPress` is a button. */
+/** @param {{ variant?: 'selected' | 'success' | 'warning' | 'danger' }} props A card with `onPress` is a button. */
 export function Card({ variant, gap = 'md', style, ...props }) {
   const styles = useStyles();
   const Container = props.onPress ? Touchable : View;
@@ -23,6 +23,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.selected },
+  success: { borderColor: colors.success, backgroundColor: colors.successFill },
   warning: {
     borderColor: colors.heroAccent,
     backgroundColor: colors.warningFill,

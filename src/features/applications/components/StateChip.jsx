@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components';
+import { getDisplayedState, getStage } from '../utils/stages';
 
 // warning: the resident must act. info: the office must. success: ready or finished.
-const tonesByState = {
+const tonesByStage = {
   Draft: 'neutral',
   Submitted: 'info',
   Returned: 'warning',
   Resubmitted: 'info',
   Approved: 'info',
   AwaitingPayment: 'warning',
+  AwaitingFulfilment: 'warning',
   Paid: 'info',
   Printed: 'info',
   ReadyForPickup: 'success',
@@ -19,13 +21,12 @@ const tonesByState = {
   Cancelled: 'neutral',
 };
 
-export function StateChip({ application: { state, fulfilment } }) {
+export function StateChip({ application }) {
   const { t } = useTranslation();
-  const needsFulfilment = state === 'Paid' && !fulfilment;
   return (
     <Chip
-      label={t(`domain.states.${state}`)}
-      tone={needsFulfilment ? 'warning' : tonesByState[state]}
+      label={t(`domain.states.${getDisplayedState(application)}`)}
+      tone={tonesByStage[getStage(application)]}
     />
   );
 }
