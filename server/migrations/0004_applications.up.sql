@@ -102,6 +102,8 @@ CREATE TABLE access_log (
 );
 
 CREATE INDEX access_log_by_resident ON access_log (resident_uid, id);
+-- Without it, the foreign key check of each deleted draft scans the whole log.
+CREATE INDEX access_log_by_application ON access_log (application_id);
 
 -- Tells every replica to check a user's WebSockets. The argument names the column that holds the UID.
 CREATE FUNCTION notify_access_change() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -116,5 +118,3 @@ CREATE TRIGGER token_family_deleted AFTER DELETE ON token_families
 
 CREATE TRIGGER user_access_changed AFTER UPDATE OF active, role ON users
     FOR EACH ROW EXECUTE FUNCTION notify_access_change('id');
--- Without it, the foreign key check of each deleted draft scans the whole log.
-CREATE INDEX access_log_by_application ON access_log (application_id);
