@@ -59,6 +59,9 @@
         padding: 16px 16px max(24px, env(safe-area-inset-bottom));
       }
       header {
+        display: flex;
+        flex: 1;
+        flex-direction: column;
         position: relative;
         isolation: isolate;
         overflow: hidden;
@@ -74,7 +77,8 @@
         mask-image: linear-gradient(225deg, black, transparent 65%);
       }
       h1 {
-        margin-top: 64px;
+        margin-top: auto;
+        padding-top: 48px;
         color: #ffffff;
         font-size: 1.75rem;
         line-height: 1.25;

@@ -68,6 +68,10 @@ func (c *Config) validate() error {
 	}
 }
 
+func (c *Config) getNotificationURL() string {
+	return c.PublicURL + c.NotificationPath
+}
+
 func isHTTPSURL(rawURL string) bool {
 	parsedURL, err := url.Parse(rawURL)
 	return err == nil && parsedURL.Scheme == "https" && parsedURL.Host != ""

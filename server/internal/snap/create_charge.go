@@ -37,7 +37,7 @@ func (g *Gateway) CreateCharge(ctx context.Context, charge payment.Charge) (stri
 		Amount:             newMoney(charge.Amount),
 		URLParams: []urlParam{
 			{URL: g.config.PublicURL + returnPagePath, Type: "PAY_RETURN", IsDeeplink: "N"},
-			{URL: g.config.PublicURL + g.config.NotificationPath, Type: "PAY_NOTIFY", IsDeeplink: "N"},
+			{URL: g.config.getNotificationURL(), Type: "PAY_NOTIFY", IsDeeplink: "N"},
 		},
 		ValidUpTo:      formatTimestamp(charge.ExpiresAt),
 		AdditionalInfo: g.config.AdditionalInfo,

@@ -9,6 +9,7 @@ import (
 	"io"
 	"log/slog"
 	"net/http"
+	"net/url"
 	"strings"
 	"unicode"
 )
@@ -55,7 +56,12 @@ func (g *Gateway) parseNotification(r *http.Request) (string, error) {
 	if err := json.Compact(&minifiedBody, body); err != nil {
 		return "", fmt.Errorf("minify body: %w", err)
 	}
-	stringToSign := buildNotificationStringToSign(r.Method, r.URL.RequestURI(), minifiedBody.Bytes(), r.Header.Get(timestampHeader))
+	// The provider signs the public path, from which a reverse proxy may have removed a prefix.
+	publicURL, err := url.Parse(g.config.getNotificationURL())
+	if err != nil {
+		return "", fmt.Errorf("parse notification URL: %w", err)
+	}
+	stringToSign := buildNotificationStringToSign(r.Method, publicURL.Path, minifiedBody.Bytes(), r.Header.Get(timestampHeader))
 	if err := verifyRSASignature(g.config.ProviderPublicKey, stringToSign, r.Header.Get(signatureHeader)); err != nil {
 		return "", fmt.Errorf("%w: %w", errInvalidSignature, err)
 	}

@@ -85,6 +85,16 @@ func TestNotificationSignatureCoversTheMinifiedBody(t *testing.T) {
 	require.Equal(t, http.StatusOK, response.Code)
 }
 
+func TestNotificationSignatureCoversThePathPrefixOfThePublicURL(t *testing.T) {
+	t.Parallel()
+	gateway := startProvider(t).newGateway(func(config *snap.Config) { config.PublicURL += "/api" })
+	message := signNotification(t, providerKey, "/api"+notificationPath, newNotificationBody(providerRef))
+
+	response, _ := deliverNotification(gateway, message, nil)
+
+	require.Equal(t, http.StatusOK, response.Code)
+}
+
 func TestNotificationIsNotAcknowledgedWhenSyncFails(t *testing.T) {
 	t.Parallel()
 
