@@ -40,6 +40,15 @@ var closingHours = map[time.Weekday]int{
 	time.Monday: 15, time.Tuesday: 15, time.Wednesday: 15, time.Thursday: 15, time.Friday: 11,
 }
 
+var holidayNames = map[string]string{
+	"01-01": "Tahun Baru", "05-01": "Hari Buruh", "08-17": "Hari Kemerdekaan", "12-25": "Hari Natal",
+}
+
+func isOfficeOpen(at time.Time) bool {
+	_, isHoliday := holidayNames[at.Format("01-02")]
+	return !isHoliday && at.Hour() >= openingHour && at.Hour() < closingHours[at.Weekday()]
+}
+
 func (l *loader) setUpOffice(ctx context.Context, year int) error {
 	member, err := l.Accounts.CreateAdministrator(ctx, "admin@example.test", "Sri Handayani")
 	if err != nil {
@@ -86,12 +95,9 @@ func buildOfficeInput(year int) api.OfficeInput {
 		Phone:    new("0274 000 170"),
 		Email:    new("dukcapil@sukamaju.example"),
 		TimeZone: officeTimeZone.String(),
-		Holidays: []api.Holiday{
-			{Date: fmt.Sprintf("%d-05-01", year), Name: "Hari Buruh"},
-			{Date: fmt.Sprintf("%d-08-17", year), Name: "Hari Kemerdekaan"},
-			{Date: fmt.Sprintf("%d-12-25", year), Name: "Hari Natal"},
-			{Date: fmt.Sprintf("%d-01-01", year+1), Name: "Tahun Baru"},
-		},
+	}
+	for monthAndDay, name := range holidayNames {
+		input.Holidays = append(input.Holidays, api.Holiday{Date: fmt.Sprintf("%d-%s", year, monthAndDay), Name: name})
 	}
 	for weekday := time.Monday; weekday <= time.Friday; weekday++ {
 		input.Hours = append(input.Hours, api.OpeningHours{

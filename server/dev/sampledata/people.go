@@ -11,16 +11,16 @@ const (
 
 type person struct {
 	// login is the part of the email address before @example.test.
-	login      string
-	fullName   string
-	sex        sex
-	birthDate  time.Time
-	district   string
-	village    string
-	occupation string
-	spouseName string
-	childName  string
-	childAge   int
+	login         string
+	fullName      string
+	sex           sex
+	birthDate     time.Time
+	district      string
+	village       string
+	occupation    string
+	spouseName    string
+	childName     string
+	childAgeYears int
 }
 
 // underageLogin has no fixed birth date, because he must be 16 whenever the data is loaded.

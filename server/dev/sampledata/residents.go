@@ -58,7 +58,7 @@ func newResident(person person, index int, loadTime time.Time) *resident {
 			AddressLine: fmt.Sprintf("Jl. %s No. %d, RT %02d RW %02d", streetNames[index%len(streetNames)], 12+index*3, 3+index%5, 5+index%4),
 			Phone:       fmt.Sprintf("0812 0000 %04d", index+1),
 		},
-		childBirthDate: loadTime.AddDate(-person.childAge, -2, -index),
+		childBirthDate: loadTime.AddDate(-person.childAgeYears, -2, -index),
 		portrait:       specimen.Portrait{Variant: len(person.fullName), HasLongHair: person.sex == female},
 	}
 }

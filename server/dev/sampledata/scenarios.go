@@ -97,6 +97,15 @@ var scenarios = []scenario{
 	{"agus", deathCertificate, api.ReasonLost, collected, 390},
 	{"yuni", identityCard, api.ReasonDamaged, collected, 530},
 	{"maria", familyCard, api.ReasonAmendment, delivered, 680},
+
+	{"laras", movingLetter, api.ReasonNew, collected, 0.5},
+	{"taufik", movingLetter, api.ReasonNew, delivered, 15},
+	{"fitri", movingLetter, api.ReasonNew, collected, 19},
+	{"joko", movingLetter, api.ReasonNew, collected, 21},
+	{"dewi", movingLetter, api.ReasonNew, collected, 42},
+	{"rudi", movingLetter, api.ReasonNew, delivered, 57},
+	{"indah", movingLetter, api.ReasonNew, collectedAfterReturn, 80},
+	{"bambang", movingLetter, api.ReasonNew, collected, 95},
 }
 
 func appendSteps(steps []step, nextSteps ...step) []step {

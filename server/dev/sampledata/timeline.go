@@ -80,7 +80,7 @@ func buildTimeline(runs []*scenarioRun, loadTime time.Time) []timelineEvent {
 func subtractOpeningHours(at time.Time, hours float64) time.Time {
 	for remainingMinutes := int(hours * 60); remainingMinutes > 0; {
 		at = at.Add(-time.Minute)
-		if at.Hour() >= openingHour && at.Hour() < closingHours[at.Weekday()] {
+		if isOfficeOpen(at) {
 			remainingMinutes--
 		}
 	}
