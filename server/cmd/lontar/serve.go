@@ -27,6 +27,12 @@ func runServe(ctx context.Context, call invocation) error {
 	if err != nil {
 		return err
 	}
+	// Binding first keeps a start with a wrong address or certificate from changing the database.
+	apiSocket, err := bindAPIAddress(settings.Listener)
+	if err != nil {
+		return err
+	}
+	defer apiSocket.Close()
 	if deps.DB, err = server.OpenDatabase(ctx, settings.DatabaseURL); err != nil {
 		return err
 	}
@@ -38,17 +44,11 @@ func runServe(ctx context.Context, call invocation) error {
 	if err != nil {
 		return err
 	}
-	return runReplica(ctx, replica, settings.Listener, logger)
+	return runReplica(ctx, replica, apiSocket, settings.Listener, logger)
 }
 
 // runReplica blocks until ctx is cancelled or one of the listeners or the background work fails.
-func runReplica(ctx context.Context, replica *server.Server, settings config.Listener, logger *slog.Logger) error {
-	apiSocket, err := bindAPIAddress(settings)
-	if err != nil {
-		return err
-	}
-	defer apiSocket.Close()
-
+func runReplica(ctx context.Context, replica *server.Server, apiSocket net.Listener, settings config.Listener, logger *slog.Logger) error {
 	group, ctx := errgroup.WithContext(ctx)
 	if settings.MetricsAddress != "" {
 		metricsSocket, err := net.Listen("tcp", settings.MetricsAddress)

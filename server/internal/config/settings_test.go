@@ -50,7 +50,7 @@ func TestEveryMissingVariableIsNamedAtOnce(t *testing.T) {
 func TestInvalidSettingNamesItsVariable(t *testing.T) {
 	t.Parallel()
 	expectedErrors := map[string]string{
-		"SMTP_HOST= ":                       "SMTP_HOST is not set",
+		"SMTP_HOST=":                        "SMTP_HOST is not set",
 		"SMTP_PORT=smtp":                    `SMTP_PORT is invalid: "smtp" is not a positive integer`,
 		"IP_REQUESTS_PER_MINUTE=0":          `IP_REQUESTS_PER_MINUTE is invalid: "0" is not a positive integer`,
 		"LOG_LEVEL=verbose":                 "LOG_LEVEL is invalid",
