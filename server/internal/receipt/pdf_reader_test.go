@@ -70,7 +70,7 @@ func scanQRCodes(t *testing.T, content []byte) []string {
 		rendered, err := viewer.RenderPageInDPI(&requests.RenderPageInDPI{Page: page, DPI: 100})
 		require.NoError(t, err)
 		defer rendered.Cleanup()
-		bitmap, err := gozxing.NewBinaryBitmapFromImage(rendered.Result.Image)
+		bitmap, err := gozxing.NewBinaryBitmapFromImage(rendered.Result.RenderedImage)
 		require.NoError(t, err)
 		hints := map[gozxing.DecodeHintType]any{gozxing.DecodeHintType_TRY_HARDER: true}
 		if result, err := qrcode.NewQRCodeReader().Decode(bitmap, hints); err == nil {
