@@ -1,6 +1,10 @@
 import { CanEditOfflineContext } from '../components';
 import { DraftSyncProvider } from '../features/apply/components/DraftSyncProvider';
 import { StartApplicationProvider } from '../features/apply/components/StartApplicationProvider';
+import { ApplyScreen } from '../features/apply/screens/ApplyScreen';
+import { DraftsScreen } from '../features/apply/screens/DraftsScreen';
+import { FixScreen } from '../features/apply/screens/FixScreen';
+import { WizardScreen } from '../features/apply/screens/WizardScreen';
 import { useUploadQueue } from '../features/attachments/hooks/useUploadQueue';
 import { AttachmentViewerScreen } from '../features/attachments/screens/AttachmentViewerScreen';
 import { CameraScreen } from '../features/attachments/screens/CameraScreen';
@@ -17,6 +21,9 @@ export function ResidentNavigator() {
         <StartApplicationProvider>
           <Stack.Navigator screenOptions={screenOptions}>
             <Stack.Screen name="Tabs" component={ResidentTabs} />
+            <Stack.Screen name="Wizard" component={WizardScreen} />
+            <Stack.Screen name="Drafts" component={DraftsScreen} />
+            <Stack.Screen name="Fix" component={FixScreen} />
             <Stack.Screen
               name="PrivacyNotice"
               component={PrivacyNoticeScreen}
@@ -41,6 +48,7 @@ function ResidentTabs() {
       screenOptions={screenOptions}
       tabBar={props => <TabBar {...props} />}
     >
+      <Tabs.Screen name="Apply" component={ApplyScreen} />
       <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );

@@ -39,8 +39,9 @@ export const draftsSlice = createSlice({
     confirmDeletion(state, { payload: id }) {
       state.deletedIds = state.deletedIds.filter(deletedId => deletedId !== id);
     },
-    saveProfileCorrections(state, { payload: { id, values } }) {
-      state.profileCorrections[id] = values;
+    saveProfileCorrection(state, { payload: { id, name, value } }) {
+      state.profileCorrections[id] ??= {};
+      state.profileCorrections[id][name] = value;
     },
   },
   selectors: {
@@ -63,7 +64,7 @@ export const {
   removeLocalDraft,
   enqueueDeletion,
   confirmDeletion,
-  saveProfileCorrections,
+  saveProfileCorrection,
 } = draftsSlice.actions;
 export const {
   selectLocalDrafts,

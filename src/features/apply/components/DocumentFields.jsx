@@ -3,6 +3,7 @@ import { Column, DateField, FormField, SelectField } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { getAgeInYears, getToday, isCalendarDate } from '../../../utils/dates';
 import { getFieldErrorMessage } from '../../../utils/errors';
+import { getReturnKeyProps } from '../../../utils/getReturnKeyProps';
 import { findFieldError, isChildBirthDate } from '../utils/fieldRules';
 
 /** Renders a document type's `fields` (FieldDef[]) as the inputs of a react-hook-form `form`. */
@@ -43,23 +44,13 @@ function getInputProps(form, field, nextField) {
       })),
     };
   }
+  const isNextTyped = ['text', 'number'].includes(nextField?.type);
   const isCertificateNumber = field.key === 'birthCertificateNumber';
   return {
     inputMode: field.type === 'number' ? 'decimal' : 'text',
     autoCapitalize: isCertificateNumber ? 'characters' : 'words',
     autoCorrect: false,
-    ...getReturnKeyProps(form, nextField),
-  };
-}
-
-function getReturnKeyProps(form, nextField) {
-  if (!['text', 'number'].includes(nextField?.type)) {
-    return { enterKeyHint: 'done' };
-  }
-  return {
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => form.setFocus(nextField.key),
+    ...getReturnKeyProps(form, isNextTyped ? nextField.key : undefined),
   };
 }
 

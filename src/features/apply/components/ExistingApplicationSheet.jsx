@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text } from '../../../components';
+import { ApplicationCard } from '../../applications/components/ApplicationCard';
 
 /** Offers to resume a draft, or explains that an open application blocks a new one. */
 export function ExistingApplicationSheet({
@@ -49,6 +50,7 @@ export function ExistingApplicationSheet({
           ? t('apply.existingDraft.message')
           : t('errors.codes.open_application_exists')}
       </Text>
+      <ApplicationCard application={application} />
     </Sheet>
   );
 }

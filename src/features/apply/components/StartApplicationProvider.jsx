@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { showErrorToast } from '../../../components';
+import { usePickerRecovery } from '../../attachments/hooks/usePickerRecovery';
 import { useDocumentTypes } from '../../catalog/hooks/useDocumentTypes';
 import { useFindExistingApplication } from '../hooks/useFindExistingApplication';
 import { useOpenWizard } from '../hooks/useOpenWizard';
@@ -10,8 +11,9 @@ import { ExistingApplicationSheet } from './ExistingApplicationSheet';
 export function StartApplicationProvider({ children }) {
   const documentTypes = useDocumentTypes().data;
   const findExistingApplication = useFindExistingApplication();
-  const { openNewDraft, resumeDraft } = useOpenWizard();
+  const { openNewDraft, resumeDraft, openAttachments } = useOpenWizard();
   const [conflict, setConflict] = useState(null);
+  usePickerRecovery(openAttachments);
 
   function startApplication({ typeId, reason, formData }) {
     const documentType = documentTypes?.find(type => type.id === typeId);

@@ -5,11 +5,13 @@ import { useRuntime } from '../../../runtime/RuntimeContext';
 import { selectLocalDraft } from '../../../store/slices/draftsSlice';
 import { mergeDraft } from '../utils/draftMerging';
 import { buildWizardParams, getResumeStep } from '../utils/wizardSteps';
+import { useUnfinishedApplications } from './useUnfinishedApplications';
 
 export function useOpenWizard() {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { adapters, store } = useRuntime();
+  const serverRows = useUnfinishedApplications().data;
 
   /** The draft is not saved until the resident confirms its reason. */
   function openNewDraft({ documentType, reason, formData = {} }) {
@@ -38,5 +40,17 @@ export function useOpenWizard() {
     );
   }
 
-  return { openNewDraft, resumeDraft };
+  function openAttachments(applicationId) {
+    const row = serverRows?.find(({ id }) => id === applicationId);
+    if (row?.state === 'Returned') {
+      navigation.navigate('Fix', { applicationId });
+    } else {
+      navigation.navigate(
+        'Wizard',
+        buildWizardParams(applicationId, 'Attachments'),
+      );
+    }
+  }
+
+  return { openNewDraft, resumeDraft, openAttachments };
 }

@@ -11,6 +11,16 @@ export function mergeDraft(application, localDraft) {
   return { ...application, reason, formData, updatedAt, syncError };
 }
 
+/** Updates the type of a draft that the server lacks. `activeTypes` is undefined until it loads. */
+export function applyCurrentType(draft, activeTypes) {
+  if (!activeTypes) return draft;
+  const activeType = activeTypes.find(({ id }) => id === draft.documentType.id);
+  return {
+    ...draft,
+    documentType: activeType ?? { ...draft.documentType, active: false },
+  };
+}
+
 /** @returns {Schemas['ApplicationSummary']} */
 export function summarizeDraft(draft) {
   return {

@@ -1,16 +1,19 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import {
   enqueueDeletion,
-  removeLocalDraft,
   selectDeletedIds,
   selectLocalDrafts,
 } from '../../../store/slices/draftsSlice';
+import { getBackoffDelay } from '../../../utils/backoff';
 import { createSerialQueue } from '../../../utils/createSerialQueue';
-import { saveDraftEdit, sendDeletion, sendDraft } from './draftThunks';
+import {
+  discardLocalChanges,
+  saveDraftEdit,
+  sendDeletion,
+  sendDraft,
+} from './draftThunks';
 
 const DEBOUNCE_DELAY_MS = 1000;
-const MIN_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60_000;
 
 /**
  * Saves one resident's draft changes on the phone at once, and sends them one request at a time:
@@ -21,7 +24,7 @@ export function createDraftSync({ dispatch, getState }, queryClient) {
   const enqueueOperation = createSerialQueue();
   let isRunning = false;
   let timer = null;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let failureCount = 0;
 
   function scheduleSync(delayMs = 0) {
     clearTimeout(timer);
@@ -50,12 +53,8 @@ export function createDraftSync({ dispatch, getState }, queryClient) {
         shouldRetry ||= error.isTransient;
       }
     }
-    if (shouldRetry) {
-      scheduleSync(retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-    } else {
-      retryDelayMs = MIN_RETRY_DELAY_MS;
-    }
+    failureCount = shouldRetry ? failureCount + 1 : 0;
+    if (shouldRetry) scheduleSync(getBackoffDelay(failureCount));
   }
 
   return {
@@ -82,7 +81,7 @@ export function createDraftSync({ dispatch, getState }, queryClient) {
 
     deleteDraft(id) {
       dispatch(enqueueDeletion(id));
-      dispatch(removeLocalDraft(id));
+      dispatch(discardLocalChanges(id));
       scheduleSync();
     },
 

@@ -7,6 +7,7 @@ import {
   selectLocalDraft,
   setSyncError,
 } from '../../../store/slices/draftsSlice';
+import { discardUploads } from '../../attachments/utils/uploadThunks';
 import { createDraft, deleteDraft, updateDraft } from '../api/draftsApi';
 import { evictDraft, storeSyncedDraft } from './draftCache';
 import { mergeDraft } from './draftMerging';
@@ -36,6 +37,11 @@ export const saveDraftEdit = (shownDraft, changes) => (dispatch, getState) => {
   );
 };
 
+export const discardLocalChanges = id => dispatch => {
+  dispatch(discardUploads(id));
+  dispatch(removeLocalDraft(id));
+};
+
 /** Sends a local draft, if there is one. Rejects with the ApiError of a failed request. */
 export const sendDraft =
   (id, queryClient) =>
@@ -54,7 +60,7 @@ export const sendDraft =
       const { code, params } = error;
       if (!draft.isLocalOnly && OBSOLETE_DRAFT_CODES.includes(code)) {
         evictDraft(queryClient, id);
-        dispatch(removeLocalDraft(id));
+        dispatch(discardLocalChanges(id));
       } else if (!error.isTransient) {
         dispatch(setSyncError({ id, syncError: { code, params } }));
       }

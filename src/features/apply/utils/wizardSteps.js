@@ -14,3 +14,8 @@ export function getResumeStep(draft) {
   const isFormComplete = draft && listInvalidFields(draft).length === 0;
   return isFormComplete ? 'Attachments' : 'Form';
 }
+
+/** A new draft gets its first `updatedAt` when the resident leaves the Reason step. */
+export function isDraftSaved(draft) {
+  return draft.updatedAt !== undefined;
+}

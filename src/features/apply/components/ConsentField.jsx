@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Checkbox, Column, Field, TextButton } from '../../../components';
+import { spacing } from '../../../theme';
+
+export function ConsentField({ ref, value, error, isGuardian, onChange }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Column gap="none" style={styles.container}>
+      <Field ref={ref} label={t('apply.summary.consentLabel')} error={error}>
+        <Checkbox
+          label={t(
+            isGuardian
+              ? 'apply.summary.guardianConsent'
+              : 'apply.summary.consent',
+          )}
+          value={value}
+          onChange={onChange}
+        />
+      </Field>
+      <TextButton
+        label={t('auth.notice.link')}
+        style={styles.link}
+        onPress={() => navigation.navigate('PrivacyNotice')}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginTop: spacing.xs },
+  // Aligns the link with the checkbox's label.
+  link: { alignSelf: 'flex-start', marginLeft: spacing.xl + spacing.lg },
+});

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  Chip,
+  Column,
+  DocumentIllustration,
+  Icon,
+  Row,
+  Text,
+} from '../../../components';
+import { localizeText } from '../../../i18n';
+import { joinWithDots } from '../../../utils/format';
+import { FeeChip } from '../../catalog/components/FeeChip';
+import { selectByReason } from '../../catalog/utils/selectByReason';
+
+/** `existingState` is the state of the resident's open application or draft of this type. */
+export function DocumentTypeCard({ documentType, existingState, onPress }) {
+  const { t } = useTranslation();
+  const { code, name, fee, serviceDays, requiredAttachments } = documentType;
+  const attachmentLabels = selectByReason(requiredAttachments, 'new').map(
+    ({ label }) => localizeText(label),
+  );
+
+  return (
+    <Card onPress={onPress}>
+      <Row align="flex-start">
+        <DocumentIllustration code={code} width={56} />
+        <Column fill gap="sm">
+          <Row gap="xs">
+            <Column fill gap="none">
+              <Text variant="subheading">{localizeText(name)}</Text>
+              <Text variant="bodySmall" color="textSecondary">
+                {joinWithDots(...attachmentLabels) ||
+                  t('apply.attachments.emptyTitle')}
+              </Text>
+            </Column>
+            <Icon name="chevron-forward" size={18} color="textSecondary" />
+          </Row>
+          <Row wrap gap="xs">
+            <FeeChip fee={fee} />
+            <Chip
+              icon="time-outline"
+              label={t('apply.types.serviceDays', { count: serviceDays })}
+            />
+            {existingState && <ExistingChip state={existingState} />}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+function ExistingChip({ state }) {
+  const { t } = useTranslation();
+  return state === 'Draft' ? (
+    <Chip tone="warning" label={t('domain.states.Draft')} />
+  ) : (
+    <Chip tone="info" label={t('apply.types.inProgress')} />
+  );
+}

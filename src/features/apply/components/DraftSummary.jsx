@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card, DetailRow, FieldError, Notice, Text } from '../../../components';
+import { localizeText } from '../../../i18n';
+import { DocumentSummary } from '../../applications/components/DocumentSummary';
+import { AttachmentGrid } from '../../attachments/components/AttachmentGrid';
+import { FeeChip } from '../../catalog/components/FeeChip';
+import { listFormValues } from '../../catalog/utils/formValues';
+import { useProfile } from '../../profile/hooks/useProfile';
+import { formatProfileValue } from '../../profile/utils/formatProfileValue';
+import { listDraftFields, listInvalidFields } from '../utils/fieldRules';
+import { isSlotFilled, isSlotMissing, isSlotUnsent } from '../utils/slots';
+import { isForChild } from '../utils/submitRules';
+import { SummarySection } from './SummarySection';
+
+const APPLICANT_KEYS = ['fullName', 'nik', 'birthDate'];
+
+const joinLabels = definitions =>
+  definitions.map(({ label }) => localizeText(label)).join(', ');
+
+export function DraftSummary({ draft, slots }) {
+  return (
+    <>
+      <TypeSection draft={draft} />
+      {listDraftFields(draft).length > 0 && <FormSection draft={draft} />}
+      {slots.length > 0 && <AttachmentsSection draft={draft} slots={slots} />}
+      <ApplicantSection draft={draft} />
+    </>
+  );
+}
+
+function TypeSection({ draft: { documentType, reason } }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <DocumentSummary
+        code={documentType.code}
+        title={localizeText(documentType.name)}
+        subtitle={t(`domain.reasonDescriptions.${reason}`)}
+        trailing={<FeeChip fee={documentType.fee} />}
+      />
+      {documentType.fee > 0 && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('apply.summary.payLater')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function FormSection({ draft }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { documentType, reason, formData } = draft;
+  return (
+    <SummarySection
+      title={t(`apply.summary.${isForChild(draft) ? 'child' : 'details'}`)}
+      onChange={() => navigation.popTo('Form')}
+    >
+      {listFormValues(documentType, reason, formData).map(value => (
+        <DetailRow key={value.key} label={value.label} value={value.text} />
+      ))}
+      <MissingItems definitions={listInvalidFields(draft)} />
+    </SummarySection>
+  );
+}
+
+function AttachmentsSection({ draft, slots }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const filledSlots = slots.filter(isSlotFilled);
+  const unsentSlots = filledSlots.filter(isSlotUnsent);
+  const getDefinition = slot => slot.definition;
+  return (
+    <SummarySection
+      title={t('apply.summary.documents', { count: filledSlots.length })}
+      onChange={() => navigation.popTo('Attachments')}
+    >
+      {filledSlots.length > unsentSlots.length && (
+        <AttachmentGrid isCompact application={draft} />
+      )}
+      {unsentSlots.length > 0 && (
+        <Notice
+          icon="cloud-upload-outline"
+          message={t('apply.summary.stillUploading', {
+            labels: joinLabels(unsentSlots.map(getDefinition)),
+          })}
+        />
+      )}
+      <MissingItems
+        definitions={slots.filter(isSlotMissing).map(getDefinition)}
+      />
+    </SummarySection>
+  );
+}
+
+function ApplicantSection({ draft }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useProfile().data;
+  return (
+    <SummarySection
+      title={t(`apply.summary.${isForChild(draft) ? 'guardian' : 'applicant'}`)}
+      onChange={() => navigation.navigate('EditProfile')}
+    >
+      {APPLICANT_KEYS.map(key => (
+        <DetailRow
+          key={key}
+          label={t(`domain.profileFields.${key}`)}
+          value={formatProfileValue(key, profile[key])}
+        />
+      ))}
+    </SummarySection>
+  );
+}
+
+function MissingItems({ definitions }) {
+  const { t } = useTranslation();
+  if (definitions.length === 0) return null;
+  const labels = joinLabels(definitions);
+  return <FieldError message={t('apply.summary.stillNeeded', { labels })} />;
+}

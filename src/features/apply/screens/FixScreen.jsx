@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyState,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  showToast,
+} from '../../../components';
+import { CorrectionForm } from '../components/CorrectionForm';
+import { FormSkeleton } from '../components/FormSkeleton';
+import { useDraft } from '../hooks/useDraft';
+
+export function FixScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { applicationId } = route.params;
+  const { draft, query } = useDraft(applicationId);
+  const openDetail = () =>
+    navigation.popTo('ApplicationDetail', { applicationId });
+
+  function confirmResubmission() {
+    showToast(t('apply.fix.resubmitted'));
+    openDetail();
+  }
+
+  if (query.data?.allowedActions.includes('resubmit')) {
+    return (
+      <CorrectionForm application={draft} onResubmitted={confirmResubmission} />
+    );
+  }
+  return (
+    <Screen header={<ScreenHeader />}>
+      <QueryContent query={query} skeleton={<FormSkeleton />}>
+        {() => (
+          <EmptyState
+            icon="checkmark"
+            tone="success"
+            title={t('apply.fix.nothingTitle')}
+            message={t('apply.fix.nothingMessage')}
+            action={{
+              label: t('apply.fix.viewApplication'),
+              onPress: openDetail,
+            }}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

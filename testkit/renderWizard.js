@@ -1,0 +1,50 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+import { buildWizardParams } from '../src/features/apply/utils/wizardSteps';
+import { createDraftBackend, DRAFT_ID } from './fakeDraftBackend';
+import { advanceTime, renderApp } from './renderApp';
+
+// Longer than the sync's debounce delay and the query persister's throttle.
+const SAVE_DELAY_MS = 2000;
+const STALE_TIME_MS = 31_000;
+
+/** Renders the app on a createDraftBackend. Other options go to renderApp. */
+export async function renderWithDraftBackend({
+  application,
+  documentType,
+  routes,
+  ...options
+} = {}) {
+  const backend = createDraftBackend(application, documentType);
+  const app = await renderApp({
+    routes: { ...backend.routes, ...routes },
+    adapters: backend.adapters,
+    ...options,
+  });
+  const pressButton = async name =>
+    app.user.press(await screen.findByRole('button', { name }));
+  const openRoute = (...route) =>
+    act(async () => app.navigation.navigate(...route));
+  return { ...app, backend, openRoute, pressButton };
+}
+
+export async function renderWizardStep(step, application, options) {
+  const app = await renderWithDraftBackend({
+    application,
+    route: ['Wizard', buildWizardParams(DRAFT_ID, step)],
+    ...options,
+  });
+  await screen.findByText(/Step \d of 4/);
+  return app;
+}
+
+export function waitForAutosave() {
+  return advanceTime(SAVE_DELAY_MS);
+}
+
+/** Makes every query stale and brings the app to the foreground, which refetches them. */
+export async function refetchOnForeground() {
+  jest.setSystemTime(Date.now() + STALE_TIME_MS);
+  await act(async () => focusManager.onFocus());
+  await advanceTime(1);
+}
