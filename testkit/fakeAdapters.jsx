@@ -4,6 +4,10 @@ import { createFakeFileAdapters } from './fakeFileAdapters';
 
 export function createFakeAdapters(overrides) {
   return {
+    checkout: {
+      openCheckout: jest.fn(async () => {}),
+      consumeReturnLink: () => false,
+    },
     createWebSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     crypto: fakeCrypto,
     DatePicker: FakeDatePicker,
@@ -14,6 +18,7 @@ export function createFakeAdapters(overrides) {
     network: { subscribeToConnectivity: () => () => {} },
     openSettings: jest.fn(),
     PdfViewer: jest.fn(() => null),
+    raiseBrightness: jest.fn(() => jest.fn()),
     secureStore: createFakeSecureStore(),
     ...createFakeFileAdapters(),
     ...overrides,

@@ -2,6 +2,7 @@ import { camera } from '../../src/adapters/camera';
 import { convertPhoto } from '../../src/adapters/convertPhoto';
 import { crypto } from '../../src/adapters/crypto';
 import { filePicker } from '../../src/adapters/filePicker';
+import { checkout } from './checkout';
 import { DatePicker } from './DatePicker';
 import { downloads } from './downloads';
 import { fileStore } from './fileStore';
@@ -10,6 +11,7 @@ import { PdfViewer } from './PdfViewer';
 
 export const browserAdapters = {
   camera,
+  checkout,
   convertPhoto,
   createWebSocket: url => new WebSocket(url),
   crypto,
@@ -21,6 +23,7 @@ export const browserAdapters = {
   network,
   openSettings: async () => window.alert('A phone opens its settings here.'),
   PdfViewer,
+  raiseBrightness: () => () => {},
   secureStore: {
     getItem: async key => localStorage.getItem(key),
     setItem: async (key, value) => localStorage.setItem(key, value),

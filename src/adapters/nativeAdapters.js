@@ -1,5 +1,7 @@
 import { openSettings } from 'expo-linking';
+import { raiseBrightness } from './brightness';
 import { camera } from './camera';
+import { checkout } from './checkout';
 import { convertPhoto } from './convertPhoto';
 import { crypto } from './crypto';
 import { DatePicker } from './DatePicker';
@@ -12,6 +14,7 @@ import { secureStore } from './secureStore';
 /** Every adapter except PdfViewer, whose import throws in Expo Go; entry points add that one. */
 export const nativeAdapters = {
   camera,
+  checkout,
   convertPhoto,
   createWebSocket: url => new WebSocket(url),
   crypto,
@@ -22,5 +25,6 @@ export const nativeAdapters = {
   httpAdapter: 'xhr',
   network,
   openSettings,
+  raiseBrightness,
   secureStore,
 };

@@ -27,6 +27,7 @@ export { SegmentedProgress } from './feedback/SegmentedProgress';
 export { Skeleton, SkeletonBlock, SkeletonCards } from './feedback/Skeleton';
 export { SuccessMark } from './feedback/SuccessMark';
 export { showToast, showErrorToast, ToastHost } from './feedback/ToastHost';
+export { useAnnouncement } from './feedback/useAnnouncement';
 export { Checkbox } from './forms/Checkbox';
 export { DateField } from './forms/DateField';
 export { Field } from './forms/Field';
