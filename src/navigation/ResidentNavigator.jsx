@@ -1,4 +1,5 @@
 import { CanEditOfflineContext } from '../components';
+import { ApplicationPrefetcher } from '../features/applications/components/ApplicationPrefetcher';
 import { DraftSyncProvider } from '../features/apply/components/DraftSyncProvider';
 import { StartApplicationProvider } from '../features/apply/components/StartApplicationProvider';
 import { ApplyScreen } from '../features/apply/screens/ApplyScreen';
@@ -17,6 +18,7 @@ export function ResidentNavigator() {
   useUploadQueue();
   return (
     <CanEditOfflineContext value={true}>
+      <ApplicationPrefetcher />
       <DraftSyncProvider>
         <StartApplicationProvider>
           <Stack.Navigator screenOptions={screenOptions}>
