@@ -1,5 +1,9 @@
 import { CanEditOfflineContext } from '../components';
 import { ApplicationPrefetcher } from '../features/applications/components/ApplicationPrefetcher';
+import { ApplicationDetailScreen } from '../features/applications/screens/ApplicationDetailScreen';
+import { ApplicationsScreen } from '../features/applications/screens/ApplicationsScreen';
+import { PickupScreen } from '../features/applications/screens/PickupScreen';
+import { ReceiptScreen } from '../features/applications/screens/ReceiptScreen';
 import { DraftSyncProvider } from '../features/apply/components/DraftSyncProvider';
 import { StartApplicationProvider } from '../features/apply/components/StartApplicationProvider';
 import { ApplyScreen } from '../features/apply/screens/ApplyScreen';
@@ -10,6 +14,10 @@ import { useUploadQueue } from '../features/attachments/hooks/useUploadQueue';
 import { AttachmentViewerScreen } from '../features/attachments/screens/AttachmentViewerScreen';
 import { CameraScreen } from '../features/attachments/screens/CameraScreen';
 import { PrivacyNoticeScreen } from '../features/auth/screens/PrivacyNoticeScreen';
+import { HomeScreen } from '../features/home/screens/HomeScreen';
+import { NotificationsScreen } from '../features/notifications/screens/NotificationsScreen';
+import { usePaymentReturn } from '../features/payment/hooks/usePaymentReturn';
+import { PaymentScreen } from '../features/payment/screens/PaymentScreen';
 import { ProfileScreen } from '../features/profile/screens/ProfileScreen';
 import { mediaScreenOptions, screenOptions, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
@@ -25,7 +33,18 @@ export function ResidentNavigator() {
             <Stack.Screen name="Tabs" component={ResidentTabs} />
             <Stack.Screen name="Wizard" component={WizardScreen} />
             <Stack.Screen name="Drafts" component={DraftsScreen} />
+            <Stack.Screen
+              name="ApplicationDetail"
+              component={ApplicationDetailScreen}
+            />
             <Stack.Screen name="Fix" component={FixScreen} />
+            <Stack.Screen name="Payment" component={PaymentScreen} />
+            <Stack.Screen name="Pickup" component={PickupScreen} />
+            <Stack.Screen name="Receipt" component={ReceiptScreen} />
+            <Stack.Screen
+              name="Notifications"
+              component={NotificationsScreen}
+            />
             <Stack.Screen
               name="PrivacyNotice"
               component={PrivacyNoticeScreen}
@@ -45,12 +64,15 @@ export function ResidentNavigator() {
 }
 
 function ResidentTabs() {
+  usePaymentReturn();
   return (
     <Tabs.Navigator
       screenOptions={screenOptions}
       tabBar={props => <TabBar {...props} />}
     >
+      <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Apply" component={ApplyScreen} />
+      <Tabs.Screen name="Applications" component={ApplicationsScreen} />
       <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );

@@ -1,0 +1,170 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  buildApplicationInState,
+  buildApplicationRoutes,
+  getLatestSocket,
+  publishApplication,
+  sendSocketMessage,
+} from '../../../../testkit/applications';
+import { buildDraft } from '../../../../testkit/draftFactories';
+import { buildApplication, buildOffice } from '../../../../testkit/factories';
+import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { advanceTime, renderApp } from '../../../../testkit/renderApp';
+
+function renderHome(application, routes) {
+  return renderApp({
+    routes: { ...buildApplicationRoutes([application]), ...routes },
+  });
+}
+
+const findButton = name => screen.findByRole('button', { name });
+
+test('greets the resident by name', async () => {
+  await renderApp();
+
+  expect(
+    await screen.findByRole('heading', { name: 'Siti Rahma' }),
+  ).toBeOnTheScreen();
+});
+
+test('masks the NIK', async () => {
+  await renderApp();
+
+  expect(await screen.findByText('3404 •••• •••• 9001')).toBeOnTheScreen();
+});
+
+test('reveals the NIK on request', async () => {
+  const { user } = await renderApp();
+
+  await user.press(await findButton('Show national ID number'));
+
+  expect(screen.getByText('3404 0752 0390 9001')).toBeOnTheScreen();
+});
+
+test('masks the NIK again after a visit to another tab', async () => {
+  const { user } = await renderApp();
+  await user.press(await findButton('Show national ID number'));
+
+  await user.press(screen.getByRole('tab', { name: 'Applications' }));
+  await user.press(screen.getByRole('tab', { name: 'Home' }));
+
+  expect(screen.getByText('3404 •••• •••• 9001')).toBeOnTheScreen();
+});
+
+test('leads from the empty state to the Apply tab', async () => {
+  const { user } = await renderApp();
+  await screen.findByText('No applications yet');
+
+  await user.press(await findButton('Apply'));
+
+  expect(screen.getByRole('tab', { name: 'Apply' })).toBeSelected();
+});
+
+test('shows a skeleton while the applications load', async () => {
+  await renderApp({ routes: { 'GET /applications': PENDING_RESPONSE } });
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+});
+
+test('loads the applications on Retry after an error', async () => {
+  const { server, user } = await renderApp({
+    routes: { 'GET /applications': buildProblem(500, 'internal_error') },
+  });
+  const retryButton = await findButton('Retry');
+  server.setRoutes(buildApplicationRoutes([buildApplication()]));
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('KTP-27-00418')).toBeOnTheScreen();
+});
+
+test.each([
+  [0, 'Yours is next in line'],
+  [1, '1 application ahead of yours'],
+  [4, '4 applications ahead of yours'],
+])('shows the queue position %i', async (aheadCount, expectedText) => {
+  await renderHome(buildApplication({ aheadCount }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  [420, 'Expected Mon 11 Jan'],
+  [540, 'Expected Tue 12 Jan'],
+])(
+  'shows the expected date in an office zone of UTC+%i minutes',
+  async (utcOffsetMinutes, expectedText) => {
+    await renderHome(buildApplication({ dueAt: '2027-01-11T16:00:00Z' }), {
+      'GET /office': buildOffice({ utcOffsetMinutes }),
+    });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+test.each([
+  ['Returned', 'Fix', 'Fix'],
+  ['AwaitingPayment', 'Pay', 'Payment'],
+  ['Paid', 'Choose', 'Fulfilment'],
+  ['ReadyForPickup', 'Show code', 'Pickup'],
+])('the %s banner’s %s button opens %s', async (state, label, routeName) => {
+  const { navigation, user } = await renderHome(buildApplicationInState(state));
+
+  await user.press(await findButton(`${label}: Identity card`));
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: routeName,
+    params: { applicationId: 'application-1' },
+  });
+});
+
+test('shows no banner while the office must act', async () => {
+  await renderHome(buildApplicationInState('Paid', { fulfilment: 'pickup' }));
+  await screen.findByText('KTP-27-00418');
+
+  expect(screen.queryByText('Action needed')).toBeNull();
+});
+
+test('lists a draft to continue', async () => {
+  await renderHome(buildDraft());
+
+  expect(await findButton(/Edited 5 Jan/)).toBeOnTheScreen();
+});
+
+test('keeps a recent rejection in view', async () => {
+  await renderHome(buildApplicationInState('Rejected'));
+
+  expect(await findButton(/Rejected/)).toBeOnTheScreen();
+});
+
+test('says that nothing is in progress when every application finished long ago', async () => {
+  await renderHome(
+    buildApplicationInState('Collected', { updatedAt: '2026-06-02T02:00:00Z' }),
+  );
+
+  expect(await screen.findByText('Nothing in progress')).toBeOnTheScreen();
+});
+
+test('shows an approval as it arrives over the WebSocket', async () => {
+  const app = await renderHome(buildApplication());
+  await screen.findByText('Submitted');
+
+  await publishApplication(app, buildApplicationInState('AwaitingPayment'));
+
+  expect(await screen.findByText('Action needed')).toBeOnTheScreen();
+});
+
+test('refetches what it missed after the WebSocket reconnects', async () => {
+  const { adapters, server } = await renderHome(buildApplication());
+  await screen.findByText('Submitted');
+  await act(async () => getLatestSocket(adapters).onclose({ code: 1006 }));
+  server.setRoutes(
+    buildApplicationRoutes([buildApplicationInState('AwaitingPayment')]),
+  );
+
+  await advanceTime(5000);
+  await sendSocketMessage(adapters, { ready: true });
+
+  expect(adapters.createWebSocket).toHaveBeenCalledTimes(2);
+  expect(await screen.findByText('Awaiting payment')).toBeOnTheScreen();
+});
