@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FooterHint, Row, TextButton } from '../../../components';
+import { spacing } from '../../../theme';
+
+/** The last row of a footer whose screen collects personal data. */
+export function PrivacyNoticeLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row wrap gap="sm" rowGap="none" justify="center" style={styles.row}>
+      <FooterHint icon="lock-closed">{t('auth.encrypted')}</FooterHint>
+      <TextButton
+        variant="captionStrong"
+        label={t('auth.notice.link')}
+        onPress={() => navigation.navigate('PrivacyNotice')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { marginVertical: -spacing.sm } });

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyState,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  ScreenTitle,
+  SkeletonCards,
+} from '../../../components';
+import { useApplication } from '../../applications/hooks/useApplication';
+import { FulfilmentForm } from '../components/FulfilmentForm';
+
+export function FulfilmentScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const applicationQuery = useApplication(route.params.applicationId);
+  const application = applicationQuery.data;
+  if (application?.allowedActions.includes('fulfilment'))
+    return <FulfilmentForm application={application} />;
+
+  return (
+    <Screen header={<ScreenHeader />}>
+      <ScreenTitle title={t('fulfilment.title')} />
+      <QueryContent
+        query={applicationQuery}
+        skeleton={<SkeletonCards count={2} />}
+      >
+        {() => (
+          <EmptyState
+            icon="print-outline"
+            title={t('fulfilment.closed.title')}
+            message={t('fulfilment.closed.message')}
+            action={{
+              label: t('fulfilment.closed.action'),
+              onPress: () =>
+                navigation.popTo('ApplicationDetail', {
+                  applicationId: application.id,
+                }),
+            }}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card, Icon, Notice } from '../../../components';
+import { localizeText } from '../../../i18n';
+import { joinWithDots } from '../../../utils/format';
+import { DocumentSummary } from '../../applications/components/DocumentSummary';
+
+export function DeletionBlockers({ blockers }) {
+  const { t } = useTranslation();
+  if (blockers.length === 0) return null;
+  return (
+    <>
+      <Notice
+        tone="warning"
+        icon="hourglass-outline"
+        title={t('privacy.deletion.blockedTitle')}
+        message={t('privacy.deletion.blockedMessage', {
+          count: blockers.length,
+        })}
+      />
+      {blockers.map(blocker => (
+        <BlockerCard key={blocker.applicationId} blocker={blocker} />
+      ))}
+    </>
+  );
+}
+
+function BlockerCard({ blocker }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { applicationId, reference, typeCode, typeName, paymentStatus } =
+    blocker;
+  const cause = t(`privacy.deletion.causes.${paymentStatus ?? 'open'}`);
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('ApplicationDetail', { applicationId })
+      }
+    >
+      <DocumentSummary
+        code={typeCode}
+        title={localizeText(typeName)}
+        subtitle={joinWithDots(reference, cause)}
+        trailing={
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { showToast } from '../../../components';
+import { useApi } from '../../../runtime/RuntimeContext';
+import { removeUserFromDevice } from '../../../store/authThunks';
+import { useProfile } from '../../profile/hooks/useProfile';
+import { deleteAccount } from '../api/privacyApi';
+import { deletionBlockersKey } from './useDeletionBlockers';
+
+/** A mutation that erases the account on the server and then on the phone. */
+export function useDeleteAccount() {
+  const { t } = useTranslation();
+  const api = useApi();
+  const dispatch = useDispatch();
+  const queryClient = useQueryClient();
+  const { uid } = useProfile().data;
+
+  return useMutation({
+    mutationFn: () => deleteAccount(api),
+    onSuccess: async () => {
+      await dispatch(removeUserFromDevice({ uid, hasExpired: false }));
+      showToast(t('privacy.deletion.done'));
+    },
+    onError: async error => {
+      if (error.code === 'account_deletion_blocked')
+        queryClient.invalidateQueries({ queryKey: deletionBlockersKey });
+      // A retry after a lost response gets 401, and the forced sign-out alone would keep the drafts.
+      if (error.status === 401)
+        await dispatch(removeUserFromDevice({ uid, hasExpired: true }));
+    },
+  });
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button, Column, Screen, ScreenTitle } from '../../../components';
+import { PrivacyNoticeLink } from '../../auth/components/PrivacyNoticeLink';
+import { ProfileFields } from '../components/ProfileFields';
+import { SetupHeader } from '../components/SetupHeader';
+import { IDENTITY_FIELDS } from '../utils/profileValues';
+
+export function SetupIdentityScreen({ navigation, form }) {
+  const { t } = useTranslation();
+
+  const openNextStep = form.handleSubmit(() => {
+    Keyboard.dismiss();
+    navigation.navigate('SetupResidence');
+  });
+
+  const footer = (
+    <>
+      <Button
+        label={t('common.continue')}
+        trailingIcon="arrow-forward"
+        onPress={openNextStep}
+      />
+      <PrivacyNoticeLink />
+    </>
+  );
+  return (
+    <Screen header={<SetupHeader step={1} />} footer={footer}>
+      <Column gap="lg">
+        <ScreenTitle
+          title={t('profile.setup.identityTitle')}
+          subtitle={t('profile.setup.identitySubtitle')}
+        />
+        <ProfileFields form={form} names={IDENTITY_FIELDS} />
+      </Column>
+    </Screen>
+  );
+}
