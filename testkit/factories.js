@@ -54,6 +54,46 @@ export function buildProfile(overrides) {
   };
 }
 
+export function buildDistricts() {
+  return [
+    {
+      code: '34.04.07',
+      name: 'Depok',
+      villages: [
+        { code: '34.04.07.2001', name: 'Caturtunggal', postalCode: '55281' },
+        { code: '34.04.07.2002', name: 'Maguwoharjo', postalCode: '55282' },
+      ],
+    },
+    {
+      code: '34.04.01',
+      name: 'Gamping',
+      villages: [
+        { code: '34.04.01.2001', name: 'Balecatur', postalCode: '55295' },
+      ],
+    },
+  ];
+}
+
+export function buildAddressInput(overrides) {
+  return {
+    label: 'Home',
+    recipient: 'Siti Rahma',
+    line: 'Jl. Melati 12',
+    village: 'Caturtunggal',
+    district: 'Depok',
+    postalCode: '55281',
+    ...overrides,
+  };
+}
+
+export function buildAddress(overrides) {
+  return {
+    id: 'address-1',
+    uid: 'resident-1',
+    ...buildAddressInput(overrides),
+  };
+}
+
 export function buildStaffProfile(overrides) {
   return {
     uid: 'officer-1',

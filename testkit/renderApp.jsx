@@ -7,6 +7,7 @@ import { RootNavigator } from '../src/navigation/RootNavigator';
 import { createRuntime } from '../src/runtime/createRuntime';
 import {
   buildCredentials,
+  buildDistricts,
   buildDocumentType,
   buildOffice,
   buildProfile,
@@ -23,6 +24,8 @@ export async function createTestRuntime({
   const server = createFakeServer({
     'GET /office': buildOffice(),
     'GET /me': profile,
+    'GET /me/addresses': { items: [] },
+    'GET /regions': { items: buildDistricts() },
     'GET /document-types': { items: [buildDocumentType()] },
     'GET /applications': { items: [], stateCounts: {} },
     'GET /notifications': { items: [], unreadCount: 0 },

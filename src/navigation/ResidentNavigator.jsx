@@ -14,10 +14,17 @@ import { useUploadQueue } from '../features/attachments/hooks/useUploadQueue';
 import { AttachmentViewerScreen } from '../features/attachments/screens/AttachmentViewerScreen';
 import { CameraScreen } from '../features/attachments/screens/CameraScreen';
 import { PrivacyNoticeScreen } from '../features/auth/screens/PrivacyNoticeScreen';
+import { FulfilmentScreen } from '../features/fulfilment/screens/FulfilmentScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { NotificationsScreen } from '../features/notifications/screens/NotificationsScreen';
 import { usePaymentReturn } from '../features/payment/hooks/usePaymentReturn';
 import { PaymentScreen } from '../features/payment/screens/PaymentScreen';
+import { AccessLogScreen } from '../features/privacy/screens/AccessLogScreen';
+import { DeleteAccountScreen } from '../features/privacy/screens/DeleteAccountScreen';
+import { DownloadDataScreen } from '../features/privacy/screens/DownloadDataScreen';
+import { AddressesScreen } from '../features/profile/screens/AddressesScreen';
+import { EditAddressScreen } from '../features/profile/screens/EditAddressScreen';
+import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen';
 import { ProfileScreen } from '../features/profile/screens/ProfileScreen';
 import { mediaScreenOptions, screenOptions, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
@@ -49,6 +56,21 @@ export function ResidentNavigator() {
               name="PrivacyNotice"
               component={PrivacyNoticeScreen}
             />
+            <Stack.Group screenLayout={renderOnlineOnlyLayout}>
+              <Stack.Screen name="Fulfilment" component={FulfilmentScreen} />
+              <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+              <Stack.Screen name="Addresses" component={AddressesScreen} />
+              <Stack.Screen name="EditAddress" component={EditAddressScreen} />
+              <Stack.Screen name="AccessLog" component={AccessLogScreen} />
+              <Stack.Screen
+                name="DownloadData"
+                component={DownloadDataScreen}
+              />
+              <Stack.Screen
+                name="DeleteAccount"
+                component={DeleteAccountScreen}
+              />
+            </Stack.Group>
             <Stack.Group screenOptions={mediaScreenOptions}>
               <Stack.Screen name="Camera" component={CameraScreen} />
               <Stack.Screen
@@ -60,6 +82,13 @@ export function ResidentNavigator() {
         </StartApplicationProvider>
       </DraftSyncProvider>
     </CanEditOfflineContext>
+  );
+}
+
+// These screens queue nothing offline, so their banner must not promise a sync.
+function renderOnlineOnlyLayout({ children }) {
+  return (
+    <CanEditOfflineContext value={false}>{children}</CanEditOfflineContext>
   );
 }
 

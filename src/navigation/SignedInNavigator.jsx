@@ -3,6 +3,7 @@ import { useLiveUpdates } from '../features/applications/hooks/useLiveUpdates';
 import { SignOutButton } from '../features/auth/components/SignOutButton';
 import { useLanguageSync } from '../features/preferences/hooks/useLanguageSync';
 import { useProfile } from '../features/profile/hooks/useProfile';
+import { ProfileSetupNavigator } from './ProfileSetupNavigator';
 import { ResidentNavigator } from './ResidentNavigator';
 import { StaffNavigator } from './StaffNavigator';
 
@@ -21,5 +22,6 @@ export function SignedInNavigator() {
     );
   }
   if (profile.role !== 'resident') return <StaffNavigator />;
+  if (!profile.profileComplete) return <ProfileSetupNavigator />;
   return <ResidentNavigator />;
 }

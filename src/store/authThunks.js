@@ -38,23 +38,28 @@ export const signInWithCode =
     await dispatch(completeSignIn(credentials.uid));
   };
 
-/** Signs out at the user's request and deletes everything that the phone holds for them. */
+/** Shows the sign-in screen and deletes everything that the phone holds for `uid`. */
+export const removeUserFromDevice =
+  ({ uid, hasExpired }) =>
+  async (dispatch, _getState, { adapters, credentialStore, userStorage }) => {
+    await credentialStore.clearCredentials();
+    dispatch(setSignedOut({ hasExpired }));
+    await userStorage.deleteStorage(uid);
+    await adapters.fileStore.deleteUserFiles(uid);
+    await adapters.downloads.deleteDownloads();
+  };
+
+/** Signs out at the user's request. */
 export const signOut =
   () =>
-  async (
-    dispatch,
-    _getState,
-    { adapters, api, credentialStore, userStorage },
-  ) => {
+  async (dispatch, _getState, { api, credentialStore }) => {
     const credentials = credentialStore.getCredentials();
     if (!credentials) return;
     // Signing out must work offline; a token that is not revoked is deleted here and expires.
     revokeTokens(api, credentials.refreshToken).catch(() => {});
-    await credentialStore.clearCredentials();
-    dispatch(setSignedOut({ hasExpired: false }));
-    await userStorage.deleteStorage(credentials.uid);
-    await adapters.fileStore.deleteUserFiles(credentials.uid);
-    await adapters.downloads.deleteDownloads();
+    await dispatch(
+      removeUserFromDevice({ uid: credentials.uid, hasExpired: false }),
+    );
   };
 
 /** Signs out after the server refused the refresh token. The user's drafts stay for their next sign-in. */

@@ -17,7 +17,11 @@ export function getFieldErrorMessage(fieldErrorCode) {
 
 /** Shows the field errors of a 422 response beside the inputs of a react-hook-form `form`. */
 export function applyFieldErrors(form, error) {
-  Object.entries(error.fields ?? {}).forEach(([name, code], index) => {
+  // No validation clears an error on a name outside the form, so it would block every later submit.
+  const fieldErrors = Object.entries(error.fields ?? {}).filter(
+    ([name]) => form.getValues(name) !== undefined,
+  );
+  fieldErrors.forEach(([name, code], index) => {
     form.setError(
       name,
       { message: getFieldErrorMessage(code) },

@@ -5,17 +5,15 @@ import { useSelector } from 'react-redux';
 import {
   Button,
   Column,
-  FooterHint,
   Notice,
-  Row,
   Screen,
   SegmentedControl,
-  TextButton,
   TextField,
 } from '../../../components';
 import { selectHasExpired } from '../../../store/slices/authSlice';
 import { spacing } from '../../../theme';
 import { useOffice } from '../../catalog/hooks/useOffice';
+import { PrivacyNoticeLink } from '../components/PrivacyNoticeLink';
 import { SignInErrorNotice } from '../components/SignInErrorNotice';
 import { SignInHero } from '../components/SignInHero';
 import { useRequestCode } from '../hooks/useRequestCode';
@@ -79,20 +77,7 @@ export function SignInScreen({ navigation }) {
         isBusy={codeRequest.isPending}
         onPress={sendCode}
       />
-      <Row
-        wrap
-        gap="sm"
-        rowGap="none"
-        justify="center"
-        style={styles.privacyRow}
-      >
-        <FooterHint icon="lock-closed">{t('auth.encrypted')}</FooterHint>
-        <TextButton
-          variant="captionStrong"
-          label={t('auth.notice.link')}
-          onPress={() => navigation.navigate('PrivacyNotice')}
-        />
-      </Row>
+      <PrivacyNoticeLink />
     </>
   );
 
@@ -130,5 +115,4 @@ export function SignInScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   form: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  privacyRow: { marginVertical: -spacing.sm },
 });
