@@ -15,8 +15,11 @@ export function getFieldErrorMessage(fieldErrorCode) {
   return i18n.t([`errors.fields.${fieldErrorCode}`, 'errors.fields.invalid']);
 }
 
-/** Shows the field errors of a 422 response beside the inputs of a react-hook-form `form`. */
-export function applyFieldErrors(form, error) {
+/**
+ * Shows the field errors of a 422 response beside the inputs of a react-hook-form `form`.
+ * `messagesByCode` replaces the generic message of a field error code.
+ */
+export function applyFieldErrors(form, error, messagesByCode = {}) {
   // No validation clears an error on a name outside the form, so it would block every later submit.
   const fieldErrors = Object.entries(error.fields ?? {}).filter(
     ([name]) => form.getValues(name) !== undefined,
@@ -24,7 +27,7 @@ export function applyFieldErrors(form, error) {
   fieldErrors.forEach(([name, code], index) => {
     form.setError(
       name,
-      { message: getFieldErrorMessage(code) },
+      { message: messagesByCode[code] ?? getFieldErrorMessage(code) },
       { shouldFocus: index === 0 },
     );
   });

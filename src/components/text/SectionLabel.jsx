@@ -1,12 +1,14 @@
 import { View } from 'react-native';
 import { createThemedStyles, spacing } from '../../theme';
+import { TextButton } from '../buttons/TextButton';
 import { Row } from '../layout/Row';
 import { Text } from './Text';
 
-export function SectionLabel({ children }) {
+/** `action` holds the props of a TextButton at the end of the rule. */
+export function SectionLabel({ action, children }) {
   const styles = useStyles();
   return (
-    <Row style={styles.row}>
+    <Row style={action ? styles.rowWithAction : styles.row}>
       <Text
         role="heading"
         variant="overline"
@@ -16,12 +18,14 @@ export function SectionLabel({ children }) {
         {children}
       </Text>
       <View style={styles.rule} />
+      {action && <TextButton {...action} />}
     </Row>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   row: { marginTop: spacing.sm },
+  rowWithAction: { marginTop: -spacing.sm, marginBottom: -spacing.md },
   label: { flexShrink: 1 },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
 }));

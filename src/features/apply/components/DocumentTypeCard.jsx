@@ -34,7 +34,9 @@ export function DocumentTypeCard({ documentType, existingState, onPress }) {
                   t('apply.attachments.emptyTitle')}
               </Text>
             </Column>
-            <Icon name="chevron-forward" size={18} color="textSecondary" />
+            {onPress && (
+              <Icon name="chevron-forward" size={18} color="textSecondary" />
+            )}
           </Row>
           <Row wrap gap="xs">
             <FeeChip fee={fee} />
