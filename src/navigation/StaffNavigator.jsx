@@ -1,5 +1,9 @@
 import { SettingsScreen } from '../features/admin/screens/SettingsScreen';
 import { AttachmentViewerScreen } from '../features/attachments/screens/AttachmentViewerScreen';
+import { DeliveryScreen } from '../features/production/screens/DeliveryScreen';
+import { QueueScreen } from '../features/queue/screens/QueueScreen';
+import { SearchScreen } from '../features/queue/screens/SearchScreen';
+import { ReviewScreen } from '../features/review/screens/ReviewScreen';
 import { mediaScreenOptions, screenOptions, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
 
@@ -7,6 +11,9 @@ export function StaffNavigator() {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={StaffTabs} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="Delivery" component={DeliveryScreen} />
       <Stack.Screen
         name="AttachmentViewer"
         component={AttachmentViewerScreen}
@@ -22,6 +29,7 @@ function StaffTabs() {
       screenOptions={screenOptions}
       tabBar={props => <TabBar {...props} />}
     >
+      <Tabs.Screen name="Queue" component={QueueScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

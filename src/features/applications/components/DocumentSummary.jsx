@@ -3,8 +3,14 @@ import { Column, DocumentIllustration, Row, Text } from '../../../components';
 
 const MIN_TEXT_WIDTH = 120;
 
-/** A document's illustration and name. `trailing` drops below the text when the row is too narrow. */
-export function DocumentSummary({ code, title, subtitle, trailing }) {
+/** A document's illustration and name. `titleNote` ends the title's line; `trailing` drops below the text when the row is too narrow. */
+export function DocumentSummary({
+  code,
+  title,
+  titleNote,
+  subtitle,
+  trailing,
+}) {
   const { fontScale } = useWindowDimensions();
   return (
     <Row>
@@ -14,7 +20,12 @@ export function DocumentSummary({ code, title, subtitle, trailing }) {
           gap="none"
           style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
         >
-          <Text variant="subheading">{title}</Text>
+          <Row gap="sm" align="baseline">
+            <Text fill variant="subheading">
+              {title}
+            </Text>
+            {titleNote}
+          </Row>
           {subtitle ? (
             <Text variant="bodySmall" color="textSecondary">
               {subtitle}

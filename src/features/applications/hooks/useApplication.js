@@ -6,7 +6,7 @@ import { useProfile } from '../../profile/hooks/useProfile';
 import { getApplication } from '../api/applicationsApi';
 
 // Staff hold an application only while it is on screen, so that each viewing is a logged read.
-const staffQueryOptions = { gcTime: 0 };
+const staffQueryOptions = { gcTime: 0, staleTime: 0 };
 
 export function useApplication(applicationId, queryOptions) {
   const api = useApi();

@@ -1,4 +1,4 @@
-const FEMALE_DAY_OFFSET = 40;
+export const FEMALE_DAY_OFFSET = 40;
 
 /**
  * True when digits 7 to 12 of `nik` encode `birthDate` (YYYY-MM-DD) as DDMMYY.

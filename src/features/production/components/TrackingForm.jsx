@@ -1,0 +1,63 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  DiscardGuard,
+  ErrorNotice,
+  OnlineButton,
+  Screen,
+  SectionLabel,
+  showToast,
+  TextButton,
+} from '../../../components';
+import { applyFieldErrors } from '../../../utils/errors';
+import { playSuccessHaptic } from '../../../utils/haptics';
+import { useApplicationAction } from '../../applications/hooks/useApplicationAction';
+import { ApplicationHeader } from '../../review/components/ApplicationHeader';
+import { RecipientSection } from './RecipientSection';
+import { TrackingFields } from './TrackingFields';
+
+/** @param {{ action: 'dispatch' | 'tracking' }} props `tracking` corrects a dispatch. */
+export function TrackingForm({ application, action, onDone }) {
+  const { t } = useTranslation();
+  const { courier = '', trackingNo = '' } = application;
+  const form = useForm({ defaultValues: { courier, trackingNo } });
+  const mutation = useApplicationAction(application.id, action, {
+    onSuccess: () => {
+      playSuccessHaptic();
+      showToast(t(`production.${action}.done`));
+      onDone();
+    },
+  });
+
+  const submitForm = form.handleSubmit(values =>
+    mutation.mutate(
+      { courier: values.courier.trim(), trackingNo: values.trackingNo.trim() },
+      { onError: error => applyFieldErrors(form, error) },
+    ),
+  );
+
+  const footer = (
+    <>
+      <ErrorNotice error={mutation.error} />
+      <OnlineButton
+        label={t(`production.${action}.action`)}
+        isBusy={mutation.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <Screen
+      header={<ApplicationHeader application={application} />}
+      footer={footer}
+    >
+      {action === 'dispatch' && <RecipientSection application={application} />}
+      <SectionLabel>{t('production.tracking.title')}</SectionLabel>
+      <TrackingFields form={form} />
+      {action === 'tracking' && (
+        <TextButton label={t('production.tracking.discard')} onPress={onDone} />
+      )}
+      <DiscardGuard hasChanges={form.formState.isDirty} />
+    </Screen>
+  );
+}

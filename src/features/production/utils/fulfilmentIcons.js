@@ -1,0 +1,4 @@
+export const fulfilmentIcons = {
+  pickup: 'business-outline',
+  delivery: 'bicycle-outline',
+};

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { ChoiceChip, ScrollRow } from '../../../components';
+import { localizeText } from '../../../i18n';
+import { useDocumentTypes } from '../../catalog/hooks/useDocumentTypes';
+
+/** @param {{ filters: { typeId?: string, flagged?: boolean } }} props */
+export function QueueFilters({ filters, hasFlaggedFilter, onChange }) {
+  const { t } = useTranslation();
+  const documentTypes = useDocumentTypes().data ?? [];
+  return (
+    <ScrollRow>
+      {hasFlaggedFilter && (
+        <ChoiceChip
+          role="checkbox"
+          icon="flag"
+          label={t('queue.filters.flagged')}
+          isSelected={Boolean(filters.flagged)}
+          onPress={() => onChange({ ...filters, flagged: !filters.flagged })}
+        />
+      )}
+      <ChoiceChip
+        label={t('queue.filters.allTypes')}
+        isSelected={!filters.typeId}
+        onPress={() => onChange({ ...filters, typeId: undefined })}
+      />
+      {documentTypes.map(({ id, name }) => (
+        <ChoiceChip
+          key={id}
+          label={localizeText(name)}
+          isSelected={filters.typeId === id}
+          onPress={() => onChange({ ...filters, typeId: id })}
+        />
+      ))}
+    </ScrollRow>
+  );
+}

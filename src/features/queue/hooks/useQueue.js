@@ -1,0 +1,22 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { queryKeys } from '../../../api/queryKeys';
+import { pagedQueryOptions } from '../../../api/queryOptions';
+import { useApi } from '../../../runtime/RuntimeContext';
+import { listQueue } from '../api/queueApi';
+
+/** `counts` cover the whole office, so they keep their values while another segment or filter loads. */
+export function useQueue(segment, filters) {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    ...pagedQueryOptions,
+    queryKey: [...queryKeys.queue, segment, filters],
+    queryFn: ({ pageParam }) =>
+      listQueue(api, { segment, ...filters, cursor: pageParam }),
+  });
+
+  const loadedCounts = query.data?.pages[0].counts;
+  const [counts, setCounts] = useState(loadedCounts);
+  if (loadedCounts && loadedCounts !== counts) setCounts(loadedCounts);
+  return { query, counts };
+}

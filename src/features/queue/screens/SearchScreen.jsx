@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import {
+  EmptyState,
+  PagedList,
+  ScreenFrame,
+  ScreenHeader,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import { formatShortDate } from '../../../utils/dates';
+import { StateChip } from '../../applications/components/StateChip';
+import { QueueCard } from '../components/QueueCard';
+import { SearchInput } from '../components/SearchInput';
+import { useSearch } from '../hooks/useSearch';
+
+/** The optional `term` parameter starts a search. */
+export function SearchScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const initialTerm = route.params?.term ?? '';
+  const [text, setText] = useState(initialTerm);
+  const { query, hasTerm } = useSearch(text);
+
+  function openResult({ id: applicationId }) {
+    Keyboard.dismiss();
+    navigation.navigate('Review', { applicationId });
+  }
+
+  const renderItem = ({ item }) => (
+    <QueueCard
+      item={item}
+      detail={item.reference}
+      time={formatShortDate(item.submittedAt)}
+      onPress={() => openResult(item)}
+    >
+      <StateChip application={item} />
+    </QueueCard>
+  );
+
+  const header = (
+    <ScreenHeader>
+      <SearchInput value={text} autoFocus={!initialTerm} onChange={setText} />
+    </ScreenHeader>
+  );
+  return (
+    <ScreenFrame header={header}>
+      {hasTerm ? (
+        <PagedList
+          query={query}
+          renderItem={renderItem}
+          emptyState={
+            <EmptyState
+              icon="search"
+              tone="warning"
+              title={t('queue.search.emptyTitle')}
+              message={t('queue.search.emptyMessage')}
+            />
+          }
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.prompt}>
+          <EmptyState
+            icon="search"
+            title={t('queue.search.promptTitle')}
+            message={t('queue.search.promptMessage')}
+          />
+        </ScrollView>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

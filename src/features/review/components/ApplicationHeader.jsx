@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Row, ScreenHeader, Text } from '../../../components';
+import { localizeText } from '../../../i18n';
+import { joinWithDots } from '../../../utils/format';
+import { StateChip } from '../../applications/components/StateChip';
+
+const MIN_NAME_WIDTH = 120;
+
+/** The staff header of one application. The state drops below the name when the row is too narrow. */
+export function ApplicationHeader({ application }) {
+  const { t } = useTranslation();
+  const { applicant, documentType, reason, reference } = application;
+  return (
+    <ScreenHeader>
+      <Row wrap gap="sm" rowGap="none" style={styles.titleRow}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {applicant?.fullName ?? t('queue.deletedAccount')}
+        </Text>
+        <StateChip application={application} />
+      </Row>
+      <Text variant="caption" color="textSecondary">
+        {joinWithDots(
+          localizeText(documentType.name),
+          t(`domain.reasons.${reason}`),
+          reference,
+        )}
+      </Text>
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { marginBottom: 2 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_NAME_WIDTH },
+});

@@ -1,0 +1,27 @@
+import { Card, Chip, Row } from '../../../components';
+import { localizeText } from '../../../i18n';
+import { joinWithDots } from '../../../utils/format';
+import { DocumentSummary } from '../../applications/components/DocumentSummary';
+import { buildFlagChips } from '../../queue/utils/queueChips';
+
+/** Names the application that a sheet decides, and repeats its flags. */
+export function DecisionSummary({ application }) {
+  const { applicant, autoCheck, documentType, reference } = application;
+  const flagChips = buildFlagChips(autoCheck, documentType.code);
+  return (
+    <Card>
+      <DocumentSummary
+        code={documentType.code}
+        title={applicant?.fullName}
+        subtitle={joinWithDots(localizeText(documentType.name), reference)}
+      />
+      {flagChips.length > 0 && (
+        <Row wrap gap="sm" rowGap="xs">
+          {flagChips.map(chip => (
+            <Chip key={chip.label} {...chip} />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}

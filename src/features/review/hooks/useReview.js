@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components';
+import { playSuccessHaptic } from '../../../utils/haptics';
+import { useReviewNext } from '../../queue/hooks/useReviewNext';
+import { isInReview } from '../utils/isInReview';
+import { useDecision } from './useDecision';
+
+/**
+ * The state of one review. It owns the forms, so typed text outlives the sheets and a conflict.
+ * Decisions name the version that was opened; only `acceptNewVersion` advances it.
+ */
+export function useReview(application, filters) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [reviewedApplication, setReviewedApplication] = useState(application);
+  const [openAction, setOpenAction] = useState(null);
+  // setParams starts no screen transition, which iOS would drop while a sheet is closing.
+  const reviewNext = useReviewNext(filters, {
+    onLeased: applicationId => navigation.setParams({ applicationId }),
+    onQueueEmpty: () => navigation.goBack(),
+  });
+
+  const options = {
+    applicationId: application.id,
+    expectedVersion: reviewedApplication.version,
+    onDecided(action) {
+      const { reference } = application;
+      playSuccessHaptic();
+      showToast(t(`review.${action}.done`, { reference }));
+      setOpenAction(null);
+      reviewNext.leaseNext();
+    },
+  };
+  const decisions = {
+    approve: useDecision(
+      'approve',
+      { fee: application.fee, note: '' },
+      options,
+    ),
+    return: useDecision('return', { returnedItems: [], note: '' }, options),
+    reject: useDecision('reject', { rejectReason: '' }, options),
+  };
+
+  const wasInReview = isInReview(reviewedApplication);
+  // The live update of the officer's own decision can arrive before its response.
+  const isOwnChange = Object.values(decisions).some(
+    ({ mutation }) => mutation.isPending || mutation.isSuccess,
+  );
+  const hasNewVersion = application.version !== reviewedApplication.version;
+
+  return {
+    decisions,
+    reviewNext,
+    wasInReview,
+    hasConflict:
+      hasNewVersion && !isOwnChange && (wasInReview || isInReview(application)),
+    hasUnsentInput:
+      isInReview(application) &&
+      Object.values(decisions).some(({ isDirty }) => isDirty),
+    openAction,
+    openSheet: setOpenAction,
+    closeSheet: () => setOpenAction(null),
+    acceptNewVersion: () => setReviewedApplication(application),
+  };
+}

@@ -1,0 +1,48 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useIsForeground } from '../../../hooks/useIsForeground';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useApi } from '../../../runtime/RuntimeContext';
+import { createSerialQueue } from '../../../utils/createSerialQueue';
+import { useColleagueLease } from '../../queue/hooks/useColleagueLease';
+import { acquireLease, releaseLease } from '../api/leaseApi';
+import { isInReview } from '../utils/isInReview';
+
+// A lease lasts 10 minutes, so it survives one failed renewal.
+const RENEWAL_INTERVAL_MS = 4 * 60_000;
+
+/** Holds the lease while `application` is on screen and in review. Switching to another app keeps it. */
+export function useReviewLease(application) {
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const isHeldByColleague = useColleagueLease(application) !== null;
+  const needsLease = isInReview(application);
+  const applicationId = application.id;
+
+  // The queue stops a release from overtaking its acquisition.
+  const [enqueueRequest] = useState(createSerialQueue);
+  // A lease only informs colleagues, so a failed request does not interrupt the review.
+  const sendRequest = useCallback(
+    request =>
+      enqueueRequest(() => request(api, applicationId)).catch(() => {}),
+    [api, applicationId, enqueueRequest],
+  );
+
+  // isHeldByColleague is a dependency so that the lease is taken as soon as the colleague leaves.
+  useEffect(() => {
+    if (!needsLease || !isOnline || !isForeground) return undefined;
+    sendRequest(acquireLease);
+    const timer = setInterval(
+      () => sendRequest(acquireLease),
+      RENEWAL_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [needsLease, isOnline, isForeground, isHeldByColleague, sendRequest]);
+
+  useEffect(() => {
+    if (!needsLease) return undefined;
+    return () => {
+      sendRequest(releaseLease);
+    };
+  }, [needsLease, sendRequest]);
+}
