@@ -38,7 +38,7 @@ func (s *Service) decryptPersonalData(row database.Application) (personalData, e
 
 // setSubmittedData stores the applicant snapshot with its search keys, and the validated form.
 func (s *Service) setSubmittedData(row *database.Application, applicant api.Applicant, formData api.FormData) (err error) {
-	row.NIKIndex = s.computeNIKIndex(applicant.NIK)
+	row.NIKIndex = s.ComputeNIKIndex(applicant.NIK)
 	row.SearchName = new(normalizeName(applicant.FullName))
 	if row.ApplicantCiphertext, err = s.Keyring.EncryptJSON(applicant); err != nil {
 		return err
@@ -47,7 +47,8 @@ func (s *Service) setSubmittedData(row *database.Application, applicant api.Appl
 	return err
 }
 
-func (s *Service) computeNIKIndex(nik string) []byte {
+// ComputeNIKIndex returns the value of the nik_index column for nik.
+func (s *Service) ComputeNIKIndex(nik string) []byte {
 	return s.Keyring.ComputeHMAC("NIK index", nik)
 }
 

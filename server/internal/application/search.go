@@ -54,7 +54,7 @@ func (s *Service) parseSearchTerm(term string) database.SearchApplicationsParams
 		return database.SearchApplicationsParams{Reference: &reference}
 	}
 	if nik := removeSeparators(term); nikPattern.MatchString(nik) {
-		return database.SearchApplicationsParams{NIKIndex: s.computeNIKIndex(nik)}
+		return database.SearchApplicationsParams{NIKIndex: s.ComputeNIKIndex(nik)}
 	}
 	if name := normalizeName(term); name != "" {
 		return database.SearchApplicationsParams{NamePattern: new("%" + likeEscaper.Replace(name) + "%")}

@@ -46,6 +46,11 @@ func (s *Service) IssueTokens(ctx context.Context, actor Actor) (api.TokenPair, 
 	return tokens, nil
 }
 
+// SignAccessToken returns an access token that Authenticate accepts while the token family exists.
+func (s *Service) SignAccessToken(familyID uuid.UUID) (string, error) {
+	return s.signToken(accessTokenKind, familyID, "", s.Clock.Now().Add(accessTokenLifetime))
+}
+
 // Authenticate verifies accessToken and reads the role from the database, so that sign-out,
 // deactivation and role changes apply to the next request.
 func (s *Service) Authenticate(ctx context.Context, accessToken string) (Actor, error) {
@@ -85,7 +90,7 @@ func (s *Service) signTokenPair(uid, familyID uuid.UUID, expiresAt time.Time) (a
 	if err != nil {
 		return api.TokenPair{}, nil, fmt.Errorf("hash refresh token ID: %w", err)
 	}
-	accessToken, err := s.signToken(accessTokenKind, familyID, "", s.Clock.Now().Add(accessTokenLifetime))
+	accessToken, err := s.SignAccessToken(familyID)
 	if err != nil {
 		return api.TokenPair{}, nil, err
 	}

@@ -14,12 +14,18 @@ import (
 func (s *Server) NewDraftInput(code api.DocumentCode, reason api.Reason, formData api.FormData) api.DraftInput {
 	s.t.Helper()
 	documentType := s.GetDocumentType(code)
-	input := api.DraftInput{ID: uuid.New(), TypeID: documentType.ID, Reason: reason, FormData: api.FormData{}}
-	for _, field := range catalog.SelectFields(documentType, reason) {
-		input.FormData[field.Key] = getValidValue(field)
-	}
+	input := api.DraftInput{ID: uuid.New(), TypeID: documentType.ID, Reason: reason, FormData: NewFormData(documentType, reason)}
 	maps.Copy(input.FormData, formData)
 	return input
+}
+
+// NewFormData returns a valid value for each field of documentType that applies to reason.
+func NewFormData(documentType api.DocumentType, reason api.Reason) api.FormData {
+	formData := api.FormData{}
+	for _, field := range catalog.SelectFields(documentType, reason) {
+		formData[field.Key] = getValidValue(field)
+	}
+	return formData
 }
 
 // CreateDraft creates a draft with a complete form and no attachment. Without options it is for
