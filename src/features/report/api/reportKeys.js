@@ -1,0 +1,4 @@
+export const reportKeys = {
+  officeReports: ['officeReports'],
+  refunds: ['refunds'],
+};
