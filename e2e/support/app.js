@@ -1,7 +1,7 @@
 import { API_PORT } from './environment';
 
 /** Opens the app, signed in as `user` when one is given. */
-export async function openApp(page, user) {
+export async function openApp(page, user, apiPort = API_PORT) {
   if (user) {
     await page.addInitScript(credentials => {
       // The script runs again on reload, when the app's own storage must stand.
@@ -13,7 +13,7 @@ export async function openApp(page, user) {
       );
     }, user.credentials);
   }
-  await page.goto(`/?apiPort=${API_PORT}&testLogins=off`);
+  await page.goto(`/?apiPort=${apiPort}&testLogins=off`);
 }
 
 export function getButton(page, name) {

@@ -42,3 +42,12 @@ export function failRequests(
     interceptedRoute.fulfill({ status: problem.status, json: problem }),
   );
 }
+
+/** Replaces the body of API responses that match `route` with `transformBody(body)`. */
+export function rewriteResponses(page, route, transformBody) {
+  return interceptRequests(page, route, async interceptedRoute => {
+    const response = await interceptedRoute.fetch();
+    const json = transformBody(await response.json());
+    await interceptedRoute.fulfill({ response, json });
+  });
+}

@@ -1,13 +1,16 @@
 import { SettingsScreen } from '../features/admin/screens/SettingsScreen';
 import { AttachmentViewerScreen } from '../features/attachments/screens/AttachmentViewerScreen';
 import { DeliveryScreen } from '../features/production/screens/DeliveryScreen';
+import { useProfile } from '../features/profile/hooks/useProfile';
 import { QueueScreen } from '../features/queue/screens/QueueScreen';
 import { SearchScreen } from '../features/queue/screens/SearchScreen';
 import { ReviewScreen } from '../features/review/screens/ReviewScreen';
+import { administrationScreens } from './administrationScreens';
 import { mediaScreenOptions, screenOptions, Stack, Tabs } from './navigators';
 import { TabBar } from './TabBar';
 
 export function StaffNavigator() {
+  const { role } = useProfile().data;
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={StaffTabs} />
@@ -19,6 +22,7 @@ export function StaffNavigator() {
         component={AttachmentViewerScreen}
         options={mediaScreenOptions}
       />
+      {role === 'admin' && administrationScreens}
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,85 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Checkbox,
+  Column,
+  DateField,
+  FormField,
+  Row,
+  Sheet,
+  showToast,
+} from '../../../components';
+import { requiredRules } from '../../../utils/validation';
+import { useUpdateOffice } from '../hooks/useUpdateOffice';
+import { closingTimeRules, getWeekdaysRules } from '../utils/officeRules';
+import { applyDayValues, getDayValues } from '../utils/officeValues';
+import { SaveFooter } from './SaveFooter';
+import { WeekdaysField } from './WeekdaysField';
+
+/** Sets the hours of `weekday`, and of any other days that the user selects with it. */
+export function DayHoursSheet({ hours, weekday, onClose }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    defaultValues: getDayValues(hours, weekday),
+  });
+  const isOpen = useWatch({ control, name: 'isOpen' });
+  const mutation = useUpdateOffice({
+    onSuccess: () => {
+      onClose();
+      showToast(t('admin.hours.saved'));
+    },
+  });
+  const saveHours = handleSubmit(values =>
+    mutation.mutate(office => ({
+      hours: applyDayValues(office.hours, values),
+    })),
+  );
+
+  return (
+    <Sheet
+      title={t('admin.hours.title')}
+      footer={<SaveFooter mutation={mutation} onPress={saveHours} />}
+      onClose={onClose}
+    >
+      <FormField
+        component={WeekdaysField}
+        control={control}
+        name="weekdays"
+        label={t('admin.hours.days')}
+        rules={getWeekdaysRules(hours)}
+      />
+      <FormField
+        component={Checkbox}
+        control={control}
+        name="isOpen"
+        label={t('admin.hours.isOpen')}
+        description={t('admin.hours.isOpenHint')}
+        rules={{ deps: 'weekdays' }}
+      />
+      {isOpen && (
+        <Row align="flex-start">
+          <Column fill>
+            <FormField
+              component={DateField}
+              mode="time"
+              control={control}
+              name="opens"
+              label={t('admin.hours.opens')}
+              rules={{ ...requiredRules, deps: 'closes' }}
+            />
+          </Column>
+          <Column fill>
+            <FormField
+              component={DateField}
+              mode="time"
+              control={control}
+              name="closes"
+              label={t('admin.hours.closes')}
+              rules={closingTimeRules}
+            />
+          </Column>
+        </Row>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Checkbox, FormField } from '../../../components';
+import { iconsByFieldType } from '../utils/fieldTypes';
+import { ChoiceField } from './ChoiceField';
+import { ReasonsField } from './ReasonsField';
+
+/** The inputs for the properties that a protected field cannot change. */
+export function FieldRuleInputs({ control }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormField
+        component={ChoiceField}
+        control={control}
+        name="type"
+        label={t('admin.field.type')}
+        options={Object.entries(iconsByFieldType).map(([value, icon]) => ({
+          value,
+          icon,
+          label: t(`admin.field.types.${value}`),
+        }))}
+      />
+      <FormField component={ReasonsField} control={control} name="reasons" />
+      <FormField
+        component={Checkbox}
+        control={control}
+        name="required"
+        label={t('admin.editor.required')}
+        description={t('admin.editor.requiredHint')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys } from '../../../api/queryKeys';
+import { useApi } from '../../../runtime/RuntimeContext';
+import { createDocumentType, updateDocumentType } from '../api/adminApi';
+import { buildTypeInput } from '../utils/typeValues';
+import { upsertItem } from '../utils/upsertItem';
+
+/** A mutation that takes the editor's values. Without a `typeId` it creates a type. */
+export function useSaveDocumentType(typeId, { onSuccess, onError }) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: values =>
+      typeId
+        ? updateDocumentType(api, typeId, buildTypeInput(values))
+        : createDocumentType(api, buildTypeInput(values)),
+    onSuccess: savedType => {
+      queryClient.setQueryData(queryKeys.documentTypes, documentTypes =>
+        upsertItem(documentTypes, savedType, 'id'),
+      );
+      onSuccess(savedType);
+    },
+    onError,
+  });
+}

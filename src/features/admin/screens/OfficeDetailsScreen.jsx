@@ -1,0 +1,99 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  DiscardGuard,
+  FormField,
+  Screen,
+  ScreenHeader,
+  ScreenTitle,
+  SectionLabel,
+  showToast,
+} from '../../../components';
+import { applyFieldErrors } from '../../../utils/errors';
+import { getReturnKeyProps } from '../../../utils/getReturnKeyProps';
+import { requiredRules } from '../../../utils/validation';
+import { useOffice } from '../../catalog/hooks/useOffice';
+import { ChoiceField } from '../components/ChoiceField';
+import { LocalizedTextFields } from '../components/LocalizedTextFields';
+import { SaveFooter } from '../components/SaveFooter';
+import { useUpdateOffice } from '../hooks/useUpdateOffice';
+import { getOfficeDetailValues, TIME_ZONES } from '../utils/officeValues';
+
+/** Opens from screens that have loaded the office. */
+export function OfficeDetailsScreen() {
+  const { t } = useTranslation();
+  const office = useOffice().data;
+  const form = useForm({ defaultValues: getOfficeDetailValues(office) });
+  const mutation = useUpdateOffice({
+    onSuccess: () => showToast(t('admin.office.saved')),
+    onError: error => applyFieldErrors(form, error),
+  });
+  const saveDetails = form.handleSubmit(values =>
+    mutation.mutate(() => values),
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader />}
+      footer={<SaveFooter mutation={mutation} onPress={saveDetails} />}
+    >
+      <ScreenTitle
+        title={t('admin.office.detailsTitle')}
+        subtitle={t('admin.office.detailsSubtitle')}
+      />
+      <LocalizedTextFields
+        form={form}
+        name="name"
+        label={t('admin.details.name')}
+      />
+      <LocalizedTextFields
+        form={form}
+        name="regency"
+        label={t('admin.office.regency')}
+        hint={t('admin.office.regencyHint')}
+      />
+
+      <SectionLabel>{t('admin.office.contact')}</SectionLabel>
+      <FormField
+        multiline
+        control={form.control}
+        name="address"
+        label={t('domain.profileFields.addressLine')}
+        autoCapitalize="words"
+        rules={requiredRules}
+      />
+      <FormField
+        component={ChoiceField}
+        control={form.control}
+        name="timeZone"
+        label={t('admin.office.timeZone')}
+        options={TIME_ZONES.map(value => ({
+          value,
+          label: t(`admin.office.timeZones.${value}`),
+        }))}
+      />
+      <FormField
+        control={form.control}
+        name="phone"
+        label={t('admin.office.phone')}
+        labelNote={t('common.optional')}
+        inputMode="tel"
+        {...getReturnKeyProps(form, 'email')}
+      />
+      <FormField
+        control={form.control}
+        name="email"
+        label={t('admin.office.email')}
+        labelNote={t('common.optional')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...getReturnKeyProps(form)}
+      />
+      <DiscardGuard
+        hasChanges={form.formState.isDirty}
+        isSaved={mutation.isSuccess}
+      />
+    </Screen>
+  );
+}

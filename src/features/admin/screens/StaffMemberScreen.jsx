@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Card,
+  Chip,
+  Column,
+  DetailRow,
+  Notice,
+  OnlineButton,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../../components';
+import { formatLongDate } from '../../../utils/dates';
+import { formatIdentifier } from '../../../utils/format';
+import { RoleField } from '../components/RoleField';
+import { StaffChangeSheet } from '../components/StaffChangeSheet';
+import { useStaff } from '../hooks/useStaff';
+import { isLastAdministrator } from '../utils/staffRules';
+
+/** Opens from the list, which has loaded the staff. */
+export function StaffMemberScreen({ route }) {
+  const { t } = useTranslation();
+  const staff = useStaff().data;
+  const [pendingChange, setPendingChange] = useState(null);
+  const member = staff.find(({ uid }) => uid === route.params.uid);
+  const isProtected = isLastAdministrator(member, staff);
+  const activationChange = member.active ? 'deactivate' : 'reactivate';
+
+  const footer = (
+    <OnlineButton
+      variant={member.active ? 'danger' : 'primary'}
+      label={t(`admin.staff.${activationChange}`)}
+      disabled={isProtected}
+      onPress={() => setPendingChange(activationChange)}
+    />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('admin.staff.account')} />}
+      footer={footer}
+    >
+      <Row>
+        <Avatar isLarge name={member.fullName} />
+        <Column fill gap="xs" align="flex-start">
+          <Text role="heading" variant="title">
+            {member.fullName}
+          </Text>
+          <Chip
+            tone={member.active ? 'success' : 'neutral'}
+            label={t(member.active ? 'admin.active' : 'admin.deactivated')}
+          />
+        </Column>
+      </Row>
+      <Card>
+        <DetailRow
+          label={t('admin.staff.signsInWith')}
+          value={formatIdentifier(member.identifier)}
+        />
+        <DetailRow
+          label={t('admin.staff.addedOn')}
+          value={formatLongDate(member.createdAt)}
+        />
+      </Card>
+      <RoleField
+        roles={isProtected ? ['admin'] : undefined}
+        value={member.role}
+        onChange={role =>
+          setPendingChange(role === 'admin' ? 'promote' : 'demote')
+        }
+      />
+      {isProtected && (
+        <Notice
+          icon="lock-closed-outline"
+          title={t('errors.codes.last_administrator')}
+          message={t('admin.staff.lastAdministrator')}
+        />
+      )}
+      {pendingChange && (
+        <StaffChangeSheet
+          member={member}
+          change={pendingChange}
+          onClose={() => setPendingChange(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import {
+  Column,
+  DiscardGuard,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+} from '../../../components';
+import { localizeText } from '../../../i18n';
+import { joinWithDots } from '../../../utils/format';
+import { SaveFooter } from '../components/SaveFooter';
+import { SectionIntro } from '../components/SectionIntro';
+import { TypeAttachmentsSection } from '../components/TypeAttachmentsSection';
+import { TypeDetailsSection } from '../components/TypeDetailsSection';
+import { TypeFormSection } from '../components/TypeFormSection';
+import { useTypeEditor } from '../hooks/useTypeEditor';
+import { TYPE_SECTIONS } from '../utils/typeErrors';
+
+export function TypeEditorScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { documentType, hasChanges, section, setSection, mutation, saveType } =
+    useTypeEditor();
+
+  function changeSection(newSection) {
+    Keyboard.dismiss();
+    setSection(newSection);
+  }
+
+  const header = (
+    <>
+      <ScreenHeader
+        title={localizeText(documentType.name) ?? t('admin.types.new')}
+        subtitle={joinWithDots(
+          !documentType.active && t('admin.deactivated'),
+          hasChanges && t('admin.editor.unsaved'),
+        )}
+        trailing={
+          <IconButton
+            icon="eye-outline"
+            label={t('admin.preview.title')}
+            onPress={() => navigation.navigate('TypePreview')}
+          />
+        }
+      />
+      <SegmentedControl
+        options={TYPE_SECTIONS.map(value => ({
+          value,
+          label: t(`admin.editor.sections.${value}`),
+        }))}
+        value={section}
+        onChange={changeSection}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={<SaveFooter mutation={mutation} onPress={saveType} />}
+    >
+      <SectionIntro section={section} />
+      {/* The inputs stay mounted, because react-hook-form validates only mounted inputs. */}
+      <Column style={section !== 'details' && styles.hidden}>
+        <TypeDetailsSection />
+      </Column>
+      {section === 'attachments' && <TypeAttachmentsSection />}
+      {section === 'form' && <TypeFormSection />}
+      <DiscardGuard hasChanges={hasChanges} isSaved={mutation.isSuccess} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

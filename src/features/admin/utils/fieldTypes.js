@@ -1,0 +1,6 @@
+export const iconsByFieldType = {
+  text: 'text-outline',
+  number: 'keypad-outline',
+  date: 'calendar-outline',
+  select: 'list-outline',
+};

@@ -1,0 +1,44 @@
+import { getLocalizedValues } from './localizedValues';
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+export const TIME_ZONES = ['Asia/Jakarta', 'Asia/Makassar', 'Asia/Jayapura'];
+
+/** The server returns a default office with no address until an administrator saves one. */
+export function isOfficeConfigured(office) {
+  return office.address !== '';
+}
+
+export function getOfficeDetailValues(office) {
+  return {
+    name: getLocalizedValues(office.name),
+    // The default regency is a generic label that every office must replace.
+    regency: getLocalizedValues(
+      isOfficeConfigured(office) ? office.regency : undefined,
+    ),
+    address: office.address,
+    phone: office.phone ?? '',
+    email: office.email ?? '',
+    timeZone: office.timeZone,
+  };
+}
+
+export function buildOfficeInput(office) {
+  const { hours, holidays } = office;
+  return { ...getOfficeDetailValues(office), hours, holidays };
+}
+
+/** A closed day starts with the times of the week's first open day. */
+export function getDayValues(hours, weekday) {
+  const dayHours = hours.find(day => day.weekday === weekday);
+  const { opens, closes } = dayHours ?? hours[0];
+  return { weekdays: [weekday], isOpen: Boolean(dayHours), opens, closes };
+}
+
+export function applyDayValues(hours, { weekdays, isOpen, opens, closes }) {
+  const otherDays = hours.filter(day => !weekdays.includes(day.weekday));
+  if (!isOpen) return otherDays;
+  return [
+    ...otherDays,
+    ...weekdays.map(weekday => ({ weekday, opens, closes })),
+  ];
+}
