@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { TextInput } from 'react-native';
-import { createFakeFileAdapters } from './fakeFileAdapters';
+import { TextInput, View } from 'react-native';
+import { buildPermission, createFakeFileAdapters } from './fakeFileAdapters';
 
 export function createFakeAdapters(overrides) {
   return {
@@ -18,10 +18,20 @@ export function createFakeAdapters(overrides) {
     network: { subscribeToConnectivity: () => () => {} },
     openSettings: jest.fn(),
     PdfViewer: jest.fn(() => null),
+    qrScanner: createFakeQrScanner(),
     raiseBrightness: jest.fn(() => jest.fn()),
     secureStore: createFakeSecureStore(),
     ...createFakeFileAdapters(),
     ...overrides,
+  };
+}
+
+/** Tests fire `scan` and `mountError` events on the view. */
+export function createFakeQrScanner(permission = buildPermission('granted')) {
+  return {
+    QrScanner: props => <View testID="qr-scanner" {...props} />,
+    getPermission: async () => permission,
+    requestPermission: jest.fn(async () => buildPermission('granted')),
   };
 }
 

@@ -8,6 +8,7 @@ import { downloads } from './downloads';
 import { fileStore } from './fileStore';
 import { network } from './network';
 import { PdfViewer } from './PdfViewer';
+import { qrScanner } from './qrScanner';
 
 export const browserAdapters = {
   camera,
@@ -23,6 +24,7 @@ export const browserAdapters = {
   network,
   openSettings: async () => window.alert('A phone opens its settings here.'),
   PdfViewer,
+  qrScanner,
   raiseBrightness: () => () => {},
   secureStore: {
     getItem: async key => localStorage.getItem(key),

@@ -9,6 +9,7 @@ import { downloads } from './downloads';
 import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
 import { network } from './network';
+import { qrScanner } from './qrScanner';
 import { secureStore } from './secureStore';
 
 /** Every adapter except PdfViewer, whose import throws in Expo Go; entry points add that one. */
@@ -25,6 +26,7 @@ export const nativeAdapters = {
   httpAdapter: 'xhr',
   network,
   openSettings,
+  qrScanner,
   raiseBrightness,
   secureStore,
 };

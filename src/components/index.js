@@ -50,7 +50,7 @@ export { StepHeader } from './screen/StepHeader';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { DiscardGuard } from './sheets/DiscardGuard';
 export { PickerSheet } from './sheets/PickerSheet';
-export { Sheet } from './sheets/Sheet';
+export { Sheet, SheetContent, SheetFrame } from './sheets/Sheet';
 export { Heading } from './text/Heading';
 export { ScreenTitle } from './text/ScreenTitle';
 export { SectionLabel } from './text/SectionLabel';

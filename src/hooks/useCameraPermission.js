@@ -6,9 +6,10 @@ const QUERY_KEY = ['cameraPermission'];
 /**
  * Asks for the camera on first use, and checks again when the app returns from the device settings.
  * `permission` is undefined until the system answers.
+ * @param {'camera' | 'qrScanner'} adapterName
  */
-export function useCameraPermission() {
-  const { camera } = useAdapters();
+export function useCameraPermission(adapterName = 'camera') {
+  const camera = useAdapters()[adapterName];
   const queryClient = useQueryClient();
 
   async function resolvePermission() {

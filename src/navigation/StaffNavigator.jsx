@@ -1,5 +1,6 @@
 import { SettingsScreen } from '../features/admin/screens/SettingsScreen';
 import { AttachmentViewerScreen } from '../features/attachments/screens/AttachmentViewerScreen';
+import { HandoverScreen } from '../features/handover/screens/HandoverScreen';
 import { DeliveryScreen } from '../features/production/screens/DeliveryScreen';
 import { useProfile } from '../features/profile/hooks/useProfile';
 import { QueueScreen } from '../features/queue/screens/QueueScreen';
@@ -34,6 +35,7 @@ function StaffTabs() {
       tabBar={props => <TabBar {...props} />}
     >
       <Tabs.Screen name="Queue" component={QueueScreen} />
+      <Tabs.Screen name="Handover" component={HandoverScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

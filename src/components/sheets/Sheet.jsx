@@ -11,8 +11,16 @@ import { ScrollToViewContext } from '../screen/Screen';
 import { Text } from '../text/Text';
 
 /** A modal bottom sheet, open while it is mounted. Android's back button and the scrim call `onClose`. */
-export function Sheet({ title, footer, onClose, children }) {
-  const { t } = useTranslation();
+export function Sheet(props) {
+  return (
+    <SheetFrame label={props.title} onClose={props.onClose}>
+      <SheetContent {...props} />
+    </SheetFrame>
+  );
+}
+
+/** Holds one SheetContent at a time. Consecutive steps share a frame, because iOS cannot swap modals. */
+export function SheetFrame({ label, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const safeAreaSpacing = {
@@ -25,7 +33,7 @@ export function Sheet({ title, footer, onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={label}
       onRequestClose={onClose}
     >
       <FadeIn distance={0} style={[StyleSheet.absoluteFill, styles.scrim]} />
@@ -41,7 +49,22 @@ export function Sheet({ title, footer, onClose, children }) {
           style={[styles.sheet, safeAreaSpacing]}
           onAccessibilityEscape={onClose}
         >
-          <Row style={styles.gutters}>
+          {children}
+        </FadeIn>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** `header` replaces the title and the close button. */
+export function SheetContent({ title, header, footer, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <>
+      <Row style={styles.gutters}>
+        {header ?? (
+          <>
             <Text fill role="heading" variant="title">
               {title}
             </Text>
@@ -50,22 +73,22 @@ export function Sheet({ title, footer, onClose, children }) {
               label={t('common.close')}
               onPress={onClose}
             />
-          </Row>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.gutters, styles.content]}
-          >
-            <ScrollToViewContext value={null}>{children}</ScrollToViewContext>
-          </ScrollView>
-          {footer && (
-            <Column gap="sm" style={styles.gutters}>
-              {footer}
-            </Column>
-          )}
-        </FadeIn>
-      </KeyboardAvoidingView>
-    </Modal>
+          </>
+        )}
+      </Row>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.gutters, styles.content]}
+      >
+        <ScrollToViewContext value={null}>{children}</ScrollToViewContext>
+      </ScrollView>
+      {footer && (
+        <Column gap="sm" style={styles.gutters}>
+          {footer}
+        </Column>
+      )}
+    </>
   );
 }
 

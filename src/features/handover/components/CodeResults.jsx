@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  SheetContent,
+  Text,
+  useAnnouncement,
+} from '../../../components';
+import { formatDateTime } from '../../../utils/dates';
+
+export function UsedCodeResult({ error, onClose }) {
+  const { collectedAt, officerName } = error.params;
+  return (
+    <CodeResult
+      name="used"
+      icon="hand-left-outline"
+      tone="danger"
+      messageValues={{ time: formatDateTime(collectedAt), officerName }}
+      onClose={onClose}
+    />
+  );
+}
+
+export function UnknownCodeResult(props) {
+  return <CodeResult name="unknown" icon="help" tone="warning" {...props} />;
+}
+
+export function ForeignCodeResult(props) {
+  return (
+    <CodeResult name="foreign" icon="qr-code-outline" tone="info" {...props} />
+  );
+}
+
+function CodeResult({ name, icon, tone, messageValues, onTypeCode, onClose }) {
+  const { t } = useTranslation();
+  const title = t(`handover.results.${name}.title`);
+  useAnnouncement(title);
+
+  const footer = (
+    <>
+      <Button label={t('handover.scanAnother')} onPress={onClose} />
+      {onTypeCode && (
+        <Button
+          variant="secondary"
+          label={t('handover.typeInstead')}
+          onPress={onTypeCode}
+        />
+      )}
+    </>
+  );
+  return (
+    <SheetContent title={title} footer={footer} onClose={onClose}>
+      <Card>
+        <Row align="flex-start">
+          <IconTile icon={icon} tone={tone} />
+          <Column fill gap="xs">
+            <Text variant="subheading">
+              {t(`handover.results.${name}.message`, messageValues)}
+            </Text>
+            <Text color="textSecondary">
+              {t(`handover.results.${name}.advice`)}
+            </Text>
+          </Column>
+        </Row>
+      </Card>
+    </SheetContent>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Card, DetailRow, Divider } from '../../../components';
+import { localizeText } from '../../../i18n';
+import { joinWithDots } from '../../../utils/format';
+import { DocumentSummary } from '../../applications/components/DocumentSummary';
+import { formatProfileValue } from '../../profile/utils/formatProfileValue';
+
+const IDENTITY_KEYS = ['fullName', 'nik', 'birthDate'];
+
+/** The document to hand over and the values to compare with the resident's ID. */
+export function IdentityCard({ application }) {
+  const { t } = useTranslation();
+  const { applicant, documentType, fee, formData, reference } = application;
+  return (
+    <Card>
+      <DocumentSummary
+        code={documentType.code}
+        title={localizeText(documentType.name)}
+        subtitle={joinWithDots(
+          formData.childName,
+          reference,
+          t(fee === 0 ? 'common.free' : 'review.feeStatuses.paid'),
+        )}
+      />
+      <Divider />
+      {IDENTITY_KEYS.map(key => (
+        <DetailRow
+          key={key}
+          label={t(`domain.profileFields.${key}`)}
+          value={formatProfileValue(key, applicant[key])}
+        />
+      ))}
+    </Card>
+  );
+}
