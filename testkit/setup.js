@@ -31,6 +31,8 @@ configure({ asyncUtilTimeout: 5000 });
 notifyManager.setNotifyFunction(notify => act(notify));
 
 beforeEach(async () => {
+  // The previous test's throttled cache write must not reach this test's storage.
+  await jest.runOnlyPendingTimersAsync();
   jest.setSystemTime(new Date('2027-01-08T03:00:00Z'));
   onlineManager.setOnline(true);
   await AsyncStorage.clear();

@@ -4,7 +4,6 @@ import { uploadsSlice } from './slices/uploadsSlice';
 /**
  * The slices that belong to the signed-in user. Each is saved to the user's encrypted storage
  * as `itemName`, loaded before sign-in completes, and reset at sign-out.
- * An optional `selectSavedState(sliceState)` leaves out what must not survive a restart.
  */
 export const userSlices = [
   { slice: draftsSlice, itemName: 'drafts.v1' },

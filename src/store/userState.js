@@ -18,21 +18,18 @@ function createUserReducer(slice) {
   };
 }
 
-/** Saves each user slice whenever its saved form changes. */
+/** Saves each user slice whenever it changes. */
 export function createUserStateListener(userStorage) {
   const listener = createListenerMiddleware();
-  userSlices.forEach(({ slice, itemName, selectSavedState = all => all }) => {
-    const serializeSlice = state =>
-      JSON.stringify(selectSavedState(state[slice.name]));
+  userSlices.forEach(({ slice, itemName }) => {
     listener.startListening({
       predicate: (_action, state, previousState) =>
         selectUid(state) !== null &&
         state[slice.name] !== previousState[slice.name],
-      effect: async (_action, { getState, getOriginalState }) => {
-        const text = serializeSlice(getState());
-        if (text === serializeSlice(getOriginalState())) return;
-        const storage = userStorage.openStorage(selectUid(getState()));
-        await storage.setItem(itemName, text);
+      effect: async (_action, { getState }) => {
+        const state = getState();
+        const storage = userStorage.openStorage(selectUid(state));
+        await storage.setItem(itemName, JSON.stringify(state[slice.name]));
       },
     });
   });

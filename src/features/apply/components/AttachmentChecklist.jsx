@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Column, FadeIn, Icon, Row, Text } from '../../../components';
+import { Column, FadeIn, Text } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
+import { IconListItem } from './IconListItem';
 
 export function AttachmentChecklist({ slots }) {
   const { t } = useTranslation();
@@ -14,15 +15,16 @@ export function AttachmentChecklist({ slots }) {
             : t('apply.attachments.emptyTitle')}
         </Text>
         {slots.map(({ definition, isOptional }) => (
-          <Row key={definition.kind} gap="sm" align="flex-start">
-            <Icon name="document-text-outline" size={18} color="accent" />
-            <Text fill>
-              {joinWithDots(
-                localizeText(definition.label),
-                isOptional && t('common.optional'),
-              )}
-            </Text>
-          </Row>
+          <IconListItem
+            key={definition.kind}
+            icon="document-text-outline"
+            iconColor="accent"
+          >
+            {joinWithDots(
+              localizeText(definition.label),
+              isOptional && t('common.optional'),
+            )}
+          </IconListItem>
         ))}
       </Column>
     </FadeIn>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components';
+import { Text } from '../../../components';
 import {
   convertToOfficeTime,
   formatWithPattern,
@@ -8,6 +8,8 @@ import {
 import { useOffice } from '../../catalog/hooks/useOffice';
 import { useProfile } from '../../profile/hooks/useProfile';
 import { listCheckHints } from '../utils/checkHints';
+import { IconListItem } from './IconListItem';
+import { WarningCard } from './WarningCard';
 
 /** Tells the resident what the automatic checks would flag. It never blocks the submission. */
 export function CheckHints({ draft }) {
@@ -18,12 +20,16 @@ export function CheckHints({ draft }) {
   if (hints.length === 0) return null;
 
   return (
-    <Notice
-      tone="warning"
-      icon="bulb-outline"
-      title={hints.map(hint => t(`apply.hints.${hint}`)).join(' ')}
-      message={t('apply.hints.canSubmit')}
-    />
+    <WarningCard title={t('apply.hints.title')}>
+      {hints.map(hint => (
+        <IconListItem key={hint} icon="flag-outline" iconColor="warning">
+          {t(`apply.hints.${hint}`)}
+        </IconListItem>
+      ))}
+      <Text variant="bodySmall" color="warning">
+        {t('apply.hints.canSubmit')}
+      </Text>
+    </WarningCard>
   );
 }
 

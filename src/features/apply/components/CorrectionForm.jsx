@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import {
-  Card,
   Screen,
   ScreenHeader,
   ScreenTitle,
@@ -22,6 +21,7 @@ import {
 import { findResubmitBlocker } from '../utils/submitRules';
 import { DocumentFields } from './DocumentFields';
 import { SubmitFooter } from './SubmitFooter';
+import { WarningCard } from './WarningCard';
 
 /** The items that the officer flagged in a Returned `application`, and nothing else. */
 export function CorrectionForm({ application, onResubmitted }) {
@@ -82,11 +82,10 @@ export function CorrectionForm({ application, onResubmitted }) {
 function OfficerNote({ event }) {
   const { t } = useTranslation();
   return (
-    <Card variant="warning" gap="sm">
-      <Text variant="overline" color="warning">
-        {joinWithDots(t('apply.fix.officerNote'), formatDateTime(event.at))}
-      </Text>
+    <WarningCard
+      title={joinWithDots(t('apply.fix.officerNote'), formatDateTime(event.at))}
+    >
       <Text variant="bodyLarge">{event.note}</Text>
-    </Card>
+    </WarningCard>
   );
 }

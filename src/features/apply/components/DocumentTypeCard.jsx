@@ -24,10 +24,11 @@ export function DocumentTypeCard({ documentType, existingState, onPress }) {
   return (
     <Card onPress={onPress}>
       <Row align="flex-start">
-        <DocumentIllustration code={code} width={56} />
+        <DocumentIllustration code={code} />
         <Column fill gap="sm">
           <Row gap="xs">
             <Column fill gap="none">
+              {existingState && <ExistingLabel state={existingState} />}
               <Text variant="subheading">{localizeText(name)}</Text>
               <Text variant="bodySmall" color="textSecondary">
                 {joinWithDots(...attachmentLabels) ||
@@ -44,7 +45,6 @@ export function DocumentTypeCard({ documentType, existingState, onPress }) {
               icon="time-outline"
               label={t('apply.types.serviceDays', { count: serviceDays })}
             />
-            {existingState && <ExistingChip state={existingState} />}
           </Row>
         </Column>
       </Row>
@@ -52,11 +52,12 @@ export function DocumentTypeCard({ documentType, existingState, onPress }) {
   );
 }
 
-function ExistingChip({ state }) {
+function ExistingLabel({ state }) {
   const { t } = useTranslation();
-  return state === 'Draft' ? (
-    <Chip tone="warning" label={t('domain.states.Draft')} />
-  ) : (
-    <Chip tone="info" label={t('apply.types.inProgress')} />
+  const isDraft = state === 'Draft';
+  return (
+    <Text variant="overline" color={isDraft ? 'warning' : 'info'}>
+      {t(isDraft ? 'domain.states.Draft' : 'apply.types.inProgress')}
+    </Text>
   );
 }

@@ -68,15 +68,17 @@ function FormSection({ draft }) {
 function AttachmentsSection({ draft, slots }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const filledSlots = slots.filter(isSlotFilled);
-  const unsentSlots = filledSlots.filter(isSlotUnsent);
+  const filledCount = slots.filter(isSlotFilled).length;
+  const unsentSlots = slots.filter(
+    slot => isSlotUnsent(slot) && !isSlotMissing(slot),
+  );
   const getDefinition = slot => slot.definition;
   return (
     <SummarySection
-      title={t('apply.summary.documents', { count: filledSlots.length })}
+      title={t('apply.summary.documents', { count: filledCount })}
       onChange={() => navigation.popTo('Attachments')}
     >
-      {filledSlots.length > unsentSlots.length && (
+      {slots.some(slot => slot.status === 'uploaded') && (
         <AttachmentGrid isCompact application={draft} />
       )}
       {unsentSlots.length > 0 && (

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Text } from '../../../components';
+import { Button, Text } from '../../../components';
 import { getErrorMessage } from '../../../utils/errors';
+import { WarningCard } from './WarningCard';
 
 /** Explains why the office cannot take a draft, and links to where that can be resolved. */
 export function RefusalCard({ refusal }) {
@@ -20,14 +21,9 @@ export function RefusalCard({ refusal }) {
       };
 
   return (
-    <Card variant="warning">
-      <Column role="alert" gap="xs">
-        <Text variant="overline" color="warning">
-          {t('apply.wizard.draftKept')}
-        </Text>
-        <Text>{getErrorMessage(refusal)}</Text>
-      </Column>
+    <WarningCard title={t('apply.wizard.draftKept')}>
+      <Text role="alert">{getErrorMessage(refusal)}</Text>
       <Button isCompact variant="secondary" {...action} />
-    </Card>
+    </WarningCard>
   );
 }

@@ -1,37 +1,17 @@
 import { useState } from 'react';
-import { showErrorToast } from '../../../components';
 import { usePickerRecovery } from '../../attachments/hooks/usePickerRecovery';
-import { useDocumentTypes } from '../../catalog/hooks/useDocumentTypes';
-import { useFindExistingApplication } from '../hooks/useFindExistingApplication';
 import { useOpenWizard } from '../hooks/useOpenWizard';
-import { StartApplicationContext } from '../hooks/useStartApplication';
+import { ShowConflictContext } from '../hooks/useStartApplication';
 import { ExistingApplicationSheet } from './ExistingApplicationSheet';
 
-/** Supplies useStartApplication and owns its sheet, so that any screen can start an application. */
+/** Owns the sheet of useStartApplication, and reopens the step at which the previous process ended. */
 export function StartApplicationProvider({ children }) {
-  const documentTypes = useDocumentTypes().data;
-  const findExistingApplication = useFindExistingApplication();
   const { openNewDraft, resumeDraft, openAttachments } = useOpenWizard();
   const [conflict, setConflict] = useState(null);
   usePickerRecovery(openAttachments);
 
-  function startApplication({ typeId, reason, formData }) {
-    const documentType = documentTypes?.find(type => type.id === typeId);
-    const newDraft = { documentType, reason, formData };
-    const application = findExistingApplication(typeId);
-    if (!documentType) {
-      showErrorToast({
-        code: documentTypes ? 'document_type_inactive' : 'network_error',
-      });
-    } else if (application) {
-      setConflict({ application, newDraft });
-    } else {
-      openNewDraft(newDraft);
-    }
-  }
-
   return (
-    <StartApplicationContext value={{ startApplication, resumeDraft }}>
+    <ShowConflictContext value={setConflict}>
       {children}
       {conflict && (
         <ExistingApplicationSheet
@@ -41,6 +21,6 @@ export function StartApplicationProvider({ children }) {
           onClose={() => setConflict(null)}
         />
       )}
-    </StartApplicationContext>
+    </ShowConflictContext>
   );
 }

@@ -10,7 +10,7 @@ import { listSlots } from '../utils/slots';
 import { isDraftSaved } from '../utils/wizardSteps';
 
 const iconsByReason = {
-  new: 'sparkles-outline',
+  new: 'add-circle-outline',
   amendment: 'create-outline',
   lost: 'search-outline',
   damaged: 'bandage-outline',

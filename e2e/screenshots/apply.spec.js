@@ -1,0 +1,124 @@
+import { expect } from '@playwright/test';
+import { createResident } from '../support/api';
+import { getButton, getVisibleText, openApp, openTab } from '../support/app';
+import {
+  createApplicationInState,
+  createDraft,
+  getDocumentType,
+} from '../support/applications';
+import { getSlot, pickFile } from '../support/attachments';
+import { captureInEachVariant } from '../support/screenshots';
+import { chooseType, openDrafts, openFix } from '../support/wizard';
+
+const LONG_NAME = 'Raden Ayu Siti Nur’aini Kusumawardhani Prameswari';
+const LONG_NOTE =
+  'Bagian bawah Kartu Keluarga terpotong sehingga tanda tangan tidak terlihat. Tempat lahir dan ejaan nama juga berbeda dari Kartu Keluarga.';
+
+captureInEachVariant(
+  'wizard',
+  async ({ page, capture, t, language, isSmall }) => {
+    const resident = await createResident(isSmall && { fullName: LONG_NAME });
+    const { name, formFields, requiredAttachments } = await getDocumentType(
+      resident,
+      'KIA',
+    );
+    const continueButton = getButton(page, t('common.continue'));
+    await openApp(page, resident);
+    await chooseType(page, name[language], language);
+    await page.getByRole('radio').first().click();
+    await capture('apply/reason');
+
+    await continueButton.click();
+    const values = [
+      isSmall ? LONG_NAME : 'Bima Pratama',
+      '3404-LU-01062020-9001',
+      '2020-05-18',
+    ];
+    for (const [index, value] of values.entries()) {
+      await page.getByLabel(formFields[index].label[language]).fill(value);
+    }
+    await capture('apply/form');
+
+    await continueButton.click();
+    for (const [index, { label }] of requiredAttachments
+      .slice(0, 3)
+      .entries()) {
+      const slot = getSlot(page, label[language]);
+      await pickFile(slot);
+      await expect(slot).toContainText(t('attachments.status.uploaded'));
+      if (index === 0) await capture('apply/attachments');
+    }
+
+    await continueButton.click();
+    await page.getByRole('checkbox').waitFor();
+    await capture('apply/summary');
+    await page.getByRole('checkbox').click();
+    await getButton(page, t('auth.notice.link')).scrollIntoViewIfNeeded();
+    await capture('apply/summary-consent');
+  },
+);
+
+captureInEachVariant(
+  'types and drafts',
+  async ({ page, capture, t, language, isSmall }) => {
+    const resident = await createResident();
+    const openApplication = await createApplicationInState(
+      resident,
+      'Submitted',
+    );
+    await createDraft(resident, {
+      code: 'KK',
+      reason: 'lost',
+      hasAttachments: false,
+    });
+    const draft = await createDraft(resident, {
+      code: 'KIA',
+      formData: isSmall && { childName: LONG_NAME },
+      hasAttachments: false,
+    });
+    const draftName = draft.documentType.name[language];
+    await openApp(page, resident);
+    await openTab(page, t('common.tabs.Apply'));
+    await getVisibleText(page, t('apply.types.inProgress')).waitFor();
+    await capture('apply/types');
+
+    await chooseType(
+      page,
+      openApplication.documentType.name[language],
+      language,
+    );
+    await capture('apply/open-application-sheet');
+    await getButton(page, t('common.close')).click();
+
+    await chooseType(page, draftName, language);
+    await capture('apply/resume-sheet');
+    await getButton(page, t('common.close')).click();
+
+    await openDrafts(page, language);
+    await capture('apply/drafts');
+    await getButton(
+      page,
+      t('apply.drafts.deleteLabel', { name: draftName }),
+    ).click();
+    await capture('apply/delete-draft-sheet');
+  },
+);
+
+captureInEachVariant('fix', async ({ page, capture, t, language, isSmall }) => {
+  const resident = await createResident(isSmall && { fullName: LONG_NAME });
+  await createApplicationInState(resident, 'Returned', {
+    returnedItems: [
+      'attachment:familyCard',
+      'field:birthPlace',
+      'profile:fullName',
+    ],
+    note: isSmall
+      ? LONG_NOTE
+      : 'The family card is cut off. Your name and place of birth must match it.',
+  });
+  await openApp(page, resident);
+  await openFix(page, language);
+  await capture('apply/fix');
+  await page.getByLabel(t('domain.profileFields.fullName')).focus();
+  await capture('apply/fix-fields');
+});

@@ -1,0 +1,30 @@
+import { en } from '../../src/i18n/en';
+import { id } from '../../src/i18n/id';
+import { getButton, openTab } from './app';
+
+const resources = { en, id };
+
+/** Presses the card of the type named `typeName` on the Apply tab. */
+export async function chooseType(page, typeName, language = 'en') {
+  await openTab(page, resources[language].common.tabs.Apply);
+  await page
+    .getByRole('button')
+    .filter({ has: page.getByText(typeName, { exact: true }) })
+    .click();
+}
+
+export async function resumeDraft(page, typeName, language = 'en') {
+  await chooseType(page, typeName, language);
+  await getButton(page, resources[language].apply.existingDraft.open).click();
+}
+
+export async function openDrafts(page, language = 'en') {
+  await openTab(page, resources[language].common.tabs.Profile);
+  await page.getByRole('button', { name: /^Draf/ }).click();
+}
+
+/** Opens Fix from the banner on Home. */
+export async function openFix(page, language = 'en') {
+  await page.getByRole('button', { name: /^(Fix|Perbaiki)/ }).click();
+  await getButton(page, resources[language].apply.fix.resubmit).waitFor();
+}

@@ -1,0 +1,113 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildReturnedApplication } from '../../../../testkit/draftFactories';
+import {
+  buildApplicant,
+  buildApplication,
+  buildProfile,
+} from '../../../../testkit/factories';
+import { DRAFT_ID } from '../../../../testkit/fakeDraftBackend';
+import { NETWORK_FAILURE } from '../../../../testkit/fakeServer';
+import { setOnline } from '../../../../testkit/renderApp';
+import { renderWithDraftBackend } from '../../../../testkit/renderWizard';
+
+const FIX_ROUTE = ['Fix', { applicationId: DRAFT_ID }];
+
+const getResubmitButton = () =>
+  screen.getByRole('button', { name: 'Resubmit' });
+
+async function renderFix(returnedItems, routes) {
+  const app = await renderWithDraftBackend({
+    application: buildReturnedApplication(returnedItems, { reason: 'lost' }),
+    route: FIX_ROUTE,
+    routes: { 'PUT /me': ({ body }) => buildProfile(body), ...routes },
+  });
+  await screen.findByText(/to fix$/);
+  return app;
+}
+
+test('shows the note and only the flagged item', async () => {
+  await renderFix(['attachment:familyCard']);
+  expect(screen.getByText('The page is cut off.')).toBeOnTheScreen();
+  expect(screen.getByText('Family card')).toBeOnTheScreen();
+  expect(screen.queryByText('Police loss report')).toBeNull();
+  expect(screen.queryByText('Place of birth')).toBeNull();
+});
+
+test('disables Resubmit until the flagged attachment is replaced', async () => {
+  const { pressButton } = await renderFix(['attachment:familyCard']);
+  expect(getResubmitButton()).toBeDisabled();
+  await pressButton(/^Gallery/);
+  await waitFor(() => expect(getResubmitButton()).toBeEnabled());
+});
+
+test('resubmits a corrected field and opens the application', async () => {
+  const app = await renderFix(['field:birthPlace']);
+  await app.user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
+  await app.pressButton('Resubmit');
+  expect(app.backend.application).toMatchObject({
+    state: 'Resubmitted',
+    formData: { birthPlace: 'Bantul' },
+  });
+  expect(app.navigation.getCurrentRoute().name).toBe('ApplicationDetail');
+});
+
+test('saves a corrected profile field with the rest of the profile', async () => {
+  const { server, user, pressButton } = await renderFix(['profile:fullName']);
+  await user.paste(screen.getByLabelText('Full name'), 'Siti Rahmawati');
+  await pressButton('Resubmit');
+  expect(server.getRequests('PUT /me')).toMatchObject([
+    {
+      body: buildApplicant({
+        fullName: 'Siti Rahmawati',
+        phone: expect.any(String),
+      }),
+    },
+  ]);
+});
+
+test('does not resubmit when the profile cannot be saved', async () => {
+  const app = await renderFix(['profile:fullName'], {
+    'PUT /me': NETWORK_FAILURE,
+  });
+  await app.user.paste(screen.getByLabelText('Full name'), 'Siti Rahmawati');
+  await app.pressButton('Resubmit');
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  expect(app.backend.application.state).toBe('Returned');
+});
+
+describe.each([
+  ['field:birthPlace', 'Place of birth'],
+  ['profile:fullName', 'Full name'],
+])('%s', (item, label) => {
+  test('blocks the resubmission while it is empty', async () => {
+    const { backend, user, pressButton } = await renderFix([item]);
+    await user.clear(screen.getByLabelText(label));
+    await pressButton('Resubmit');
+    expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+    expect(backend.application.state).toBe('Returned');
+  });
+
+  test('keeps its correction when the screen is left', async () => {
+    const { user, openRoute, pressButton } = await renderFix([item]);
+    await setOnline(false);
+    await user.paste(screen.getByLabelText(label), 'Corrected');
+    await pressButton('Back');
+    await openRoute(...FIX_ROUTE);
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('Corrected');
+  });
+});
+
+test('disables Resubmit offline and says why', async () => {
+  await renderFix(['field:birthPlace']);
+  await setOnline(false);
+  expect(getResubmitButton()).toBeDisabled();
+  expect(screen.getByText(/Connect to the internet/)).toBeOnTheScreen();
+});
+
+test('has nothing to fix for an application that is not returned', async () => {
+  await renderWithDraftBackend({
+    application: buildApplication(),
+    route: FIX_ROUTE,
+  });
+  expect(await screen.findByText('Nothing left to fix')).toBeOnTheScreen();
+});

@@ -1,0 +1,137 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  buildDraft,
+  buildReturnedApplication,
+} from '../../../../testkit/draftFactories';
+import {
+  buildApplication,
+  buildDocumentType,
+} from '../../../../testkit/factories';
+import { DRAFT_ID, DRAFT_PATH } from '../../../../testkit/fakeDraftBackend';
+import { buildPickedPhoto } from '../../../../testkit/fakeFileAdapters';
+import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { renderApp, setOnline } from '../../../../testkit/renderApp';
+import {
+  refetchOnForeground,
+  renderWithDraftBackend,
+  renderWizardStep,
+  waitForAutosave,
+} from '../../../../testkit/renderWizard';
+import { buildWizardParams } from '../utils/wizardSteps';
+
+async function restartApp({ adapters, backend }) {
+  await waitForAutosave();
+  screen.unmount();
+  return renderApp({ adapters, routes: backend.routes });
+}
+
+test('shows the instructions of the type at the first step', async () => {
+  const documentType = buildDocumentType({
+    instructions: { id: 'Visit once.' },
+  });
+  await renderWizardStep('Reason', buildDraft({ documentType }));
+  expect(screen.getByText('Visit once.')).toBeOnTheScreen();
+});
+
+test('counts the missing attachments on the disabled button', async () => {
+  await renderWizardStep('Attachments', buildDraft({ reason: 'lost' }));
+  expect(screen.getByText(/^1 of 2 added/)).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: '1 document to go' }),
+  ).toBeDisabled();
+});
+
+test('continues when the type needs no attachment', async () => {
+  const documentType = buildDocumentType({ requiredAttachments: [] });
+  await renderWizardStep('Attachments', buildDraft({ documentType }));
+  expect(screen.getByText('No papers needed')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
+});
+
+test.each([
+  ['a skeleton while it loads', PENDING_RESPONSE, 'Loading'],
+  ['Retry after an error', buildProblem(500, 'internal_error'), 'Retry'],
+])('shows %s', async (_name, result, expectedLabel) => {
+  await renderWithDraftBackend({
+    routes: { [`GET ${DRAFT_PATH}`]: result },
+    route: ['Wizard', { applicationId: DRAFT_ID }],
+  });
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('says so when another device deletes the draft', async () => {
+  const { backend } = await renderWizardStep('Form', buildDraft());
+  backend.application = undefined;
+  await refetchOnForeground();
+  expect(await screen.findByText('This draft was deleted')).toBeOnTheScreen();
+});
+
+test('opens the application when another device submits the draft', async () => {
+  const { backend, navigation } = await renderWizardStep('Form', buildDraft());
+  backend.application = buildApplication();
+  await refetchOnForeground();
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute().name).toBe('ApplicationDetail'),
+  );
+});
+
+test('syncs a draft with three photos that was made offline before a restart', async () => {
+  const kinds = ['familyCard', 'birthCertificate', 'applicantPhoto'];
+  const app = await renderWithDraftBackend({
+    documentType: buildDocumentType({
+      requiredAttachments: kinds.map(kind => ({
+        kind,
+        label: { id: kind },
+        reasons: [],
+      })),
+    }),
+    route: ['Tabs', { screen: 'Apply' }],
+  });
+  await screen.findByText('3 working days');
+  await setOnline(false);
+  await app.pressButton(/^Identity card/);
+  await app.user.press(screen.getByRole('radio', { name: /New document/ }));
+  await app.pressButton('Continue');
+  await app.user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
+  await app.pressButton('Continue');
+  for (const button of screen.getAllByRole('button', { name: /^Gallery/ })) {
+    await app.user.press(button);
+  }
+
+  await restartApp(app);
+  await setOnline(true);
+
+  await waitFor(() =>
+    expect(app.backend.application).toMatchObject({
+      formData: { birthPlace: 'Bantul' },
+      attachments: kinds.map(kind => ({ kind })),
+    }),
+  );
+});
+
+test.each([
+  [
+    'Add your documents',
+    buildDraft({ attachments: [] }),
+    ['Wizard', buildWizardParams(DRAFT_ID, 'Attachments')],
+  ],
+  [
+    'One thing to fix',
+    buildReturnedApplication(['attachment:familyCard']),
+    ['Fix', { applicationId: DRAFT_ID }],
+  ],
+])(
+  'reopens "%s" with the photo when the process ended in the picker',
+  async (expectedTitle, application, route) => {
+    const app = await renderWithDraftBackend({ application, route });
+    const { filePicker } = app.adapters;
+    filePicker.pickPhoto.mockReturnValue(PENDING_RESPONSE);
+    filePicker.getPendingPhoto.mockResolvedValue(buildPickedPhoto());
+    await app.pressButton(/^Gallery/);
+
+    await restartApp(app);
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Uploaded/)).toBeOnTheScreen();
+  },
+);

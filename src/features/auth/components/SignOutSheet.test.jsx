@@ -1,0 +1,71 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildDraft } from '../../../../testkit/draftFactories';
+import { buildCredentials, buildProfile } from '../../../../testkit/factories';
+import { setOnline } from '../../../../testkit/renderApp';
+import {
+  renderWizardStep,
+  waitForAutosave,
+} from '../../../../testkit/renderWizard';
+import { expireSignIn, signInWithCode } from '../../../store/authThunks';
+
+const storedDraft = buildDraft({ attachments: [] });
+
+async function renderWithUnsyncedWork() {
+  const app = await renderWizardStep('Form', storedDraft);
+  await setOnline(false);
+  await app.user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
+  await app.pressButton('Continue');
+  await app.pressButton(/^Gallery/);
+  await app.pressButton('Close');
+  await app.openRoute('Tabs', { screen: 'Profile' });
+  await app.pressButton('Sign out');
+  return app;
+}
+
+async function signInOnline({ runtime, server }, uid) {
+  server.setRoutes({
+    'POST /auth/verify': buildCredentials({ uid }),
+    'GET /me': buildProfile({ uid }),
+  });
+  await setOnline(true);
+  await act(() => runtime.store.dispatch(signInWithCode({})));
+  await screen.findByRole('tab', { name: 'Apply' });
+  await waitForAutosave();
+}
+
+const confirmSignOut = app => app.pressButton('Delete and sign out');
+const forceSignOut = ({ runtime }) =>
+  act(() => runtime.store.dispatch(expireSignIn()));
+
+test('lists the unsynced work that signing out deletes', async () => {
+  await renderWithUnsyncedWork();
+  expect(screen.getByText('Changes to 1 application')).toBeOnTheScreen();
+  expect(screen.getByText('1 document waiting to upload')).toBeOnTheScreen();
+});
+
+test('withdraws the warning once the work is synced', async () => {
+  await renderWithUnsyncedWork();
+  await setOnline(true);
+  await waitForAutosave();
+  expect(screen.queryByText('Not synced yet')).toBeNull();
+});
+
+test.each([
+  ['a sign-out', confirmSignOut],
+  ['a forced sign-out', forceSignOut],
+])('sends nothing of the previous user after %s', async (_name, endSignIn) => {
+  const app = await renderWithUnsyncedWork();
+  await endSignIn(app);
+  await signInOnline(app, 'resident-2');
+  expect(app.backend.application).toEqual(storedDraft);
+});
+
+test('syncs the work when its owner returns after a forced sign-out', async () => {
+  const app = await renderWithUnsyncedWork();
+  await forceSignOut(app);
+  await signInOnline(app, storedDraft.uid);
+  expect(app.backend.application).toMatchObject({
+    formData: { birthPlace: 'Bantul' },
+    attachments: [{ kind: 'familyCard' }],
+  });
+});
