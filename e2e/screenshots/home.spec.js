@@ -1,0 +1,106 @@
+import { createResident } from '../support/api';
+import { getButton, getVisibleText, openApp, openTab } from '../support/app';
+import { failRequests, holdRequests } from '../support/network';
+import {
+  captureInEachVariant,
+  captureInLightVariant,
+} from '../support/screenshots';
+import { createResidentWithApplications } from '../support/trackingData';
+
+const LIST_ROUTES = /^GET \/(applications|notifications)$/;
+
+function openInbox(page, t) {
+  return page.getByRole('button', { name: t('notifications.title') }).click();
+}
+
+/** Captures Home, Applications and the inbox, each once `locator` shows. */
+async function captureLists({ page, capture, t }, suffix, locator) {
+  await locator.waitFor();
+  await capture(`home/home-${suffix}`);
+
+  await openTab(page, t('common.tabs.Applications'));
+  await locator.waitFor();
+  await capture(`home/applications-${suffix}`);
+
+  await openTab(page, t('common.tabs.Home'));
+  await openInbox(page, t);
+  await locator.waitFor();
+  await capture(`home/inbox-${suffix}`);
+}
+
+captureInEachVariant('lists', async ({ page, capture, t, isSmall }) => {
+  const { resident } = await createResidentWithApplications(
+    [
+      ['Collected', { code: 'OTHER' }],
+      ['Rejected', { code: 'KK' }],
+      ['Draft', { code: 'KK', hasAttachments: false }],
+      ['Submitted', { code: 'KIA' }],
+      ['AwaitingPayment', { reason: 'lost' }],
+    ],
+    isSmall,
+  );
+  await openApp(page, resident);
+  await getVisibleText(page, t('home.drafts')).waitFor();
+  await capture('home/home');
+
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 2000);
+  await capture('home/home-end');
+
+  await openTab(page, t('common.tabs.Applications'));
+  await capture('home/applications');
+
+  await page.getByRole('radio', { name: t('domain.states.Draft') }).click();
+  await capture('home/applications-filtered');
+
+  await openTab(page, t('common.tabs.Home'));
+  await openInbox(page, t);
+  await getVisibleText(
+    page,
+    t('notifications.states.Rejected.title'),
+  ).waitFor();
+  await capture('home/inbox');
+});
+
+captureInEachVariant('banners', async ({ page, capture, t, isSmall }) => {
+  const { resident } = await createResidentWithApplications(
+    [
+      ['ReadyForPickup'],
+      ['Paid', { code: 'KK' }],
+      ['Returned', { code: 'KIA' }],
+    ],
+    isSmall,
+  );
+  await openApp(page, resident);
+  await getVisibleText(page, t('home.documentReady')).waitFor();
+  await capture('home/home-banners');
+});
+
+captureInLightVariant('empty lists', async context => {
+  await openApp(context.page, await createResident());
+  const title = context.page.getByRole('heading', { name: /^No \w+ yet$/ });
+  await captureLists(context, 'empty', title);
+});
+
+captureInLightVariant('loading lists', async context => {
+  await holdRequests(context.page, LIST_ROUTES);
+  await openApp(context.page, await createResident());
+  await context.page.getByRole('tablist').waitFor();
+  await captureLists(context, 'loading', context.page.getByRole('progressbar'));
+});
+
+captureInLightVariant('failed lists', async context => {
+  await failRequests(context.page, LIST_ROUTES);
+  await openApp(context.page, await createResident());
+  await captureLists(context, 'error', getButton(context.page, 'Retry'));
+});
+
+captureInLightVariant('offline lists', async context => {
+  const { page } = context;
+  const { resident } = await createResidentWithApplications([['Dispatched']]);
+  await openApp(page, resident);
+  await page.getByRole('button', { name: 'unread' }).waitFor();
+  await getVisibleText(page, 'Dispatched').waitFor();
+  await page.context().setOffline(true);
+  await captureLists(context, 'offline', page.getByRole('status'));
+});

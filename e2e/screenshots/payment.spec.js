@@ -1,0 +1,96 @@
+import { buildPayment } from '../../testkit/factories';
+import { signInAsTestLogin } from '../support/api';
+import { getButton, getVisibleText } from '../support/app';
+import { performAction } from '../support/applications';
+import { API_URL } from '../support/environment';
+import { failRequests, holdRequests } from '../support/network';
+import {
+  captureInEachVariant,
+  captureInLightVariant,
+} from '../support/screenshots';
+import { settleCharge } from '../support/tracking';
+import { openNewDetail } from '../support/trackingData';
+
+const START_ROUTE = /^POST .*\/payments$/;
+
+function getPayButton({ page, t }) {
+  return getButton(page, t('payment.pay', { amount: 'Rp25.000' }));
+}
+
+async function captureResult({ page, capture, t }, result) {
+  await getVisibleText(page, t(`payment.results.${result}.title`)).waitFor();
+  await capture(`payment/result-${result}`);
+}
+
+captureInEachVariant('payment and its results', async context => {
+  const { page, capture, t } = context;
+  const { resident, application } = await openNewDetail(
+    context,
+    'AwaitingPayment',
+  );
+  const startPayment = () => performAction(resident, application, 'payments');
+  await getPayButton(context).waitFor();
+  await capture('detail/AwaitingPayment');
+
+  await getPayButton(context).click();
+  await capture('payment/payment');
+
+  await getButton(page, t('payment.notNow')).click();
+  await startPayment();
+  await captureResult(context, 'pending');
+
+  for (const outcome of ['cancelled', 'failed', 'paid']) {
+    await settleCharge(resident, await startPayment(), outcome);
+    await captureResult(context, outcome);
+  }
+});
+
+captureInLightVariant('expired payment', async context => {
+  // Parallel tests share the server's clock, so the expiry is written into the response.
+  await context.page.route(`${API_URL}/applications/*`, async route => {
+    const response = await route.fetch();
+    const payments = [buildPayment({ status: 'expired' })];
+    await route.fulfill({ json: { ...(await response.json()), payments } });
+  });
+  await openNewDetail(context, 'AwaitingPayment');
+  await captureResult(context, 'expired');
+});
+
+captureInLightVariant('refund', async context => {
+  const { resident, application } = await openNewDetail(
+    context,
+    'AwaitingPayment',
+  );
+  const payment = await performAction(resident, application, 'payments');
+  await performAction(resident, application, 'cancel');
+  await settleCharge(resident, payment, 'paid');
+  await captureResult(context, 'refund_due');
+
+  const administrator = await signInAsTestLogin('administrator');
+  await administrator.send('POST', `/payments/${payment.id}/refund`, {
+    note: 'Returned to the same wallet.',
+  });
+  await captureResult(context, 'refunded');
+});
+
+captureInLightVariant('payment busy, failed and offline', async context => {
+  const { page, capture } = context;
+  await failRequests(page, START_ROUTE, {
+    status: 502,
+    code: 'gateway_unavailable',
+  });
+  const releaseRequests = await holdRequests(page, START_ROUTE);
+  await openNewDetail(context, 'AwaitingPayment');
+  await getPayButton(context).click();
+  await page.context().setOffline(true);
+  await page.getByRole('status').waitFor();
+  await capture('payment/payment-offline');
+
+  await page.context().setOffline(false);
+  await getPayButton(context).click();
+  await capture('payment/payment-busy');
+
+  releaseRequests();
+  await page.getByRole('alert').waitFor();
+  await capture('payment/payment-error');
+});
