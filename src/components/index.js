@@ -20,6 +20,7 @@ export { ErrorNotice } from './feedback/ErrorNotice';
 export { FadeIn } from './feedback/FadeIn';
 export { FooterHint } from './feedback/FooterHint';
 export { Notice } from './feedback/Notice';
+export { NoticeCard } from './feedback/NoticeCard';
 export { CanEditOfflineContext, OfflineBanner } from './feedback/OfflineBanner';
 export { ProgressBar } from './feedback/ProgressBar';
 export { QueryContent } from './feedback/QueryContent';

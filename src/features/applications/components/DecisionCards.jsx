@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, Row, Text } from '../../../components';
+import { Icon, NoticeCard, Row, Text } from '../../../components';
 import { getItemLabel } from '../utils/returnedItems';
 
 export function ReturnedItemsCard({ application }) {
   const { t } = useTranslation();
   return (
-    <Card variant="warning" gap="sm">
-      <Text role="heading" variant="overline" color="warning">
-        {t('applications.detail.toFix')}
-      </Text>
+    <NoticeCard tone="warning" title={t('applications.detail.toFix')}>
       {application.returnedItems.map(item => (
         <Row key={item} gap="sm">
           <Icon name="flag" size={16} color="warning" />
@@ -17,18 +14,15 @@ export function ReturnedItemsCard({ application }) {
           </Text>
         </Row>
       ))}
-    </Card>
+    </NoticeCard>
   );
 }
 
 export function RejectReasonCard({ application }) {
   const { t } = useTranslation();
   return (
-    <Card variant="danger" gap="sm">
-      <Text role="heading" variant="overline" color="danger">
-        {t('applications.detail.rejectReason')}
-      </Text>
+    <NoticeCard tone="danger" title={t('applications.detail.rejectReason')}>
       <Text variant="bodyLarge">{application.rejectReason}</Text>
-    </Card>
+    </NoticeCard>
   );
 }

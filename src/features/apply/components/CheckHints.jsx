@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../components';
+import { NoticeCard, Text } from '../../../components';
 import {
   convertToOfficeTime,
   formatWithPattern,
@@ -9,7 +9,6 @@ import { useOffice } from '../../catalog/hooks/useOffice';
 import { useProfile } from '../../profile/hooks/useProfile';
 import { listCheckHints } from '../utils/checkHints';
 import { IconListItem } from './IconListItem';
-import { WarningCard } from './WarningCard';
 
 /** Tells the resident what the automatic checks would flag. It never blocks the submission. */
 export function CheckHints({ draft }) {
@@ -20,7 +19,7 @@ export function CheckHints({ draft }) {
   if (hints.length === 0) return null;
 
   return (
-    <WarningCard title={t('apply.hints.title')}>
+    <NoticeCard tone="warning" title={t('apply.hints.title')}>
       {hints.map(hint => (
         <IconListItem key={hint} icon="flag-outline" iconColor="warning">
           {t(`apply.hints.${hint}`)}
@@ -29,7 +28,7 @@ export function CheckHints({ draft }) {
       <Text variant="bodySmall" color="warning">
         {t('apply.hints.canSubmit')}
       </Text>
-    </WarningCard>
+    </NoticeCard>
   );
 }
 

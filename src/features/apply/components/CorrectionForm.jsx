@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  NoticeCard,
   Screen,
   ScreenHeader,
   ScreenTitle,
@@ -21,7 +22,6 @@ import {
 import { findResubmitBlocker } from '../utils/submitRules';
 import { DocumentFields } from './DocumentFields';
 import { SubmitFooter } from './SubmitFooter';
-import { WarningCard } from './WarningCard';
 
 /** The items that the officer flagged in a Returned `application`, and nothing else. */
 export function CorrectionForm({ application, onResubmitted }) {
@@ -82,10 +82,11 @@ export function CorrectionForm({ application, onResubmitted }) {
 function OfficerNote({ event }) {
   const { t } = useTranslation();
   return (
-    <WarningCard
+    <NoticeCard
+      tone="warning"
       title={joinWithDots(t('apply.fix.officerNote'), formatDateTime(event.at))}
     >
       <Text variant="bodyLarge">{event.note}</Text>
-    </WarningCard>
+    </NoticeCard>
   );
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Text } from '../../../components';
+import { Button, NoticeCard, Text } from '../../../components';
 import { getErrorMessage } from '../../../utils/errors';
-import { WarningCard } from './WarningCard';
 
 /** Explains why the office cannot take a draft, and links to where that can be resolved. */
 export function RefusalCard({ refusal }) {
@@ -21,9 +20,9 @@ export function RefusalCard({ refusal }) {
       };
 
   return (
-    <WarningCard title={t('apply.wizard.draftKept')}>
+    <NoticeCard tone="warning" title={t('apply.wizard.draftKept')}>
       <Text role="alert">{getErrorMessage(refusal)}</Text>
       <Button isCompact variant="secondary" {...action} />
-    </WarningCard>
+    </NoticeCard>
   );
 }
