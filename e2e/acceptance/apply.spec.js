@@ -3,19 +3,13 @@ import { createResident } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { createApplicationInState } from '../support/applications';
 import { getSlot, pickFile } from '../support/attachments';
-import { chooseType } from '../support/wizard';
+import { chooseType, fillIdentityCardForm } from '../support/wizard';
 
 const SLOT_LABELS = ['Family card', 'Photo of you holding the family card'];
 
 async function openAttachmentsStep(page) {
   await openApp(page, await createResident());
-  await chooseType(page, 'Identity card (KTP)');
-  await page.getByRole('radio', { name: 'New document' }).click();
-  await getButton(page, 'Continue').click();
-  await page.getByLabel('Place of birth').fill('Sukamaju');
-  await page.getByLabel('Marital status').selectOption({ label: 'Married' });
-  await page.getByLabel('Occupation').fill('Guru');
-  await getButton(page, 'Continue').click();
+  await fillIdentityCardForm(page);
 }
 
 test('the Attach step has one slot for each required attachment', async ({

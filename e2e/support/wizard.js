@@ -13,6 +13,17 @@ export async function chooseType(page, typeName, language = 'en') {
     .click();
 }
 
+/** Starts a new identity card application and continues to its Attach step. */
+export async function fillIdentityCardForm(page) {
+  await chooseType(page, 'Identity card (KTP)');
+  await page.getByRole('radio', { name: 'New document' }).click();
+  await getButton(page, 'Continue').click();
+  await page.getByLabel('Place of birth').fill('Sukamaju');
+  await page.getByLabel('Marital status').selectOption({ label: 'Married' });
+  await page.getByLabel('Occupation').fill('Guru');
+  await getButton(page, 'Continue').click();
+}
+
 export async function resumeDraft(page, typeName, language = 'en') {
   await chooseType(page, typeName, language);
   await getButton(page, resources[language].apply.existingDraft.open).click();
