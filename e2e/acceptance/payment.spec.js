@@ -6,6 +6,11 @@ import {
   getApplication,
 } from '../support/applications';
 import {
+  approveInReview,
+  openOfficerPage,
+  openReview,
+} from '../support/officer';
+import {
   completeCheckout,
   openCheckout,
   openDetail,
@@ -23,6 +28,28 @@ async function openPayment(page) {
   await getButton(page, 'Pay Rp25.000').click();
   return () => getApplication(resident, application.id);
 }
+
+test('approval with a fee of 0 moves to Paid without a payment screen', async ({
+  browser,
+  page,
+}) => {
+  const resident = await createResident();
+  const application = await createApplicationInState(resident, 'Submitted');
+  await openApp(page, resident);
+  await openDetail(page, application);
+  const officerPage = await openOfficerPage(browser);
+  await openReview(officerPage, application);
+
+  await approveInReview(officerPage, { fee: 0 });
+
+  await expect(getButton(page, 'Choose pickup or delivery')).toBeVisible();
+  await expect(getButton(page, /^Pay/)).toHaveCount(0);
+  expect(await getApplication(resident, application.id)).toMatchObject({
+    state: 'Paid',
+    fee: 0,
+    payments: [],
+  });
+});
 
 test('a completed payment moves the application to Paid', async ({ page }) => {
   const readApplication = await openPayment(page);

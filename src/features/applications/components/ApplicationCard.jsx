@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Row, SegmentedProgress, Text } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { formatDateTime, formatShortDate } from '../../../utils/dates';
 import { joinWithDots } from '../../../utils/format';
 import { useEstimates } from '../hooks/useEstimates';
+import { getShortTypeName } from '../utils/getShortTypeName';
 import { countCompletedSteps, isOpen, STEP_COUNT } from '../utils/stages';
 import { DocumentSummary } from './DocumentSummary';
 import { StateChip } from './StateChip';
@@ -16,7 +16,7 @@ export function ApplicationCard({ application, subtitle, onPress }) {
     <Card onPress={onPress}>
       <DocumentSummary
         code={application.typeCode}
-        title={localizeText(application.typeName)}
+        title={getShortTypeName(application.typeName, application.typeCode)}
         subtitle={subtitle ?? formatSubtitle(application, t)}
         trailing={<StateChip application={application} />}
       />

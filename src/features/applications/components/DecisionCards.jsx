@@ -14,6 +14,7 @@ export function ReturnedItemsCard({ application }) {
           </Text>
         </Row>
       ))}
+      <Text>“{application.events.at(-1).note}”</Text>
     </NoticeCard>
   );
 }

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, SectionLabel } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Card, SectionLabel } from '../../../components';
+import { spacing } from '../../../theme';
 import { PaymentNotice } from '../../payment/components/PaymentNotice';
 import { listRefunds } from '../../payment/utils/paymentResults';
+import { getMainAction } from '../utils/nextAction';
 import { ApplicationTimeline } from './ApplicationTimeline';
 import { CancelRow } from './CancelRow';
 import { RejectReasonCard, ReturnedItemsCard } from './DecisionCards';
@@ -14,6 +17,8 @@ import { SubmittedConfirmation } from './SubmittedConfirmation';
 export function DetailContent({ application, isJustSubmitted }) {
   const { t } = useTranslation();
   const { state, fulfilment, allowedActions } = application;
+  const isSubmitted = state !== 'Draft';
+  const isReceiptInFooter = getMainAction(application).name === 'receipt';
   return (
     <>
       {isJustSubmitted && state === 'Submitted' && (
@@ -32,20 +37,19 @@ export function DetailContent({ application, isJustSubmitted }) {
       <SectionLabel>{t('applications.detail.progress')}</SectionLabel>
       <ApplicationTimeline application={application} />
 
-      {state !== 'Draft' && (
-        <>
-          <SubmissionSection application={application} />
-          <Card gap="sm">
-            <ReceiptRow application={application} />
-            {allowedActions.includes('cancel') && (
-              <>
-                <Divider />
-                <CancelRow application={application} />
-              </>
-            )}
-          </Card>
-        </>
+      {isSubmitted && <SubmissionSection application={application} />}
+      {isSubmitted && !isReceiptInFooter && (
+        <Card style={styles.rowCard}>
+          <ReceiptRow application={application} />
+        </Card>
+      )}
+      {allowedActions.includes('cancel') && (
+        <Card style={styles.rowCard}>
+          <CancelRow application={application} />
+        </Card>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ rowCard: { paddingVertical: spacing.sm } });

@@ -5,60 +5,38 @@ import { useStartApplication } from '../../apply/hooks/useStartApplication';
 import { PaymentActions } from '../../payment/components/PaymentActions';
 import { PaymentNotice } from '../../payment/components/PaymentNotice';
 import { findPayment } from '../../payment/utils/paymentResults';
-import { getNextAction } from '../utils/nextAction';
+import { getMainAction } from '../utils/nextAction';
 
-/** The application's main action. With nothing to do, that is its receipt. */
 export function DetailFooter({ application }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { startApplication, resumeDraft } = useStartApplication();
-  const { id, state, typeId, reason, formData } = application;
-  const nextAction = getNextAction(application);
-  const openScreen = routeName =>
-    navigation.navigate(routeName, { applicationId: id });
+  const { id, typeId, reason, formData } = application;
+  const action = getMainAction(application);
+  const paidPayment = findPayment(application, 'paid');
 
-  if (state === 'Draft') {
-    return (
-      <Button
-        label={t('applications.actions.resumeDraft')}
-        onPress={() => resumeDraft(id)}
-      />
-    );
-  }
-  if (state === 'Rejected' || state === 'Cancelled') {
-    return (
-      <Button
-        label={t('applications.actions.applyAgain')}
-        onPress={() => startApplication({ typeId, reason, formData })}
-      />
-    );
-  }
-  if (!nextAction) {
-    return (
-      <Button
-        variant="secondary"
-        icon="receipt-outline"
-        label={t('applications.actions.receipt')}
-        onPress={() => openScreen('Receipt')}
-      />
-    );
-  }
-  if (nextAction.name === 'pay') {
-    return (
-      <PaymentActions
-        application={application}
-        onPay={() => openScreen(nextAction.routeName)}
-      />
-    );
+  function runAction() {
+    if (action.name === 'resumeDraft') {
+      resumeDraft(id);
+    } else if (action.name === 'applyAgain') {
+      startApplication({ typeId, reason, formData });
+    } else {
+      navigation.navigate(action.routeName, { applicationId: id });
+    }
   }
 
-  const paidPayment = state === 'Paid' && findPayment(application, 'paid');
+  if (action.name === 'pay') {
+    return <PaymentActions application={application} onPay={runAction} />;
+  }
   return (
     <>
-      {paidPayment && <PaymentNotice payment={paidPayment} />}
+      {action.name === 'fulfilment' && paidPayment && (
+        <PaymentNotice payment={paidPayment} />
+      )}
       <Button
-        label={t(`applications.actions.${nextAction.name}`)}
-        onPress={() => openScreen(nextAction.routeName)}
+        variant={action.name === 'receipt' ? 'secondary' : 'primary'}
+        label={t(`applications.actions.${action.name}`)}
+        onPress={runAction}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   Column,
@@ -8,6 +9,7 @@ import {
   ListRow,
   SectionLabel,
 } from '../../../components';
+import { spacing } from '../../../theme';
 import { formatAddress } from '../../profile/utils/formatAddress';
 import { OfficeRows } from './OfficeRows';
 
@@ -56,7 +58,7 @@ function DeliveryRows({ application }) {
       {trackingNo && (
         <>
           <Divider />
-          <Column gap="none">
+          <Column gap="none" style={styles.shipment}>
             <DetailRow
               label={t('applications.fulfilment.courier')}
               value={courier}
@@ -72,3 +74,6 @@ function DeliveryRows({ application }) {
     </>
   );
 }
+
+// The copy button's touch target already pads the row.
+const styles = StyleSheet.create({ shipment: { marginBottom: -spacing.md } });

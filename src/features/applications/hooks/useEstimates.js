@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { convertToOfficeTime, formatWithPattern } from '../../../utils/dates';
 import { useOffice } from '../../catalog/hooks/useOffice';
+import { describeDueDate } from '../utils/describeDueDate';
 
 /** @returns {{ icon: string, text: string }[]} The queue position and the expected date, where they apply. */
 export function useEstimates({ aheadCount, dueAt }) {
@@ -14,12 +14,9 @@ export function useEstimates({ aheadCount, dueAt }) {
     });
   }
   if (dueAt && office) {
-    const officeTime = convertToOfficeTime(dueAt, office);
     estimates.push({
       icon: 'calendar-outline',
-      text: t('applications.expected', {
-        date: formatWithPattern(officeTime, 'EEE d MMM'),
-      }),
+      text: describeDueDate(dueAt, office),
     });
   }
   return estimates;

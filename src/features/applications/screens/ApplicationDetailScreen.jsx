@@ -23,6 +23,8 @@ export function ApplicationDetailScreen({ route }) {
   );
   return (
     <Screen
+      // A new state scrolls back to the hero, which explains it.
+      key={application?.state}
       header={header}
       footer={application && <DetailFooter application={application} />}
       onRefresh={query.refetch}

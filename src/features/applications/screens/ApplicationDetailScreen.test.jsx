@@ -76,11 +76,14 @@ test('shows the submitted form values and attachments', async () => {
   expect(await findButton(/Family card/)).toBeOnTheScreen();
 });
 
-test('shows the officer’s note', async () => {
-  await renderDetail(buildApplicationInState('Returned'));
+test.each(['Returned', 'Resubmitted'])(
+  'shows the officer’s note once in %s',
+  async state => {
+    await renderDetail(buildApplicationInState(state));
 
-  expect(await screen.findByText('“The page is cut off.”')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('“The page is cut off.”')).toBeOnTheScreen();
+  },
+);
 
 test('names a returned item', async () => {
   await renderDetail(

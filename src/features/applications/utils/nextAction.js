@@ -13,3 +13,14 @@ export function getNextAction({ allowedActions, fulfilment, state }) {
     return { name: 'pickup', routeName: 'Pickup' };
   return null;
 }
+
+/** Returns the action of the detail's footer. With nothing to do, that is to view the receipt. */
+export function getMainAction(application) {
+  const { state } = application;
+  if (state === 'Draft') return { name: 'resumeDraft' };
+  if (state === 'Rejected' || state === 'Cancelled')
+    return { name: 'applyAgain' };
+  return (
+    getNextAction(application) ?? { name: 'receipt', routeName: 'Receipt' }
+  );
+}

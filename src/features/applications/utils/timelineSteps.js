@@ -50,7 +50,7 @@ export function buildHistorySteps(application) {
 /** Returns the history and the remaining steps. The current step says whom it waits for. */
 export function buildResidentSteps(application) {
   const steps = [
-    ...buildHistorySteps(application),
+    ...buildHistorySteps(omitLatestNote(application)),
     ...buildRemainingSteps(application),
   ];
   const currentStep = steps.find(
@@ -62,6 +62,15 @@ export function buildResidentSteps(application) {
       ? { ...step, status: 'current', description: i18n.t(waitingKey) }
       : step,
   );
+}
+
+// Only a return or a rejection rests with a note, which the detail shows above the timeline.
+function omitLatestNote(application) {
+  const latestEvent = application.events.at(-1);
+  const events = application.events.map(event =>
+    event === latestEvent ? { ...event, note: '' } : event,
+  );
+  return { ...application, events };
 }
 
 function isEventShown({ toState }, { state, fee }) {

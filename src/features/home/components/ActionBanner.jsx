@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Row, Text } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { formatRupiah } from '../../../utils/format';
+import { getShortTypeName } from '../../applications/utils/getShortTypeName';
 import { getNextAction } from '../../applications/utils/nextAction';
 
 /** Renders nothing unless `application` waits for the resident. */
@@ -16,7 +16,7 @@ export function ActionBanner({ application }) {
 
   const isPickup = action.name === 'pickup';
   const tone = isPickup ? 'success' : 'warning';
-  const typeName = localizeText(application.typeName);
+  const typeName = getShortTypeName(application.typeName, application.typeCode);
   const label = t(`home.actions.${action.name}.label`);
   return (
     <Card variant={tone} style={styles.banner}>

@@ -7,8 +7,8 @@ import {
   SectionLabel,
   Text,
 } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { spacing } from '../../../theme';
+import { getShortTypeName } from '../../applications/utils/getShortTypeName';
 import { useStartApplication } from '../../apply/hooks/useStartApplication';
 import { useDocumentTypes } from '../../catalog/hooks/useDocumentTypes';
 
@@ -27,14 +27,16 @@ export function Shortcuts() {
         {documentTypes.slice(0, SHORTCUT_COUNT).map(({ id, code, name }) => (
           <Card
             key={id}
-            aria-label={t('home.applyForType', { name: localizeText(name) })}
+            aria-label={t('home.applyForType', {
+              name: getShortTypeName(name, code),
+            })}
             gap="xs"
             style={styles.shortcut}
             onPress={() => startApplication({ typeId: id })}
           >
             <DocumentIllustration code={code} />
             <Text variant="label" align="center" maxFontSizeMultiplier={1.2}>
-              {localizeText(name)}
+              {getShortTypeName(name, code)}
             </Text>
           </Card>
         ))}

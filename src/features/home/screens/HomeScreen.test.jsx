@@ -102,6 +102,14 @@ test.each([
   },
 );
 
+test('says so when the expected date has passed', async () => {
+  await renderHome(buildApplication({ dueAt: '2027-01-06T08:00:00Z' }));
+
+  expect(
+    await screen.findByText('Delayed, was due Wed 6 Jan'),
+  ).toBeOnTheScreen();
+});
+
 test.each([
   ['Returned', 'Fix', 'Fix'],
   ['AwaitingPayment', 'Pay', 'Payment'],

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Column, IconTile, Row, Text } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { formatDateTime } from '../../../utils/dates';
 import { formatRupiah, joinWithDots } from '../../../utils/format';
+import { getShortTypeName } from '../../applications/utils/getShortTypeName';
 import { getDisplayedState } from '../../applications/utils/stages';
 
 const tilesByState = {
@@ -23,7 +23,7 @@ const tilesByState = {
 export function NotificationCard({ notification, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { at, fee, note, read, typeName } = notification;
+  const { at, fee, note, read, typeCode, typeName } = notification;
   const state = getDisplayedState(notification);
   const textKey = `notifications.states.${state}`;
   return (
@@ -43,7 +43,10 @@ export function NotificationCard({ notification, onPress }) {
               : t(`${textKey}.message`, { fee: formatRupiah(fee) })}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {joinWithDots(localizeText(typeName), formatDateTime(at))}
+            {joinWithDots(
+              getShortTypeName(typeName, typeCode),
+              formatDateTime(at),
+            )}
           </Text>
         </Column>
       </Row>

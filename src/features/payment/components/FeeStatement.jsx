@@ -36,7 +36,7 @@ export function FeeStatement({ application }) {
         />
       )}
       {settledPayments.map(payment => (
-        <Column key={payment.id} gap="none">
+        <Column key={payment.id} gap="sm">
           <ListRow
             {...resultAppearances[payment.status]}
             title={t(`payment.settlements.${payment.status}`)}

@@ -11,7 +11,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
-import { setOnline } from '../../../../testkit/renderApp';
+import { advanceTime, setOnline } from '../../../../testkit/renderApp';
 
 const START_ROUTE = 'POST /applications/application-1/payments';
 const SYNC_ROUTE = 'POST /payments/payment-1/sync';
@@ -124,6 +124,22 @@ test('opens no checkout for a pending charge that has already settled', async ()
   await user.press(getPayButton());
 
   await screen.findByText('Payment received.');
+  expect(adapters.checkout.openCheckout).not.toHaveBeenCalled();
+});
+
+test('opens no checkout after the resident has left the screen', async () => {
+  const { adapters, server, user } = await renderPayment();
+  const delayMs = 5000;
+  server.setRoutes({
+    [START_ROUTE]: new Promise(resolve => {
+      setTimeout(resolve, delayMs, pendingPayment);
+    }),
+  });
+  await user.press(getPayButton());
+
+  await user.press(screen.getByRole('button', { name: 'Not now' }));
+  await advanceTime(delayMs);
+
   expect(adapters.checkout.openCheckout).not.toHaveBeenCalled();
 });
 
