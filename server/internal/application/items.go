@@ -30,6 +30,16 @@ func listItems(documentType api.DocumentType, reason api.Reason) []string {
 	return items
 }
 
+// addDependentItems adds the village to items that name the district, because a village belongs
+// to one district and resubmit copies only returned items into the snapshot.
+func addDependentItems(items []string) []string {
+	const districtItem, villageItem = profileItemPrefix + "district", profileItemPrefix + "village"
+	if slices.Contains(items, districtItem) && !slices.Contains(items, villageItem) {
+		return slices.Concat(items, []string{villageItem})
+	}
+	return items
+}
+
 // listApplicableKinds returns the kinds of the required and optional attachments for reason.
 func listApplicableKinds(documentType api.DocumentType, reason api.Reason) []string {
 	attachments := slices.Concat(documentType.RequiredAttachments, documentType.OptionalAttachments)

@@ -42,7 +42,7 @@ func (s *Service) Return(ctx context.Context, command Command, input api.ReturnI
 			return err
 		}
 		t.note = strings.TrimSpace(input.Note)
-		t.row.ReturnedItems = input.ReturnedItems
+		t.row.ReturnedItems = addDependentItems(input.ReturnedItems)
 		t.row.ReturnedVersion = t.row.Version
 		t.row.PreviousValuesCiphertext, err = s.Keyring.EncryptJSON(mapItemValues(data))
 		return err
