@@ -1,12 +1,11 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { buildWizardParams } from '../src/features/apply/utils/wizardSteps';
+import { sendSocketMessage } from './applications';
 import { createDraftBackend, DRAFT_ID } from './fakeDraftBackend';
 import { advanceTime, renderApp } from './renderApp';
 
 // Longer than the sync's debounce delay and the query persister's throttle.
 const SAVE_DELAY_MS = 2000;
-const STALE_TIME_MS = 31_000;
 
 /** Renders the app on a createDraftBackend. Other options go to renderApp. */
 export async function renderWithDraftBackend({
@@ -42,9 +41,8 @@ export function waitForAutosave() {
   return advanceTime(SAVE_DELAY_MS);
 }
 
-/** Makes every query stale and brings the app to the foreground, which refetches them. */
-export async function refetchOnForeground() {
-  jest.setSystemTime(Date.now() + STALE_TIME_MS);
-  await act(async () => focusManager.onFocus());
-  await advanceTime(1);
+/** Stores `application`, or deletes the draft when it is undefined, and reports that over the WebSocket. */
+export function changeOnAnotherDevice({ adapters, backend }, application) {
+  backend.application = application;
+  return sendSocketMessage(adapters, { applicationId: DRAFT_ID });
 }

@@ -8,7 +8,7 @@ import { buildDocumentType } from '../../../../testkit/factories';
 import { DRAFT_PATH } from '../../../../testkit/fakeDraftBackend';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
-  refetchOnForeground,
+  changeOnAnotherDevice,
   renderWizardStep,
   waitForAutosave,
 } from '../../../../testkit/renderWizard';
@@ -44,16 +44,18 @@ test('says that an offline edit is saved on the phone', async () => {
 });
 
 test('shows an edit from another device without sending it back', async () => {
-  const { backend, server, user } = await renderForm();
-  await user.paste(getBirthPlaceInput(), 'Bantul');
+  const app = await renderForm();
+  await app.user.paste(getBirthPlaceInput(), 'Bantul');
   await waitForAutosave();
 
-  backend.application = buildDraft({ formData: { birthPlace: 'Klaten' } });
-  await refetchOnForeground();
+  await changeOnAnotherDevice(
+    app,
+    buildDraft({ formData: { birthPlace: 'Klaten' } }),
+  );
   await waitForAutosave();
 
   expect(getBirthPlaceInput()).toHaveDisplayValue('Klaten');
-  expect(server.getRequests(`PATCH ${DRAFT_PATH}`)).toHaveLength(1);
+  expect(app.server.getRequests(`PATCH ${DRAFT_PATH}`)).toHaveLength(1);
 });
 
 test('shows an error instead of continuing when a required field is empty', async () => {

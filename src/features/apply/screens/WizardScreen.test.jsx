@@ -12,7 +12,7 @@ import { buildPickedPhoto } from '../../../../testkit/fakeFileAdapters';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
 import { renderApp, setOnline } from '../../../../testkit/renderApp';
 import {
-  refetchOnForeground,
+  changeOnAnotherDevice,
   renderWithDraftBackend,
   renderWizardStep,
   waitForAutosave,
@@ -60,18 +60,16 @@ test.each([
 });
 
 test('says so when another device deletes the draft', async () => {
-  const { backend } = await renderWizardStep('Form', buildDraft());
-  backend.application = undefined;
-  await refetchOnForeground();
+  const app = await renderWizardStep('Form', buildDraft());
+  await changeOnAnotherDevice(app, undefined);
   expect(await screen.findByText('This draft was deleted')).toBeOnTheScreen();
 });
 
 test('opens the application when another device submits the draft', async () => {
-  const { backend, navigation } = await renderWizardStep('Form', buildDraft());
-  backend.application = buildApplication();
-  await refetchOnForeground();
+  const app = await renderWizardStep('Form', buildDraft());
+  await changeOnAnotherDevice(app, buildApplication());
   await waitFor(() =>
-    expect(navigation.getCurrentRoute().name).toBe('ApplicationDetail'),
+    expect(app.navigation.getCurrentRoute().name).toBe('ApplicationDetail'),
   );
 });
 
