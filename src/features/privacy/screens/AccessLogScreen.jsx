@@ -10,6 +10,7 @@ import {
   SectionLabel,
 } from '../../../components';
 import { spacing } from '../../../theme';
+import { buildSectionRows, getRowType } from '../../../utils/sectionRows';
 import { AccessLogCard } from '../components/AccessLogCard';
 import { useAccessLog } from '../hooks/useAccessLog';
 import { groupEntriesByDay } from '../utils/groupEntriesByDay';
@@ -17,13 +18,14 @@ import { groupEntriesByDay } from '../utils/groupEntriesByDay';
 export function AccessLogScreen({ navigation }) {
   const { t } = useTranslation();
   const accessLogQuery = useAccessLog();
+  const entriesByDay = groupEntriesByDay(getPagedItems(accessLogQuery));
 
-  function renderRow({ item: { dayLabel, entry } }) {
-    if (dayLabel) return <SectionLabel>{dayLabel}</SectionLabel>;
-    const { applicationId } = entry;
+  function renderRow({ item: row }) {
+    if (row.section) return <SectionLabel>{row.section}</SectionLabel>;
+    const { applicationId } = row;
     return (
       <AccessLogCard
-        entry={entry}
+        entry={row}
         onPress={() =>
           navigation.navigate('ApplicationDetail', { applicationId })
         }
@@ -35,8 +37,8 @@ export function AccessLogScreen({ navigation }) {
     <ScreenFrame header={<ScreenHeader />}>
       <PagedList
         query={accessLogQuery}
-        items={groupEntriesByDay(getPagedItems(accessLogQuery))}
-        getItemType={row => (row.dayLabel ? 'day' : 'entry')}
+        items={buildSectionRows(entriesByDay)}
+        getItemType={getRowType}
         renderItem={renderRow}
         ListHeaderComponent={
           <ScreenTitle

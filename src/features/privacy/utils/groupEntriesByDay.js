@@ -1,14 +1,12 @@
 import { formatLongDate } from '../../../utils/dates';
 
-/** Returns list rows: `{ id, dayLabel }` before the `{ id, entry }` rows of each day on the device's clock. */
+/** Returns `entries` keyed by their formatted day in the device's time zone. */
 export function groupEntriesByDay(entries) {
-  const rows = [];
-  let previousDayLabel;
+  const entriesByDay = {};
   for (const entry of entries) {
-    const dayLabel = formatLongDate(entry.at);
-    if (dayLabel !== previousDayLabel) rows.push({ id: dayLabel, dayLabel });
-    rows.push({ id: entry.id, entry });
-    previousDayLabel = dayLabel;
+    const day = formatLongDate(entry.at);
+    entriesByDay[day] ??= [];
+    entriesByDay[day].push(entry);
   }
-  return rows;
+  return entriesByDay;
 }

@@ -1,0 +1,78 @@
+import { createResident, signInAsTestLogin } from '../support/api';
+import { getButton, getVisibleText, openApp } from '../support/app';
+import {
+  createApplicationInState,
+  performAction,
+} from '../support/applications';
+import { failRequests, holdRequests } from '../support/network';
+import { createSampleAddresses } from '../support/sampleAddresses';
+import {
+  captureInEachVariant,
+  captureInLightVariant,
+} from '../support/screenshots';
+
+async function openFulfilment({ page, t }, resident, option) {
+  const application = await createApplicationInState(resident, 'Paid');
+  await openApp(page, resident);
+  await page.getByRole('button', { name: application.reference }).click();
+  await getButton(page, t('applications.actions.fulfilment')).click();
+  await page
+    .getByRole('radio', { name: t(`fulfilment.${option}.title`) })
+    .click();
+  return application;
+}
+
+captureInEachVariant('fulfilment', async ({ page, capture, t, isSmall }) => {
+  const resident = await createResident();
+  await createSampleAddresses(resident, isSmall);
+  await openFulfilment({ page, t }, resident, 'pickup');
+  await capture('fulfilment/pickup');
+
+  await page
+    .getByRole('radio', { name: t('fulfilment.delivery.title') })
+    .click();
+  await page.getByRole('radio', { name: 'Rumah' }).waitFor();
+  await capture('fulfilment/delivery');
+});
+
+captureInLightVariant(
+  'fulfilment without an address',
+  async ({ page, capture, t }) => {
+    const stopFailing = await failRequests(page, 'GET /me/addresses');
+    const releaseRequests = await holdRequests(page, 'GET /me/addresses');
+    await openFulfilment({ page, t }, await createResident(), 'delivery');
+    await capture('fulfilment/addresses-loading');
+
+    releaseRequests();
+    await getButton(page, 'Retry').waitFor();
+    await capture('fulfilment/addresses-error');
+
+    await stopFailing();
+    await getButton(page, 'Retry').click();
+    await getVisibleText(page, t('fulfilment.noAddress')).waitFor();
+    await capture('fulfilment/no-address');
+  },
+);
+
+captureInLightVariant(
+  'fulfilment offline and after printing',
+  async ({ page, capture, t }) => {
+    const resident = await createResident();
+    const application = await openFulfilment({ page, t }, resident, 'pickup');
+    await page.context().setOffline(true);
+    await getVisibleText(page, t('common.needsConnection')).waitFor();
+    await capture('fulfilment/offline');
+
+    await performAction(resident, application, 'fulfilment', {
+      fulfilment: 'pickup',
+    });
+    await performAction(
+      await signInAsTestLogin('officer'),
+      application,
+      'printed',
+    );
+    await page.context().setOffline(false);
+    await getVisibleText(page, t('fulfilment.closed.title')).waitFor();
+    await capture('fulfilment/closed');
+  },
+);

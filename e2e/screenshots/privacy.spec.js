@@ -1,0 +1,100 @@
+import { expect } from '@playwright/test';
+import {
+  createResident,
+  createStaffMember,
+  signInAsTestLogin,
+} from '../support/api';
+import { getButton, getVisibleText } from '../support/app';
+import {
+  createApplicationInState,
+  getApplication,
+  performAction,
+} from '../support/applications';
+import { failRequests, holdRequests } from '../support/network';
+import { openProfileItem } from '../support/profileTab';
+import { LONG_NAME } from '../support/sampleAddresses';
+import {
+  captureInEachVariant,
+  captureInLightVariant,
+} from '../support/screenshots';
+
+captureInEachVariant(
+  'privacy rights',
+  async ({ page, capture, t, isSmall }) => {
+    const resident = await createResident();
+    const application = await createApplicationInState(resident, 'Submitted');
+    const officer = await createStaffMember(
+      isSmall ? { fullName: LONG_NAME } : {},
+    );
+    await getApplication(await signInAsTestLogin('officer'), application.id);
+    await getApplication(officer, application.id);
+    for (const { id } of application.attachments) {
+      await officer.send('GET', `/attachments/${id}/url`);
+    }
+    await openProfileItem(page, resident, t('privacy.accessLog.title'));
+    await getVisibleText(page, application.reference).first().waitFor();
+    await capture('privacy/access-log');
+
+    await getButton(page, t('common.back')).click();
+    await getButton(page, t('privacy.download.title')).click();
+    await capture('privacy/download');
+
+    await getButton(page, t('common.back')).click();
+    await getButton(page, t('privacy.deletion.title')).click();
+    await getVisibleText(page, t('privacy.deletion.blockedTitle')).waitFor();
+    await capture('privacy/delete-blocked');
+
+    await performAction(resident, application, 'cancel');
+    await expect(getButton(page, t('privacy.deletion.action'))).toBeEnabled();
+    await capture('privacy/delete');
+
+    await getButton(page, t('privacy.deletion.action')).click();
+    await capture('privacy/delete-sheet');
+  },
+);
+
+captureInLightVariant('access log states', async ({ page, capture, t }) => {
+  const stopFailing = await failRequests(page, 'GET /me/access-log');
+  const releaseRequests = await holdRequests(page, 'GET /me/access-log');
+  await openProfileItem(
+    page,
+    await createResident(),
+    t('privacy.accessLog.title'),
+  );
+  await capture('privacy/access-log-loading');
+
+  releaseRequests();
+  await getButton(page, 'Retry').waitFor();
+  await capture('privacy/access-log-error');
+
+  await stopFailing();
+  await getButton(page, 'Retry').click();
+  await getVisibleText(page, t('privacy.accessLog.emptyTitle')).waitFor();
+  await capture('privacy/access-log-empty');
+});
+
+captureInLightVariant(
+  'deletion and download states',
+  async ({ page, capture, t }) => {
+    await failRequests(page, 'GET /me/deletion-blockers');
+    const releaseRequests = await holdRequests(
+      page,
+      'GET /me/deletion-blockers',
+    );
+    await openProfileItem(
+      page,
+      await createResident(),
+      t('privacy.deletion.title'),
+    );
+    await capture('privacy/delete-loading');
+
+    releaseRequests();
+    await getButton(page, 'Retry').waitFor();
+    await capture('privacy/delete-error');
+
+    await getButton(page, t('privacy.deletion.downloadFirst')).click();
+    await page.context().setOffline(true);
+    await getVisibleText(page, t('common.needsConnection')).waitFor();
+    await capture('privacy/download-offline');
+  },
+);

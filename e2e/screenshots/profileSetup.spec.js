@@ -1,0 +1,85 @@
+import { generateEmail, signIn } from '../support/api';
+import { getButton, getVisibleText, openApp } from '../support/app';
+import { API_URL } from '../support/environment';
+import { failRequests, holdRequests } from '../support/network';
+import { fillIdentityStep, fillResidenceStep } from '../support/profileSetup';
+import { LONG_NAME } from '../support/sampleAddresses';
+import {
+  captureInEachVariant,
+  captureInLightVariant,
+} from '../support/screenshots';
+
+async function openResidenceStep(page) {
+  await openApp(page, await signIn(generateEmail()));
+  await fillIdentityStep(page);
+  await getButton(page, 'Continue').click();
+}
+
+captureInEachVariant(
+  'profile setup',
+  async ({ page, capture, t, language, isSmall }) => {
+    const getOption = name =>
+      page.getByRole('radio', {
+        name: t(`profile.setup.deliveryOptions.${name}.title`),
+      });
+    const fullName = isSmall ? LONG_NAME : 'Siti Rahma';
+    await openApp(page, await signIn(generateEmail()));
+    await fillIdentityStep(
+      page,
+      { fullName, nik: '340407520390900' },
+      language,
+    );
+    await getButton(page, t('common.continue')).click();
+    await page.getByRole('alert').waitFor();
+    await capture('profile/setup-identity-error');
+
+    await fillIdentityStep(
+      page,
+      { fullName, birthDate: '1990-03-21' },
+      language,
+    );
+    await page.getByRole('status').scrollIntoViewIfNeeded();
+    await capture('profile/setup-birth-date-hint');
+
+    await getButton(page, t('common.continue')).click();
+    await fillResidenceStep(page, {}, language);
+    await capture('profile/setup-residence');
+
+    await getOption('home').click();
+    await getOption('other').scrollIntoViewIfNeeded();
+    await capture('profile/setup-delivery-home');
+
+    await getOption('other').click();
+    await page.getByLabel(t('profile.address.line')).scrollIntoViewIfNeeded();
+    await capture('profile/setup-delivery-other');
+  },
+);
+
+captureInLightVariant('profile setup failures', async ({ page, capture }) => {
+  const releaseRegions = await holdRequests(page, 'GET /regions');
+  await openResidenceStep(page);
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await capture('profile/setup-loading');
+
+  releaseRegions();
+  await fillResidenceStep(page);
+  await failRequests(page, 'PUT /me');
+  await getButton(page, 'Save profile').click();
+  await page.getByRole('alert').waitFor();
+  await capture('profile/setup-error');
+
+  await getButton(page, 'Close').click();
+  await capture('profile/setup-sign-out-sheet');
+});
+
+captureInLightVariant(
+  'profile setup without regions',
+  async ({ page, capture, t }) => {
+    await page.route(`${API_URL}/regions`, route =>
+      route.fulfill({ json: { items: [] } }),
+    );
+    await openResidenceStep(page);
+    await getVisibleText(page, t('profile.noRegions.title')).waitFor();
+    await capture('profile/setup-no-regions');
+  },
+);

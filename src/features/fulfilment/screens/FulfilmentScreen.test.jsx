@@ -1,0 +1,163 @@
+import { screen } from '@testing-library/react-native';
+import { createAddressRoutes } from '../../../../testkit/addressRoutes';
+import {
+  buildApplicationInState,
+  publishApplication,
+  renderApplicationScreen,
+} from '../../../../testkit/applications';
+import { buildAddress } from '../../../../testkit/factories';
+import {
+  buildProblem,
+  NETWORK_FAILURE,
+  PENDING_RESPONSE,
+} from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/formActions';
+import { setOnline } from '../../../../testkit/renderApp';
+
+const SAVE_ROUTE = 'POST /applications/application-1/fulfilment';
+const twoAddresses = [
+  buildAddress(),
+  buildAddress({ id: 'address-2', label: 'Work' }),
+];
+
+const getContinueButton = () =>
+  screen.getByRole('button', { name: 'Continue' });
+
+function renderFulfilment({ addresses, application, routes } = {}) {
+  return renderApplicationScreen(
+    'Fulfilment',
+    buildApplicationInState('Paid', application),
+    {
+      routes: {
+        ...createAddressRoutes(addresses),
+        [SAVE_ROUTE]: ({ body }) => buildApplicationInState('Paid', body),
+        ...routes,
+      },
+    },
+  );
+}
+
+async function chooseOption(user, name) {
+  await user.press(await screen.findByRole('radio', { name }));
+}
+
+async function continueAndGetBody({ user, server }) {
+  await pressButton(user, 'Continue');
+  await screen.findByText(/^(Pickup|Delivery) chosen$/);
+  return server.getRequests(SAVE_ROUTE)[0].body;
+}
+
+test('disables Continue until an option is chosen, and says why', async () => {
+  await renderFulfilment();
+  expect(
+    await screen.findByText('Choose pickup or delivery to continue.'),
+  ).toBeOnTheScreen();
+  expect(getContinueButton()).toBeDisabled();
+});
+
+test('shows the office address and hours for pickup', async () => {
+  const { user } = await renderFulfilment();
+  await chooseOption(user, /Pick up/);
+  expect(screen.getByText('Jl. Merdeka 1')).toBeOnTheScreen();
+  expect(screen.getByText('Mon–Fri 08:00–15:00')).toBeOnTheScreen();
+});
+
+test('saves pickup without an address and leaves the screen', async () => {
+  const app = await renderFulfilment({ addresses: twoAddresses });
+  await chooseOption(app.user, /Pick up/);
+  expect(await continueAndGetBody(app)).toEqual({ fulfilment: 'pickup' });
+  expect(screen.queryByText('How will you get it?')).toBeNull();
+});
+
+test('disables Continue for delivery without a saved address', async () => {
+  const { user } = await renderFulfilment();
+  await chooseOption(user, /Deliver to me/);
+  expect(
+    await screen.findByText(/You have no saved address yet/),
+  ).toBeOnTheScreen();
+  expect(getContinueButton()).toBeDisabled();
+});
+
+test('saves delivery to the chosen address', async () => {
+  const app = await renderFulfilment({ addresses: twoAddresses });
+  await chooseOption(app.user, /Deliver to me/);
+  await chooseOption(app.user, /Work/);
+  expect(await continueAndGetBody(app)).toEqual({
+    fulfilment: 'delivery',
+    addressId: 'address-2',
+  });
+});
+
+test.each([
+  ['the first address', []],
+  ['a further address', twoAddresses],
+])('selects %s once it is added', async (_name, addresses) => {
+  const app = await renderFulfilment({ addresses });
+  await chooseOption(app.user, /Deliver to me/);
+  await pressButton(app.user, 'Add an address');
+  await pressButton(app.user, 'Use my home address');
+  await pressButton(app.user, 'Save address');
+  expect(await continueAndGetBody(app)).toMatchObject({
+    addressId: 'address-new',
+  });
+});
+
+test('keeps the chosen address when adding another is abandoned', async () => {
+  const { user } = await renderFulfilment({ addresses: twoAddresses });
+  await chooseOption(user, /Deliver to me/);
+  await chooseOption(user, /Work/);
+  await pressButton(user, 'Add an address');
+  await pressButton(user, 'Back');
+  expect(await screen.findByRole('radio', { name: /Work/ })).toBeChecked();
+});
+
+test('starts from the saved choice', async () => {
+  await renderFulfilment({
+    addresses: twoAddresses,
+    application: { fulfilment: 'delivery', addressId: 'address-2' },
+  });
+  expect(await screen.findByRole('radio', { name: /Work/ })).toBeChecked();
+});
+
+test('allows pickup when the addresses fail to load', async () => {
+  const app = await renderFulfilment({
+    routes: { 'GET /me/addresses': buildProblem(503, 'service_unavailable') },
+  });
+  await chooseOption(app.user, /Pick up/);
+  expect(await continueAndGetBody(app)).toEqual({ fulfilment: 'pickup' });
+});
+
+test('keeps the choice when saving fails', async () => {
+  const { user } = await renderFulfilment({
+    routes: { [SAVE_ROUTE]: NETWORK_FAILURE },
+  });
+  await chooseOption(user, /Pick up/);
+  await pressButton(user, 'Continue');
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /Pick up/ })).toBeChecked();
+});
+
+test('disables Continue while offline', async () => {
+  const { user } = await renderFulfilment();
+  await chooseOption(user, /Pick up/);
+  await setOnline(false);
+  expect(getContinueButton()).toBeDisabled();
+});
+
+test('closes the choice when the document is printed meanwhile', async () => {
+  const app = await renderFulfilment({ application: { fulfilment: 'pickup' } });
+  await screen.findByRole('radio', { name: /Pick up/ });
+  await publishApplication(app, buildApplicationInState('ReadyForPickup'));
+  expect(
+    await screen.findByText('This can’t be changed now'),
+  ).toBeOnTheScreen();
+});
+
+test('shows a skeleton while the application loads', async () => {
+  await renderFulfilment({
+    routes: { 'GET /applications/application-1': PENDING_RESPONSE },
+  });
+  expect(
+    screen.getByRole('progressbar', { name: 'Loading' }),
+  ).toBeOnTheScreen();
+});

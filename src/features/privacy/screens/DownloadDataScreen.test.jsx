@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/formActions';
+import { renderApp, setOnline } from '../../../../testkit/renderApp';
+import { ApiError } from '../../../api/ApiError';
+
+const BUTTON_NAME = 'Download ZIP file';
+
+async function renderDownload() {
+  const { user, adapters } = await renderApp({ route: ['DownloadData'] });
+  return { user, downloadAndShare: adapters.downloads.downloadAndShare };
+}
+
+test('downloads the export with the access token', async () => {
+  const { user, downloadAndShare } = await renderDownload();
+  await pressButton(user, BUTTON_NAME);
+  expect(await screen.findByText('Download finished')).toBeOnTheScreen();
+  expect(downloadAndShare).toHaveBeenCalledWith({
+    url: 'https://lontar.example/me/export',
+    headers: { Authorization: 'Bearer access-1' },
+    fileName: expect.stringMatching(/^lontar-data-2027-01-\d\d\.zip$/),
+  });
+});
+
+test('shows a busy button during the download', async () => {
+  const { user, downloadAndShare } = await renderDownload();
+  downloadAndShare.mockReturnValue(PENDING_RESPONSE);
+  await pressButton(user, BUTTON_NAME);
+  expect(
+    await screen.findByRole('button', { name: BUTTON_NAME, busy: true }),
+  ).toBeDisabled();
+});
+
+test('reports a failed download', async () => {
+  const { user, downloadAndShare } = await renderDownload();
+  downloadAndShare.mockRejectedValue(new ApiError());
+  await pressButton(user, BUTTON_NAME);
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+});
+
+test('disables the download while offline', async () => {
+  await renderDownload();
+  await setOnline(false);
+  expect(screen.getByRole('button', { name: BUTTON_NAME })).toBeDisabled();
+});

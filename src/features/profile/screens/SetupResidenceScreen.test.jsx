@@ -1,0 +1,214 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildAddressInput,
+  buildApplicant,
+  buildDistricts,
+} from '../../../../testkit/factories';
+import {
+  buildProblem,
+  NETWORK_FAILURE,
+  PENDING_RESPONSE,
+} from '../../../../testkit/fakeServer';
+import {
+  fillFields,
+  pressButton,
+  selectOption,
+} from '../../../../testkit/formActions';
+import {
+  fillIdentityStep,
+  renderProfileSetup,
+} from '../../../../testkit/profileSetup';
+import { setOnline } from '../../../../testkit/renderApp';
+
+const getSaveButton = () =>
+  screen.getByRole('button', { name: 'Save profile' });
+const chooseDelivery = (user, name) =>
+  user.press(screen.getByRole('radio', { name }));
+
+async function renderStep(options) {
+  const app = await renderProfileSetup(options);
+  await fillIdentityStep(app.user);
+  await pressButton(app.user, 'Continue');
+  await screen.findByText('Where do you live?');
+  return app;
+}
+
+async function renderFilledStep(routes) {
+  const app = await renderStep({ routes });
+  await selectOption(app.user, 'District', 'Depok');
+  await selectOption(app.user, 'Village', 'Caturtunggal');
+  await fillFields(app.user, { Address: 'Jl. Melati 12' });
+  return app;
+}
+
+async function saveAndGetBody({ user, server }) {
+  await pressButton(user, 'Save profile');
+  await screen.findByText('No applications yet');
+  return server.getRequests('PUT /me').at(-1).body;
+}
+
+test('saves both steps without a delivery address and leads to Home', async () => {
+  const body = await saveAndGetBody(await renderFilledStep());
+  expect(body).toEqual(buildApplicant({ phone: '0812 0000 0001' }));
+});
+
+test.each([
+  ['+6281234567890', '0812 3456 7890'],
+  ['siti@example.com', ''],
+])(
+  'signing in as %s prefills the phone number with %p',
+  async (identifier, expectedPhone) => {
+    await renderStep({ identifier });
+    expect(screen.getByLabelText('Phone number')).toHaveDisplayValue(
+      expectedPhone,
+    );
+  },
+);
+
+test('keeps the values of both steps after Back and Continue', async () => {
+  const app = await renderFilledStep();
+  await chooseDelivery(app.user, /Same as my home/);
+  await fillFields(app.user, { 'Postal code': '55299' });
+  await pressButton(app.user, 'Back');
+  await pressButton(app.user, 'Continue');
+  expect(await saveAndGetBody(app)).toEqual({
+    ...buildApplicant({ phone: '0812 0000 0001' }),
+    deliveryAddress: buildAddressInput({ postalCode: '55299' }),
+  });
+});
+
+describe('delivery address', () => {
+  test('copies the home address with the postal code of its village', async () => {
+    const app = await renderFilledStep();
+    await chooseDelivery(app.user, /Same as my home/);
+    const { deliveryAddress } = await saveAndGetBody(app);
+    expect(deliveryAddress).toEqual(buildAddressInput());
+  });
+
+  test('may be outside the regency', async () => {
+    const app = await renderFilledStep();
+    await chooseDelivery(app.user, /Another address/);
+    await fillFields(app.user, {
+      'Address name': 'Kos',
+      Recipient: 'Siti',
+      'Street address': 'Jl. Cisitu 5',
+      'Village or ward': 'Dago',
+      'District and city': 'Coblong, Bandung',
+      'Postal code': '40135',
+    });
+    const { deliveryAddress } = await saveAndGetBody(app);
+    expect(deliveryAddress).toEqual({
+      label: 'Kos',
+      recipient: 'Siti',
+      line: 'Jl. Cisitu 5',
+      village: 'Dago',
+      district: 'Coblong, Bandung',
+      postalCode: '40135',
+    });
+  });
+
+  test('can be skipped after its fields showed errors', async () => {
+    const app = await renderFilledStep();
+    await chooseDelivery(app.user, /Another address/);
+    await pressButton(app.user, 'Save profile');
+    await screen.findByText('Enter the 5-digit postal code.');
+    await chooseDelivery(app.user, /Not now/);
+    expect(await saveAndGetBody(app)).not.toHaveProperty('deliveryAddress');
+  });
+});
+
+describe('regions', () => {
+  test('another district needs a new village', async () => {
+    const { user, server } = await renderFilledStep();
+    await selectOption(user, 'District', 'Gamping');
+    await pressButton(user, 'Save profile');
+    expect(
+      await screen.findByText('Choose one from the list.'),
+    ).toBeOnTheScreen();
+    expect(server.getRequests('PUT /me')).toEqual([]);
+  });
+
+  test('choosing the same district keeps the village', async () => {
+    const app = await renderFilledStep();
+    await selectOption(app.user, 'District', 'Depok');
+    expect(await saveAndGetBody(app)).toMatchObject({
+      village: 'Caturtunggal',
+    });
+  });
+
+  test('show a skeleton while they load', async () => {
+    await renderStep({ routes: { 'GET /regions': PENDING_RESPONSE } });
+    expect(
+      screen.getByRole('progressbar', { name: 'Loading' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('block saving while none are imported', async () => {
+    await renderStep({ routes: { 'GET /regions': { items: [] } } });
+    expect(screen.getByText('Villages aren’t listed yet')).toBeOnTheScreen();
+    expect(getSaveButton()).toBeDisabled();
+  });
+
+  test.each([
+    ['Check again', { items: [] }],
+    ['Retry', buildProblem(503, 'service_unavailable')],
+  ])('load after %s', async (buttonName, firstResult) => {
+    const { user, server } = await renderStep({
+      routes: { 'GET /regions': firstResult },
+    });
+    const button = await screen.findByRole('button', { name: buttonName });
+    server.setRoutes({ 'GET /regions': { items: buildDistricts() } });
+    await user.press(button);
+    expect(await screen.findByLabelText('District')).toBeOnTheScreen();
+  });
+});
+
+describe('failed save', () => {
+  const buildRefusal = fields => ({
+    'PUT /me': buildProblem(422, 'validation_failed', { fields }),
+  });
+
+  test('shows a refused phone number beside its field', async () => {
+    const { user } = await renderFilledStep(buildRefusal({ phone: 'invalid' }));
+    await pressButton(user, 'Save profile');
+    expect(
+      await screen.findByHintText(/doesn’t look right/),
+    ).toHaveAccessibleName('Phone number');
+  });
+
+  test('returns to the first step when one of its fields is refused', async () => {
+    const { user } = await renderFilledStep(
+      buildRefusal({ fullName: 'invalid' }),
+    );
+    await pressButton(user, 'Save profile');
+    expect(
+      await screen.findByHintText(/doesn’t look right/),
+    ).toHaveAccessibleName('Full name');
+  });
+
+  test('saves again after a refused field of the first step is corrected', async () => {
+    const { user, server } = await renderFilledStep(
+      buildRefusal({ fullName: 'invalid' }),
+    );
+    await pressButton(user, 'Save profile');
+    await fillFields(user, { 'Full name': 'Siti' });
+    await pressButton(user, 'Continue');
+    await pressButton(user, 'Save profile');
+    expect(server.getRequests('PUT /me')[1].body.fullName).toBe('Siti');
+  });
+
+  test('keeps the values when the server is unreachable', async () => {
+    const { user } = await renderFilledStep({ 'PUT /me': NETWORK_FAILURE });
+    await pressButton(user, 'Save profile');
+    expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue(
+      'Jl. Melati 12',
+    );
+  });
+});
+
+test('disables saving while offline', async () => {
+  await renderStep();
+  await setOnline(false);
+  expect(getSaveButton()).toBeDisabled();
+});
