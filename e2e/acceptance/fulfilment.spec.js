@@ -1,24 +1,20 @@
 import { expect, test } from '@playwright/test';
 import { createAddress, createResident } from '../support/api';
-import { getButton, getVisibleText, openApp, openTab } from '../support/app';
+import { getButton, getVisibleText, openApp } from '../support/app';
 import {
   createApplicationInState,
   getApplication,
   performAction,
 } from '../support/applications';
-
-async function openApplicationDetail(page, resident) {
-  await openApp(page, resident);
-  await openTab(page, 'Applications');
-  await page.getByRole('button', { name: /Identity card New/ }).click();
-}
+import { openDetail } from '../support/tracking';
 
 test('delivery with no saved address blocks Continue until one is added', async ({
   page,
 }) => {
   const resident = await createResident();
-  const { id } = await createApplicationInState(resident, 'Paid');
-  await openApplicationDetail(page, resident);
+  const application = await createApplicationInState(resident, 'Paid');
+  await openApp(page, resident);
+  await openDetail(page, application);
   await getButton(page, 'Choose pickup or delivery').click();
 
   await page.getByRole('radio', { name: 'Deliver to me' }).click();
@@ -38,7 +34,7 @@ test('delivery with no saved address blocks Continue until one is added', async 
   await getButton(page, 'Continue').click();
 
   await expect(getVisibleText(page, 'Change pickup or delivery')).toBeVisible();
-  expect(await getApplication(resident, id)).toMatchObject({
+  expect(await getApplication(resident, application.id)).toMatchObject({
     fulfilment: 'delivery',
     deliveryAddress: { line: 'Jl. Cisitu Lama 5', postalCode: '40135' },
   });
@@ -54,7 +50,8 @@ test('a delivery can be changed to pickup before printing', async ({
     fulfilment: 'delivery',
     addressId: address.id,
   });
-  await openApplicationDetail(page, resident);
+  await openApp(page, resident);
+  await openDetail(page, application);
 
   await page.getByRole('button', { name: 'Change pickup or delivery' }).click();
   await page.getByRole('radio', { name: 'Pick up at the office' }).click();

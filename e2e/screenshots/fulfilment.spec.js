@@ -10,11 +10,12 @@ import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
+import { openDetail } from '../support/tracking';
 
 async function openFulfilment({ page, t }, resident, option) {
   const application = await createApplicationInState(resident, 'Paid');
   await openApp(page, resident);
-  await page.getByRole('button', { name: application.reference }).click();
+  await openDetail(page, application);
   await getButton(page, t('applications.actions.fulfilment')).click();
   await page
     .getByRole('radio', { name: t(`fulfilment.${option}.title`) })

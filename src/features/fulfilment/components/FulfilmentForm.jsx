@@ -10,6 +10,7 @@ import {
   ScreenHeader,
   ScreenTitle,
   showToast,
+  Text,
 } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { playSuccessHaptic } from '../../../utils/haptics';
@@ -17,6 +18,7 @@ import { useApplicationAction } from '../../applications/hooks/useApplicationAct
 import { useOffice } from '../../catalog/hooks/useOffice';
 import { useAddressSelection } from '../hooks/useAddressSelection';
 import { AddressOptions } from './AddressOptions';
+import { NextSteps } from './NextSteps';
 import { PickupDetails } from './PickupDetails';
 
 export function FulfilmentForm({ application }) {
@@ -48,10 +50,11 @@ export function FulfilmentForm({ application }) {
   });
 
   const header = (
-    <ScreenHeader
-      title={localizeText(application.documentType.name)}
-      subtitle={application.reference}
-    />
+    <ScreenHeader>
+      <Text variant="caption" color="textSecondary" align="right">
+        {localizeText(application.documentType.name)}
+      </Text>
+    </ScreenHeader>
   );
   const footer = (
     <>
@@ -84,6 +87,7 @@ export function FulfilmentForm({ application }) {
       <OptionCard icon="bicycle-outline" {...getOptionProps('delivery')}>
         <AddressOptions selection={selection} />
       </OptionCard>
+      {fulfilment && <NextSteps fulfilment={fulfilment} />}
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Column, Row, Text } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { formatWithPattern } from '../../../utils/dates';
-import { joinWithDots } from '../../../utils/format';
 
 export function AccessLogCard({ entry, onPress }) {
   const { t } = useTranslation();
@@ -27,9 +26,14 @@ export function AccessLogCard({ entry, onPress }) {
                 })
               : t('privacy.accessLog.viewedApplication')}
           </Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {joinWithDots(localizeText(typeName), reference)}
-          </Text>
+          <Row wrap gap="sm" rowGap="none" justify="space-between">
+            <Text variant="bodySmall" color="textSecondary">
+              {localizeText(typeName)}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {reference}
+            </Text>
+          </Row>
         </Column>
       </Row>
     </Card>

@@ -51,6 +51,15 @@ test('shows one heading for each day', async () => {
   expect(await screen.findAllByText('5 January 2027')).toHaveLength(1);
 });
 
+test('loads the next page at the end of the list', async () => {
+  await renderAccessLog(({ params }) =>
+    params.cursor === 'page-2'
+      ? { items: [buildEntry({ officerName: 'Ratna Dewi' })] }
+      : { items: [buildEntry({ id: '2' })], nextCursor: 'page-2' },
+  );
+  expect(await screen.findByText('Ratna Dewi')).toBeOnTheScreen();
+});
+
 test('opens the application of an entry', async () => {
   const { user, navigation } = await renderAccessLog({ items: [buildEntry()] });
   await pressButton(user, 'Budi Santoso');

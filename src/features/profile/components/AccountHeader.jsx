@@ -1,21 +1,38 @@
+import { useWindowDimensions } from 'react-native';
 import { Avatar, Column, Row, Text } from '../../../components';
 import { formatIdentifier } from '../../../utils/format';
 import { useProfile } from '../hooks/useProfile';
 
+const MIN_SINGLE_ROW_WIDTH = 360;
+const MAX_LARGE_NAME_LENGTH = 16;
+
+/** On a narrow screen or with large text, the name moves under the avatar so that no word breaks. */
 export function AccountHeader({ trailing }) {
   const { fullName, identifier } = useProfile().data;
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+
+  const accountName = (
+    <Column fill={isSingleRow} gap="none">
+      <Text
+        role="heading"
+        variant={fullName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+      >
+        {fullName}
+      </Text>
+      <Text color="textSecondary" numberOfLines={1}>
+        {formatIdentifier(identifier)}
+      </Text>
+    </Column>
+  );
   return (
-    <Row>
-      <Avatar isLarge name={fullName} />
-      <Column fill gap="none">
-        <Text role="heading" variant="title">
-          {fullName}
-        </Text>
-        <Text color="textSecondary" numberOfLines={1}>
-          {formatIdentifier(identifier)}
-        </Text>
-      </Column>
-      {trailing}
-    </Row>
+    <Column>
+      <Row justify="space-between">
+        <Avatar isLarge name={fullName} />
+        {isSingleRow && accountName}
+        {trailing}
+      </Row>
+      {!isSingleRow && accountName}
+    </Column>
   );
 }

@@ -78,7 +78,6 @@ export function ProfileFields({ form, names }) {
       {hasField('phone') && (
         <FormField
           {...getTextFieldProps('phone')}
-          placeholder={t('auth.placeholders.phone')}
           hint={t('profile.fields.phoneHint')}
           rules={requiredRules}
           inputMode="tel"

@@ -20,16 +20,16 @@ test('counts the addresses', async () => {
       items: [buildAddress(), buildAddress({ id: 'address-2' })],
     },
   });
-  expect(
-    await screen.findByRole('button', { name: '2' }),
-  ).toHaveTextContent(/Addresses/);
+  expect(await screen.findByRole('button', { name: '2' })).toHaveTextContent(
+    /Addresses/,
+  );
 });
 
 test('counts the drafts', async () => {
   await renderProfile(buildApplicationRoutes([buildDraft()]));
-  expect(
-    await screen.findByRole('button', { name: '1' }),
-  ).toHaveTextContent(/Drafts/);
+  expect(await screen.findByRole('button', { name: '1' })).toHaveTextContent(
+    /Drafts/,
+  );
 });
 
 test.each([
