@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+import {
+  administrator,
+  buildRefund,
+  renderAsAdministrator,
+} from '../../../../testkit/administration';
+import { buildOffice, buildStaffProfile } from '../../../../testkit/factories';
+import { pressButton } from '../../../../testkit/interactions';
+import { advanceTime } from '../../../../testkit/renderApp';
+
+const newOfficeRoutes = {
+  'GET /office': buildOffice({ address: '' }),
+  'GET /staff': { items: [administrator] },
+};
+
+test('shows the role and the office', async () => {
+  await renderAsAdministrator();
+  expect(await screen.findByText('Sukamaju Regency')).toBeOnTheScreen();
+  expect(screen.getByText('Administrator')).toBeOnTheScreen();
+});
+
+test('hides the administration rows from an officer', async () => {
+  await renderAsAdministrator({ profile: buildStaffProfile() });
+  expect(await screen.findByText('Officer')).toBeOnTheScreen();
+  expect(screen.queryByText('Administration')).toBeNull();
+});
+
+test('counts the refunds due', async () => {
+  await renderAsAdministrator({
+    routes: { 'GET /refunds': { items: [buildRefund()] } },
+  });
+  expect(await screen.findByText('1 due')).toBeOnTheScreen();
+});
+
+test('counts the completed setup steps of a new office', async () => {
+  await renderAsAdministrator({ routes: newOfficeRoutes });
+  expect(await screen.findByText('1 of 3 done')).toBeOnTheScreen();
+});
+
+test.each([
+  [/Add the office’s details/, 'About your office'],
+  [/Add your first officer/, 'Add a colleague'],
+])('opens the form of the setup step %s', async (stepName, title) => {
+  await renderAsAdministrator({ routes: newOfficeRoutes });
+  await pressButton(stepName);
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('refers to the operator while no region is imported', async () => {
+  await renderAsAdministrator({ routes: { 'GET /regions': { items: [] } } });
+  expect(await screen.findByText(/Ask your IT operator/)).toBeOnTheScreen();
+});
+
+test('has no setup checklist once every step is done', async () => {
+  await renderAsAdministrator();
+  await advanceTime(1000);
+  expect(screen.queryByText('Get ready to open')).toBeNull();
+});

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildDocumentType,
+  buildPayment,
+  buildStaffProfile,
+} from './factories';
+import { pressButton, pressControl } from './interactions';
+import { renderApp } from './renderApp';
+
+export const UPDATE_TYPE_ROUTE = 'PUT /document-types/type-ktp';
+
+export function buildStaffMember(overrides) {
+  return {
+    uid: 'officer-1',
+    identifier: 'budi@example.com',
+    fullName: 'Budi Santoso',
+    role: 'officer',
+    active: true,
+    createdAt: '2027-01-04T02:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildRefund(overrides) {
+  return {
+    payment: buildPayment({
+      status: 'refund_due',
+      paidAt: '2027-01-06T02:00:00Z',
+    }),
+    reference: 'KTP-27-00418',
+    typeCode: 'KTP',
+    typeName: buildDocumentType().name,
+    applicantName: 'Siti Rahma',
+    ...overrides,
+  };
+}
+
+export const administrator = buildStaffMember({
+  uid: 'admin-1',
+  identifier: 'ratna@example.com',
+  fullName: 'Ratna Dewi',
+  role: 'admin',
+});
+
+/** Renders the app for `administrator`, in an office that has one officer and no refund due. */
+export function renderAsAdministrator({ routes, ...options } = {}) {
+  return renderApp({
+    profile: buildStaffProfile(administrator),
+    route: ['Tabs', { screen: 'Settings' }],
+    routes: {
+      'GET /staff': { items: [buildStaffMember(), administrator] },
+      'GET /refunds': { items: [] },
+      ...routes,
+    },
+    ...options,
+  });
+}
+
+/** Opens the editor of `documentType`, or of a new type when `isNew`. The fake server stores what it is sent. */
+export async function renderTypeEditor({
+  documentType = buildDocumentType(),
+  isNew,
+  section,
+  routes,
+} = {}) {
+  const app = await renderAsAdministrator({
+    route: ['DocumentTypes'],
+    routes: {
+      'GET /document-types': { items: [documentType] },
+      'POST /document-types': ({ body }) => ({ ...body, id: 'type-new' }),
+      [UPDATE_TYPE_ROUTE]: ({ body }) => ({ ...body, id: documentType.id }),
+      ...routes,
+    },
+  });
+  await pressButton(isNew ? 'New document type' : /Identity card/);
+  if (section) await pressControl('tab', section);
+
+  async function saveType() {
+    await pressButton('Save');
+    await screen.findByText('Document type saved');
+    return app.server
+      .getRequests(isNew ? 'POST /document-types' : UPDATE_TYPE_ROUTE)
+      .at(-1).body;
+  }
+  return { ...app, saveType };
+}
