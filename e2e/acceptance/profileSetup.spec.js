@@ -1,23 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { buildAddressInput, buildApplicant } from '../../testkit/factories';
-import { generateEmail, getLatestCode, signIn } from '../support/api';
+import { generateEmail, signIn } from '../support/api';
 import { getButton, getVisibleText, openApp, openTab } from '../support/app';
-import { fillIdentityStep, fillResidenceStep } from '../support/profileSetup';
-
-async function signInByEmail(page, email) {
-  await openApp(page);
-  await openTab(page, 'Email');
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await getButton(page, 'Send code').click();
-  await page.getByLabel('6-digit code').waitFor();
-  await page.getByLabel('6-digit code').fill(await getLatestCode(email));
-}
-
-async function fillBothSteps(page, identityOverrides) {
-  await fillIdentityStep(page, identityOverrides);
-  await getButton(page, 'Continue').click();
-  await fillResidenceStep(page);
-}
+import {
+  fillIdentityStep,
+  fillSetupSteps,
+  signInByEmail,
+} from '../support/profileSetup';
 
 test('a 15-digit NIK shows a field error and saves nothing', async ({
   page,
@@ -43,7 +32,7 @@ test('a new resident saves a profile with a delivery address and reaches Home', 
   const email = generateEmail();
   await signInByEmail(page, email);
 
-  await fillBothSteps(page);
+  await fillSetupSteps(page);
   await page.getByRole('radio', { name: 'Same as my home address' }).click();
   await getButton(page, 'Save profile').click();
 
@@ -85,7 +74,7 @@ for (const [offset, timezoneId] of Object.entries(timeZonesByOffset)) {
       const resident = await signIn(generateEmail());
       await openApp(page, resident);
 
-      await fillBothSteps(page, { birthDate: '1990-08-17' });
+      await fillSetupSteps(page, { birthDate: '1990-08-17' });
       await getButton(page, 'Save profile').click();
       await openTab(page, 'Profile');
       await getButton(page, 'Edit profile').click();

@@ -55,6 +55,10 @@ captureInEachVariant(
     await page.getByRole('checkbox').click();
     await getButton(page, t('auth.notice.link')).scrollIntoViewIfNeeded();
     await capture('apply/summary-consent');
+
+    await getButton(page, t('apply.summary.submit')).click();
+    await getVisibleText(page, t('applications.confirmation.title')).waitFor();
+    await capture('detail/confirmation');
   },
 );
 

@@ -26,15 +26,6 @@ for (const state of [
   });
 }
 
-captureInEachVariant('submitted confirmation', async context => {
-  const { page, capture, t } = context;
-  await openNewDetail(context, 'Draft', { code: 'KIA' });
-  await page.getByRole('checkbox').click();
-  await getButton(page, t('apply.summary.submit')).click();
-  await getVisibleText(page, t('applications.confirmation.title')).waitFor();
-  await capture('detail/confirmation');
-});
-
 captureInEachVariant('detail and cancellation', async context => {
   const { page, capture, t } = context;
   await openNewDetail(context, 'Submitted', { reason: 'lost' });

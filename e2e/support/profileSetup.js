@@ -1,6 +1,8 @@
 import { en } from '../../src/i18n/en';
 import { id } from '../../src/i18n/id';
 import { buildApplicant } from '../../testkit/factories';
+import { getLatestCode } from './api';
+import { getButton, openApp, openTab } from './app';
 
 const translationsByLanguage = { en, id };
 
@@ -22,4 +24,19 @@ export async function fillResidenceStep(page, overrides, language = 'en') {
   await getField('village').selectOption(applicant.village);
   await getField('addressLine').fill(applicant.addressLine);
   await getField('phone').fill(applicant.phone);
+}
+
+export async function signInByEmail(page, email) {
+  await openApp(page);
+  await openTab(page, 'Email');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await getButton(page, 'Send code').click();
+  await page.getByLabel('6-digit code').waitFor();
+  await page.getByLabel('6-digit code').fill(await getLatestCode(email));
+}
+
+export async function fillSetupSteps(page, identityOverrides) {
+  await fillIdentityStep(page, identityOverrides);
+  await getButton(page, 'Continue').click();
+  await fillResidenceStep(page);
 }
