@@ -52,7 +52,10 @@ export function ReviewContent({ application, filters, onRefresh }) {
           onClose={review.closeSheet}
         />
       )}
-      <DiscardGuard hasChanges={review.hasUnsentInput} />
+      <DiscardGuard
+        hasChanges={review.hasUnsentInput}
+        isSaved={review.isQueueEmpty}
+      />
     </>
   );
 }

@@ -16,10 +16,11 @@ export function useReview(application, filters) {
   const navigation = useNavigation();
   const [reviewedApplication, setReviewedApplication] = useState(application);
   const [openAction, setOpenAction] = useState(null);
+  const [isQueueEmpty, setIsQueueEmpty] = useState(false);
   // setParams starts no screen transition, which iOS would drop while a sheet is closing.
   const reviewNext = useReviewNext(filters, {
     onLeased: applicationId => navigation.setParams({ applicationId }),
-    onQueueEmpty: () => navigation.goBack(),
+    onQueueEmpty: () => setIsQueueEmpty(true),
   });
 
   const options = {
@@ -53,6 +54,7 @@ export function useReview(application, filters) {
   return {
     decisions,
     reviewNext,
+    isQueueEmpty,
     wasInReview,
     hasConflict:
       hasNewVersion && !isOwnChange && (wasInReview || isInReview(application)),

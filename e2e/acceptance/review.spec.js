@@ -1,0 +1,79 @@
+import { expect, test } from '@playwright/test';
+import { createResident, createStaffMember } from '../support/api';
+import { getButton, getVisibleText, openApp } from '../support/app';
+import {
+  createApplicationInState,
+  getApplication,
+  performAction,
+} from '../support/applications';
+import { holdRequests } from '../support/network';
+import { openOfficerPage, openReview, searchQueue } from '../support/officer';
+
+const apostropheCases = [
+  { fullName: "Nur'aini Contoh", term: 'nur’aini' },
+  { fullName: 'Nur’aini Contoh', term: "nur'aini" },
+];
+
+for (const { fullName, term } of apostropheCases) {
+  test(`searching for ${term} finds ${fullName}, spelled as entered`, async ({
+    page,
+  }) => {
+    const resident = await createResident({ fullName });
+    const { reference } = await createApplicationInState(resident, 'Submitted');
+    await openApp(page, await createStaffMember());
+
+    await searchQueue(page, term);
+
+    await expect(page.getByRole('button', { name: reference })).toContainText(
+      fullName,
+    );
+  });
+}
+
+test('a rejection that loses to an approval shows the current state and keeps its note', async ({
+  page,
+}) => {
+  const resident = await createResident();
+  const application = await createApplicationInState(resident, 'Submitted');
+  const colleague = await createStaffMember({ fullName: 'Rina Wijaya' });
+  await openApp(page, await createStaffMember());
+  await openReview(page, application);
+  const releaseRequests = await holdRequests(page, /^POST .*\/reject$/);
+  await getButton(page, 'Reject').click();
+  const reasonField = page.getByLabel('Reason, shown to the resident');
+  await reasonField.fill('Registered in another regency.');
+
+  await getButton(page, 'Reject application').click();
+  await performAction(colleague, application, 'approve', {
+    expectedVersion: application.version,
+  });
+  releaseRequests();
+
+  await expect(page.getByRole('alert')).toHaveText(
+    /Rina Wijaya changed this.*“Awaiting payment”/,
+  );
+  await expect(reasonField).toHaveValue('Registered in another regency.');
+  expect(await getApplication(resident, application.id)).toMatchObject({
+    state: 'AwaitingPayment',
+  });
+});
+
+test('a colleague sees who is reviewing until that officer leaves', async ({
+  browser,
+  page,
+}) => {
+  const resident = await createResident();
+  const application = await createApplicationInState(resident, 'Submitted');
+  const colleaguePage = await openOfficerPage(browser);
+  await searchQueue(colleaguePage, application.reference);
+  const row = colleaguePage.getByRole('button', {
+    name: application.reference,
+  });
+  await openApp(page, await createStaffMember({ fullName: 'Rina Wijaya' }));
+
+  await openReview(page, application);
+  await expect(row).toContainText('Rina Wijaya is reviewing');
+
+  await getButton(page, 'Back').click();
+  await expect(row).not.toContainText('Rina Wijaya is reviewing');
+});

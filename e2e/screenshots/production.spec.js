@@ -1,0 +1,37 @@
+import { createResident, createStaffMember } from '../support/api';
+import { getButton, getVisibleText, openApp } from '../support/app';
+import { createApplicationInState } from '../support/applications';
+import { openReview } from '../support/officer';
+import { captureInEachVariant } from '../support/screenshots';
+
+captureInEachVariant('delivery', async ({ page, capture, t, isSmall }) => {
+  const resident = await createResident(
+    isSmall ? { fullName: 'Raden Ajeng Siti Rahmawati Kusumaningrum' } : {},
+  );
+  const application = await createApplicationInState(resident, 'Printed');
+  await openApp(page, await createStaffMember());
+  await openReview(page, application);
+  await getButton(page, t('review.next.delivery')).click();
+  await page.getByRole('radio', { name: 'Pos Indonesia' }).click();
+  await page
+    .getByLabel(t('applications.fulfilment.trackingNumber'))
+    .fill('P2701080012345');
+  await capture('production/dispatch');
+
+  await getButton(page, t('production.dispatch.action')).click();
+  const toast = page.getByText(t('production.dispatch.done'), { exact: true });
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
+  await capture('production/dispatched');
+
+  await getButton(page, t('production.tracking.correct')).click();
+  await capture('production/correction');
+  await getButton(page, t('production.tracking.discard')).click();
+
+  await getButton(page, t('production.delivered.action')).click();
+  await capture('production/delivered-sheet');
+
+  await getButton(page, t('production.delivered.confirm')).click();
+  await getVisibleText(page, t('production.delivered.doneTitle')).waitFor();
+  await capture('production/delivered');
+});

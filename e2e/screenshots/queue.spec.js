@@ -1,0 +1,95 @@
+import { createResident, createStaffMember } from '../support/api';
+import { getButton, getVisibleText, openApp } from '../support/app';
+import { createApplicationInState } from '../support/applications';
+import { failRequests, holdRequests } from '../support/network';
+import { searchQueue } from '../support/officer';
+import {
+  captureInEachVariant,
+  captureInLightVariant,
+} from '../support/screenshots';
+
+const emptyPage = {
+  items: [],
+  counts: {
+    review: 0,
+    overdue: 0,
+    production: 0,
+    readyToPrint: 0,
+    delivery: 0,
+  },
+};
+
+function openSegment(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+captureInEachVariant('queue segments', async ({ page, capture, t }) => {
+  await openApp(page, await createStaffMember());
+  await getButton(page, t('queue.reviewNext')).waitFor();
+  await capture('queue/review');
+
+  await openSegment(page, t('queue.segments.delivery'));
+  await getVisibleText(page, t('domain.states.Dispatched')).first().waitFor();
+  await capture('queue/delivery');
+
+  await openSegment(page, t('queue.segments.production'));
+  await getVisibleText(page, t('production.printed.action')).first().waitFor();
+  await capture('queue/production');
+
+  await getVisibleText(page, t('production.printed.action')).first().click();
+  await capture('queue/printed-sheet');
+});
+
+captureInEachVariant('queue search', async ({ page, capture, t, isSmall }) => {
+  const fullName = isSmall
+    ? 'Raden Ajeng Nur’aini Kusumaningrum Prawirodiningrat, S.Pd.'
+    : 'Nur’aini Kusumaningrum';
+  const resident = await createResident({ fullName });
+  await createApplicationInState(resident, 'Collected', { code: 'KK' });
+  const { applicant } = await createApplicationInState(resident, 'Submitted', {
+    code: 'KIA',
+  });
+  await openApp(page, await createStaffMember());
+  await searchQueue(page, applicant.nik);
+  await getVisibleText(page, t('domain.states.Collected')).waitFor();
+  await capture('queue/search');
+});
+
+captureInLightVariant('queue search states', async ({ page, capture, t }) => {
+  await openApp(page, await createStaffMember());
+  await searchQueue(page, '');
+  await capture('queue/search-prompt');
+
+  await page.getByRole('searchbox').fill('KTP-99-00000');
+  await getVisibleText(page, t('queue.search.emptyTitle')).waitFor();
+  await capture('queue/search-empty');
+});
+
+captureInLightVariant('queue states', async ({ page, capture, t }) => {
+  const restoreRequests = await failRequests(page, 'GET /queue');
+  const releaseRequests = await holdRequests(page, 'GET /queue');
+  await openApp(page, await createStaffMember());
+  await page.getByRole('radio', { name: 'Family card' }).waitFor();
+  await capture('queue/loading');
+
+  releaseRequests();
+  await getButton(page, t('common.retry')).waitFor();
+  await capture('queue/error');
+
+  await restoreRequests();
+  await page.getByLabel(t('queue.filters.flagged')).click();
+  await getButton(page, t('queue.reviewNext')).waitFor();
+  await capture('queue/flagged');
+
+  await page.context().setOffline(true);
+  await getVisibleText(page, t('common.needsConnection')).waitFor();
+  await capture('queue/offline');
+});
+
+captureInLightVariant('empty queue', async ({ page, capture, t }) => {
+  // Parallel tests share the real queue, so it is never empty.
+  await page.route('**/queue?*', route => route.fulfill({ json: emptyPage }));
+  await openApp(page, await createStaffMember());
+  await getVisibleText(page, t('queue.empty.review.title')).waitFor();
+  await capture('queue/empty');
+});

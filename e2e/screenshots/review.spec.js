@@ -1,0 +1,155 @@
+import { createResident, createStaffMember } from '../support/api';
+import { getButton, getVisibleText, openApp } from '../support/app';
+import {
+  createApplicationInState,
+  performAction,
+  uploadAttachment,
+} from '../support/applications';
+import { failRequests, holdRequests } from '../support/network';
+import { openReview, searchQueue } from '../support/officer';
+import {
+  captureInEachVariant,
+  captureInLightVariant,
+} from '../support/screenshots';
+
+const LONG_NAME = 'Raden Mas Dimas Aditya Wicaksono Prawirodiningrat';
+const APPLICATION_ROUTE = /^GET \/applications\/[^/]+$/;
+
+async function openAsOfficer(page, application) {
+  await openApp(page, await createStaffMember());
+  const imageResponse = page.waitForResponse(/\/attachments\/.*\/content/);
+  await openReview(page, application);
+  await (await imageResponse).finished();
+}
+
+captureInEachVariant(
+  'review and its sheets',
+  async ({ page, capture, t, isSmall }) => {
+    const resident = await createResident({
+      fullName: isSmall ? LONG_NAME : 'Dimas Aditya',
+      birthDate: `${new Date().getFullYear() - 16}-02-04`,
+    });
+    await openAsOfficer(
+      page,
+      await createApplicationInState(resident, 'Submitted'),
+    );
+    await capture('review/flagged');
+
+    await page.getByRole('listitem').last().scrollIntoViewIfNeeded();
+    await capture('review/values');
+
+    await getButton(page, t('review.approve.action')).click();
+    await capture('review/approve-sheet');
+    await getButton(page, t('common.close')).click();
+
+    await getButton(page, t('review.return.action')).click();
+    await page.getByLabel(t('review.return.reasons.cropped.label')).click();
+    await page.getByRole('checkbox').first().click();
+    await capture('review/return-sheet');
+    await getButton(page, t('common.close')).click();
+
+    await getButton(page, t('review.reject.action')).click();
+    await page.getByLabel(t('review.reject.reasons.age.label')).click();
+    await capture('review/reject-sheet');
+  },
+);
+
+captureInEachVariant(
+  'review of a resubmission',
+  async ({ page, capture, isSmall }) => {
+    const resident = await createResident(
+      isSmall ? { fullName: LONG_NAME } : {},
+    );
+    const application = await createApplicationInState(resident, 'Returned', {
+      returnedItems: [
+        'attachment:familyCard',
+        'field:birthPlace',
+        'profile:phone',
+      ],
+    });
+    await uploadAttachment(resident, application.id, 'familyCard');
+    await resident.send('PATCH', `/applications/${application.id}`, {
+      updatedAt: new Date().toISOString(),
+      formData: { ...application.formData, birthPlace: 'Yogyakarta' },
+    });
+    await performAction(resident, application, 'resubmit');
+    const colleague = await createStaffMember({ fullName: 'Rina Wijaya' });
+    await colleague.send('PUT', `/applications/${application.id}/lease`);
+    await openAsOfficer(page, application);
+    await capture('review/resubmitted');
+  },
+);
+
+captureInLightVariant('review conflict', async ({ page, capture, t }) => {
+  const application = await createApplicationInState(
+    await createResident(),
+    'Submitted',
+  );
+  await openAsOfficer(page, application);
+  await getButton(page, t('review.approve.action')).click();
+  await page.getByRole('textbox', { name: 'Fee' }).fill('50000');
+  await getButton(page, 'Approve for Rp50.000').click();
+  await page.getByRole('alert').waitFor();
+  await capture('review/approve-sheet-higher-fee');
+
+  await page
+    .getByLabel(t('review.note'))
+    .fill('Includes the late-reporting fine.');
+  const colleague = await createStaffMember({ fullName: 'Rina Wijaya' });
+  await performAction(colleague, application, 'approve', {
+    expectedVersion: application.version,
+  });
+  await getButton(page, t('review.conflict.view')).waitFor();
+  await capture('review/conflict-sheet');
+
+  await getButton(page, t('review.conflict.view')).click();
+  await capture('review/conflict');
+});
+
+captureInLightVariant(
+  'review of a closed application',
+  async ({ page, capture }) => {
+    await openAsOfficer(
+      page,
+      await createApplicationInState(await createResident(), 'Delivered'),
+    );
+    await page.getByRole('listitem').last().scrollIntoViewIfNeeded();
+    await capture('review/delivered');
+  },
+);
+
+captureInLightVariant(
+  'review after an account deletion',
+  async ({ page, capture }) => {
+    const resident = await createResident();
+    const application = await createApplicationInState(resident, 'Delivered');
+    await resident.send('DELETE', '/me');
+    await openApp(page, await createStaffMember());
+    await openReview(page, application);
+    await capture('review/erased');
+  },
+);
+
+captureInLightVariant('review states', async ({ page, capture, t }) => {
+  const { reference } = await createApplicationInState(
+    await createResident(),
+    'Submitted',
+  );
+  const restoreRequests = await failRequests(page, APPLICATION_ROUTE);
+  const releaseRequests = await holdRequests(page, APPLICATION_ROUTE);
+  await openApp(page, await createStaffMember());
+  await searchQueue(page, reference);
+  await page.getByRole('button', { name: reference }).click();
+  await capture('review/loading');
+
+  releaseRequests();
+  await getButton(page, t('common.retry')).waitFor();
+  await capture('review/error');
+
+  await restoreRequests();
+  await getButton(page, t('common.retry')).click();
+  await getButton(page, t('review.approve.action')).waitFor();
+  await page.context().setOffline(true);
+  await getVisibleText(page, t('common.needsConnection')).waitFor();
+  await capture('review/offline');
+});

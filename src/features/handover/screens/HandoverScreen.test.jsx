@@ -1,0 +1,250 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createFakeQrScanner } from '../../../../testkit/fakeAdapters';
+import { buildPermission } from '../../../../testkit/fakeFileAdapters';
+import {
+  buildProblem,
+  NETWORK_FAILURE,
+  PENDING_RESPONSE,
+} from '../../../../testkit/fakeServer';
+import { advanceTime, setOnline } from '../../../../testkit/renderApp';
+import { renderAsOfficer } from '../../../../testkit/renderAsOfficer';
+import { buildStaffApplication } from '../../../../testkit/staffFactories';
+
+const LOOKUP_ROUTE = 'POST /pickup-codes/lookup';
+const COLLECT_ROUTE = 'POST /applications/application-1/collect';
+
+const unknownCodeProblem = buildProblem(404, 'pickup_code_unknown');
+const usedCodeProblem = buildProblem(409, 'pickup_code_used', {
+  params: { collectedAt: '2027-01-07T12:00:00Z', officerName: 'Rina Wijaya' },
+});
+
+function renderHandover(routes, permission) {
+  return renderAsOfficer({
+    route: ['Tabs', { screen: 'Handover' }],
+    adapters: { qrScanner: createFakeQrScanner(permission) },
+    routes: {
+      [LOOKUP_ROUTE]: buildStaffApplication('ReadyForPickup'),
+      [COLLECT_ROUTE]: ({ body: { collectedBy } }) =>
+        buildStaffApplication('Collected', { collectedBy }),
+      ...routes,
+    },
+  });
+}
+
+async function scanPayload(payload = 'LONTAR:PICKUP:7KQ4M9XD') {
+  const scanner = await screen.findByTestId('qr-scanner');
+  await act(async () => scanner.props.onScan(payload));
+}
+
+async function scanThirtyTimesInOneSecond() {
+  for (let scanIndex = 0; scanIndex < 30; scanIndex += 1) {
+    await scanPayload();
+    await advanceTime(33);
+  }
+}
+
+async function submitTypedCode({ user, pressButton }, text) {
+  await pressButton('Type the code');
+  await user.paste(screen.getByLabelText('Pickup code'), text);
+  await pressButton('Check code');
+}
+
+describe('a scan', () => {
+  test('shows the identity to match without consuming the code', async () => {
+    const { getRequestBodies } = await renderHandover();
+    await scanPayload();
+    expect(await screen.findByText('3404 0752 0390 9001')).toBeOnTheScreen();
+    expect(getRequestBodies(COLLECT_ROUTE)).toEqual([]);
+  });
+
+  test.each([
+    ['Checking the code', PENDING_RESPONSE],
+    ['Code not found', unknownCodeProblem],
+    ['Code already used', usedCodeProblem],
+    [/Handed over on \d Jan, \d\d:\d\d by Rina Wijaya/, usedCodeProblem],
+  ])('shows the result %s', async (expectedText, result) => {
+    await renderHandover({ [LOOKUP_ROUTE]: result });
+    await scanPayload();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('does not send the payload of a foreign QR code to the server', async () => {
+    const { getRequestBodies } = await renderHandover();
+    await scanPayload('https://example.com/menu');
+    expect(screen.getByText('Not a Lontar code')).toBeOnTheScreen();
+    expect(getRequestBodies(LOOKUP_ROUTE)).toEqual([]);
+  });
+
+  test('is retried after a network failure', async () => {
+    const { server, pressButton } = await renderHandover({
+      [LOOKUP_ROUTE]: NETWORK_FAILURE,
+    });
+    await scanPayload();
+    await screen.findByText('We couldn’t check the code');
+    server.setRoutes({
+      [LOOKUP_ROUTE]: buildStaffApplication('ReadyForPickup'),
+    });
+    await pressButton('Retry');
+    expect(await screen.findByText('Valid code')).toBeOnTheScreen();
+  });
+
+  test('makes one lookup for 30 callbacks in one second', async () => {
+    const { server } = await renderHandover();
+    await scanThirtyTimesInOneSecond();
+    expect(server.getRequests(LOOKUP_ROUTE)).toHaveLength(1);
+  });
+
+  test('ignores a code that stays in view after its handover', async () => {
+    const { server, pressButton } = await renderHandover();
+    await scanPayload();
+    await advanceTime(10_000);
+    await pressButton('Confirm handover');
+    await screen.findByText('Handover complete');
+    await scanPayload();
+    await pressButton('Scan another');
+    await scanThirtyTimesInOneSecond();
+    expect(server.getRequests(LOOKUP_ROUTE)).toHaveLength(1);
+  });
+
+  test('reads the same code again once it has left the view', async () => {
+    const { pressButton } = await renderHandover();
+    await scanPayload();
+    await pressButton('Scan another');
+    await advanceTime(2000);
+    await scanPayload();
+    expect(await screen.findByText('Valid code')).toBeOnTheScreen();
+  });
+
+  test('reads a second code after a change of tab', async () => {
+    const { user, pressButton, getRequestBodies } = await renderHandover();
+    await scanPayload();
+    await pressButton('Scan another');
+    await user.press(screen.getByRole('tab', { name: 'Queue' }));
+    await user.press(screen.getByRole('tab', { name: 'Handover' }));
+    await scanPayload('LONTAR:PICKUP:ABCD2345');
+    await screen.findByText('Valid code');
+    expect(getRequestBodies(LOOKUP_ROUTE)).toEqual([
+      { pickupCode: '7KQ4M9XD' },
+      { pickupCode: 'ABCD2345' },
+    ]);
+  });
+
+  test('is ignored offline', async () => {
+    const { getRequestBodies } = await renderHandover();
+    await setOnline(false);
+    await scanPayload();
+    expect(getRequestBodies(LOOKUP_ROUTE)).toEqual([]);
+  });
+});
+
+describe('the confirmation', () => {
+  test('consumes the code with one press', async () => {
+    const { pressButton, getRequestBodies } = await renderHandover();
+    await scanPayload();
+    await pressButton('Confirm handover');
+    expect(
+      await screen.findByText('Collected by Siti Rahma'),
+    ).toBeOnTheScreen();
+    expect(getRequestBodies(COLLECT_ROUTE)).toEqual([
+      { pickupCode: '7KQ4M9XD' },
+    ]);
+  });
+
+  test('records who collected on the resident’s behalf', async () => {
+    const { user, pressButton } = await renderHandover();
+    await scanPayload();
+    await user.press(await screen.findByLabelText(/Someone else/));
+    await user.paste(screen.getByLabelText('Collector’s name'), 'Joko Rahma');
+    await pressButton('Confirm handover');
+    expect(
+      await screen.findByText('Collected by Joko Rahma'),
+    ).toBeOnTheScreen();
+  });
+
+  test('needs no collector’s name once that option is cleared', async () => {
+    const { user, pressButton } = await renderHandover();
+    await scanPayload();
+    await user.press(await screen.findByLabelText(/Someone else/));
+    await pressButton('Confirm handover');
+    await screen.findByText('This is required.');
+    await user.press(screen.getByLabelText(/Someone else/));
+    await pressButton('Confirm handover');
+    expect(
+      await screen.findByText('Collected by Siti Rahma'),
+    ).toBeOnTheScreen();
+  });
+
+  test('reports a code that a colleague used after the scan', async () => {
+    const { pressButton } = await renderHandover({
+      [COLLECT_ROUTE]: usedCodeProblem,
+    });
+    await scanPayload();
+    await pressButton('Confirm handover');
+    expect(await screen.findByText('Code already used')).toBeOnTheScreen();
+  });
+
+  test('is disabled offline', async () => {
+    await renderHandover();
+    await scanPayload();
+    const button = await screen.findByLabelText('Confirm handover');
+    await setOnline(false);
+    expect(button).toBeDisabled();
+  });
+});
+
+describe('a typed code', () => {
+  test('works in any letter case and spacing while the camera is denied', async () => {
+    const app = await renderHandover({}, buildPermission('denied'));
+    await submitTypedCode(app, ' 7kq4 m9xd');
+    expect(await screen.findByText('Valid code')).toBeOnTheScreen();
+    expect(app.getRequestBodies(LOOKUP_ROUTE)).toEqual([
+      { pickupCode: '7KQ4M9XD' },
+    ]);
+  });
+
+  test('stays in its field when it is unknown', async () => {
+    const app = await renderHandover({ [LOOKUP_ROUTE]: unknownCodeProblem });
+    await submitTypedCode(app, '7KQ4 M9XD');
+    await screen.findByText('No document has this pickup code.');
+    expect(screen.getByLabelText('Pickup code')).toHaveDisplayValue(
+      '7KQ4 M9XD',
+    );
+  });
+});
+
+describe('the camera', () => {
+  test('stops while another tab is shown', async () => {
+    const { user } = await renderHandover();
+    await screen.findByTestId('qr-scanner');
+    await user.press(screen.getByRole('tab', { name: 'Queue' }));
+    expect(
+      screen.queryByTestId('qr-scanner', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  test('turns on its torch', async () => {
+    const { pressButton } = await renderHandover();
+    await pressButton('Turn on the light');
+    expect(screen.getByTestId('qr-scanner')).toHaveProp('isTorchOn', true);
+  });
+
+  test('starts once a denied permission is granted', async () => {
+    const { pressButton } = await renderHandover({}, buildPermission('denied'));
+    await pressButton('Allow camera');
+    expect(await screen.findByTestId('qr-scanner')).toBeOnTheScreen();
+  });
+
+  test('links to the device settings when it cannot ask again', async () => {
+    const permission = buildPermission('denied', { canAskAgain: false });
+    const { adapters, pressButton } = await renderHandover({}, permission);
+    await pressButton('Open settings');
+    expect(adapters.openSettings).toHaveBeenCalled();
+  });
+
+  test('restarts after a mount error', async () => {
+    const { pressButton } = await renderHandover();
+    fireEvent(await screen.findByTestId('qr-scanner'), 'mountError');
+    await pressButton('Retry');
+    expect(screen.getByTestId('qr-scanner')).toBeOnTheScreen();
+  });
+});

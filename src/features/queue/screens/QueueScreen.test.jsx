@@ -1,0 +1,231 @@
+import { screen } from '@testing-library/react-native';
+import { sendSocketMessage } from '../../../../testkit/applications';
+import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { advanceTime, setOnline } from '../../../../testkit/renderApp';
+import { renderAsOfficer } from '../../../../testkit/renderAsOfficer';
+import {
+  buildLease,
+  buildQueueItem,
+  buildQueuePage,
+  buildStaffApplication,
+} from '../../../../testkit/staffFactories';
+
+const PRINTED_ROUTE = 'POST /applications/application-1/printed';
+
+function renderQueue(items, routes) {
+  return renderAsOfficer({
+    routes: { 'GET /queue': buildQueuePage(items), ...routes },
+  });
+}
+
+async function renderSegment(name, items, routes) {
+  const app = await renderQueue(items, routes);
+  await app.user.press(await screen.findByRole('tab', { name }));
+  return app;
+}
+
+describe('the list', () => {
+  test('updates the counts when the server reports a change', async () => {
+    const { adapters, server } = await renderQueue([]);
+    await screen.findByText('24 waiting · 2 overdue');
+    const counts = { ...buildQueuePage([]).counts, review: 25 };
+    server.setRoutes({ 'GET /queue': buildQueuePage([], { counts }) });
+    await sendSocketMessage(adapters, { applicationId: 'a', version: 2 });
+    expect(
+      await screen.findByRole('tab', { name: 'Review 25' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps the counts while another segment loads', async () => {
+    await renderSegment('Delivery 4', [], {
+      'GET /queue': ({ params }) =>
+        params.segment === 'review' ? buildQueuePage([]) : PENDING_RESPONSE,
+    });
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Review 24' })).toBeOnTheScreen();
+  });
+
+  test('shows the age, the overdue mark, the checks and the reviewer of a row', async () => {
+    await renderQueue([buildQueueItem({ overdue: true, lease: buildLease() })]);
+    expect(
+      await screen.findByRole('button', { name: /Siti Rahma/ }),
+    ).toHaveTextContent(
+      /3 days.*Overdue.*Checks passed.*Rina Wijaya is reviewing/,
+    );
+  });
+
+  test('does not name the officer as a reviewer to themselves', async () => {
+    await renderQueue([
+      buildQueueItem({ lease: buildLease({ officerUid: 'officer-1' }) }),
+    ]);
+    await screen.findByText('Siti Rahma');
+    expect(screen.queryByText(/is reviewing/)).toBeNull();
+  });
+
+  test('advances the age of a row while it is on screen', async () => {
+    await renderQueue([
+      buildQueueItem({ submittedAt: '2027-01-08T02:55:00Z' }),
+    ]);
+    await screen.findByText('5 min');
+    await advanceTime(60_000);
+    expect(screen.getByText('6 min')).toBeOnTheScreen();
+  });
+
+  test.each(["Nur'aini Contoh", 'Nur’aini Contoh'])(
+    'shows the name %s unchanged',
+    async applicantName => {
+      await renderQueue([buildQueueItem({ applicantName })]);
+      expect(await screen.findByText(applicantName)).toBeOnTheScreen();
+    },
+  );
+
+  test('loads the next page at its end', async () => {
+    const nextItem = buildQueueItem({ id: '2', applicantName: 'Wulan Sari' });
+    await renderQueue([], {
+      'GET /queue': ({ params }) =>
+        params.cursor
+          ? buildQueuePage([nextItem])
+          : buildQueuePage([buildQueueItem()], { nextCursor: 'page-2' }),
+    });
+    expect(await screen.findByText('Wulan Sari')).toBeOnTheScreen();
+  });
+
+  test('shows an empty state without Review next', async () => {
+    await renderQueue([]);
+    expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+    expect(screen.queryByText('Review next')).toBeNull();
+  });
+
+  test('clears a filter that matches nothing', async () => {
+    const { user, pressButton } = await renderQueue([], {
+      'GET /queue': ({ params }) =>
+        buildQueuePage(params.flagged ? [] : [buildQueueItem()]),
+    });
+    await user.press(await screen.findByLabelText('Flagged'));
+    await pressButton('Clear filters');
+    expect(await screen.findByText('Siti Rahma')).toBeOnTheScreen();
+  });
+
+  test('loads after Retry', async () => {
+    const { server, pressButton } = await renderQueue([], {
+      'GET /queue': buildProblem(503, 'service_unavailable'),
+    });
+    await screen.findByText('We couldn’t load this');
+    server.setRoutes({ 'GET /queue': buildQueuePage([buildQueueItem()]) });
+    await pressButton('Retry');
+    expect(await screen.findByText('Siti Rahma')).toBeOnTheScreen();
+  });
+
+  test('opens a row of the Delivery segment in Delivery', async () => {
+    const { pressButton } = await renderSegment(
+      'Delivery 4',
+      [buildQueueItem({ state: 'Printed' })],
+      {
+        'GET /applications/application-1': buildStaffApplication('Printed'),
+      },
+    );
+    await pressButton(/Siti Rahma/);
+    expect(await screen.findByText('Deliver to')).toBeOnTheScreen();
+  });
+});
+
+describe('Review next', () => {
+  test('opens the application that the server leased', async () => {
+    const { pressButton } = await renderQueue([buildQueueItem()], {
+      'POST /queue/next': buildStaffApplication(),
+    });
+    await pressButton('Review next');
+    expect(await screen.findByText('Automatic checks')).toBeOnTheScreen();
+  });
+
+  test('uses the filters of the list', async () => {
+    const app = await renderQueue([buildQueueItem()]);
+    await app.user.press(await screen.findByLabelText('Identity card'));
+    await app.user.press(screen.getByLabelText('Flagged'));
+    await app.pressButton('Review next');
+    const filters = { typeId: 'type-ktp', flagged: true };
+    expect(app.server.getRequests('GET /queue').at(-1).params).toMatchObject(
+      filters,
+    );
+    expect(app.getRequestBodies('POST /queue/next')).toEqual([filters]);
+  });
+
+  test('says when colleagues hold every application', async () => {
+    const { pressButton } = await renderQueue([
+      buildQueueItem({ lease: buildLease() }),
+    ]);
+    await pressButton('Review next');
+    expect(
+      await screen.findByText('Your colleagues are reviewing the rest'),
+    ).toBeOnTheScreen();
+  });
+
+  test('is disabled offline', async () => {
+    await renderQueue([buildQueueItem()]);
+    const button = await screen.findByRole('button', { name: 'Review next' });
+    await setOnline(false);
+    expect(button).toBeDisabled();
+  });
+});
+
+describe('Production', () => {
+  const buildReadyItem = fulfilment =>
+    buildQueueItem({ state: 'Paid', fulfilment, allowedActions: ['printed'] });
+
+  async function openPrintedSheet(fulfilment) {
+    const app = await renderSegment(
+      'Production 9',
+      [buildReadyItem(fulfilment)],
+      {
+        [PRINTED_ROUTE]: buildStaffApplication('ReadyForPickup'),
+      },
+    );
+    await app.pressButton('Mark printed: KTP-27-00418');
+    return app;
+  }
+
+  test('separates applications that are ready to print from those that wait', async () => {
+    const waitingItem = buildQueueItem({
+      id: '2',
+      applicantName: 'Wulan Sari',
+      state: 'AwaitingPayment',
+    });
+    await renderSegment('Production 9', [
+      buildReadyItem('pickup'),
+      waitingItem,
+    ]);
+    await screen.findByText('Ready to print');
+    expect(screen.root).toHaveTextContent(
+      /Ready to print.*Siti Rahma.*Waiting for the resident.*Wulan Sari/,
+    );
+    expect(screen.getAllByText('Mark printed')).toHaveLength(1);
+  });
+
+  test.each([
+    ['pickup', 'Next: pickup at the counter'],
+    ['delivery', 'Next: delivery'],
+  ])(
+    'asks first and names the next step of a %s',
+    async (fulfilment, expectedText) => {
+      const { server } = await openPrintedSheet(fulfilment);
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+      expect(server.getRequests(PRINTED_ROUTE)).toHaveLength(0);
+    },
+  );
+
+  test('reports where the server sent the printed document', async () => {
+    const { pressButton } = await openPrintedSheet('delivery');
+    await pressButton('Yes, it’s printed');
+    expect(
+      await screen.findByText('Printed and ready for pickup'),
+    ).toBeOnTheScreen();
+  });
+
+  test('disables the confirmation offline', async () => {
+    await openPrintedSheet('pickup');
+    await setOnline(false);
+    expect(
+      screen.getByRole('button', { name: 'Yes, it’s printed' }),
+    ).toBeDisabled();
+  });
+});

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { buildProblem } from '../../../../testkit/fakeServer';
+import { advanceTime, setOnline } from '../../../../testkit/renderApp';
+import { renderAsOfficer } from '../../../../testkit/renderAsOfficer';
+import { buildQueueItem } from '../../../../testkit/staffFactories';
+
+const SEARCH_ROUTE = 'POST /queue/search';
+
+function renderSearch(result = { items: [buildQueueItem()] }) {
+  return renderAsOfficer({
+    route: ['Search'],
+    routes: { [SEARCH_ROUTE]: result },
+  });
+}
+
+async function typeTerm(term, result) {
+  const app = await renderSearch(result);
+  await app.user.type(screen.getByRole('searchbox'), term);
+  return app;
+}
+
+test('sends one request, with the trimmed term in its body', async () => {
+  const { getRequestBodies } = await typeTerm(' siti r ');
+  await screen.findByText('Siti Rahma');
+  expect(getRequestBodies(SEARCH_ROUTE)).toEqual([{ term: 'siti r' }]);
+});
+
+test('sends no request for fewer than three characters', async () => {
+  const { getRequestBodies } = await typeTerm('si ');
+  await advanceTime(1000);
+  expect(screen.getByText('Find any application')).toBeOnTheScreen();
+  expect(getRequestBodies(SEARCH_ROUTE)).toEqual([]);
+});
+
+test('opens a result in Review', async () => {
+  const { pressButton } = await typeTerm('siti');
+  await pressButton(/KTP-27-00418/);
+  expect(await screen.findByText('Automatic checks')).toBeOnTheScreen();
+});
+
+test('labels the result of a deleted account', async () => {
+  await typeTerm('KTP', { items: [buildQueueItem({ applicantName: '' })] });
+  expect(await screen.findByText('Deleted account')).toBeOnTheScreen();
+});
+
+test('shows an empty state when nothing matches', async () => {
+  await typeTerm('siti', { items: [] });
+  expect(await screen.findByText('No application found')).toBeOnTheScreen();
+});
+
+test('keeps the term when the search fails', async () => {
+  await typeTerm('siti', buildProblem(503, 'service_unavailable'));
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('siti');
+});
+
+test('shows the offline state instead of results', async () => {
+  const { user } = await renderSearch();
+  await setOnline(false);
+  await user.paste(screen.getByRole('searchbox'), 'siti');
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+});
+
+test('clears the term', async () => {
+  const { pressButton } = await typeTerm('si');
+  await pressButton('Clear search');
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
