@@ -1,0 +1,51 @@
+import { expect, test } from '@playwright/test';
+import { generateEmail } from '../support/api';
+import { getButton, getVisibleText } from '../support/app';
+import { getSlot, pickFile } from '../support/attachments';
+import {
+  approveInReview,
+  openOfficerPage,
+  openReview,
+} from '../support/officer';
+import { fillSetupSteps, signInByEmail } from '../support/profileSetup';
+import { completeCheckout } from '../support/tracking';
+import { fillIdentityCardForm } from '../support/wizard';
+
+test('a new resident registers, applies, is approved and pays', async ({
+  browser,
+  page,
+}) => {
+  await test.step('sign in by code and set up a profile', async () => {
+    await signInByEmail(page, generateEmail());
+    await fillSetupSteps(page);
+    await getButton(page, 'Save profile').click();
+    await expect(getVisibleText(page, 'No applications yet')).toBeVisible();
+  });
+
+  await test.step('apply for an identity card with attachments', async () => {
+    await fillIdentityCardForm(page);
+    await pickFile(getSlot(page, 'Family card'));
+    await pickFile(getSlot(page, 'Photo of you holding the family card'));
+    await getButton(page, 'Continue').click();
+    await page.getByRole('checkbox').click();
+    await getButton(page, 'Submit application').click();
+    await expect(getVisibleText(page, 'Application submitted')).toBeVisible();
+  });
+
+  await test.step('see the officer’s approval arrive live', async () => {
+    const reference = await getVisibleText(page, /^KTP-\d{2}-\d{5}$/)
+      .first()
+      .textContent();
+    const officerPage = await openOfficerPage(browser);
+    await openReview(officerPage, { reference });
+    await approveInReview(officerPage);
+    await expect(getVisibleText(page, 'Approved. Time to pay')).toBeVisible();
+  });
+
+  await test.step('pay the fee', async () => {
+    await getButton(page, 'Pay Rp25.000').click();
+    await completeCheckout(page, 'Pay');
+    await expect(getVisibleText(page, 'Payment received.')).toBeVisible();
+    await expect(getButton(page, 'Choose pickup or delivery')).toBeEnabled();
+  });
+});
