@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createResident, createStaffMember } from '../support/api';
-import { getButton, getVisibleText, openApp } from '../support/app';
+import { getButton, openApp } from '../support/app';
 import {
   createApplicationInState,
   getApplication,

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { showToast } from '../feedback/ToastHost';
 import { Row } from '../layout/Row';
@@ -46,5 +46,9 @@ export function DetailRow({ label, value, copyText }) {
 
 const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
-  button: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  button: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+  },
 });

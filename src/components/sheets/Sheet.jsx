@@ -9,6 +9,7 @@ import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { ScrollToViewContext } from '../screen/Screen';
 import { Text } from '../text/Text';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 /** A modal bottom sheet, open while it is mounted. Android's back button and the scrim call `onClose`. */
 export function Sheet(props) {
@@ -59,6 +60,7 @@ export function SheetFrame({ label, onClose, children }) {
 /** `header` replaces the title and the close button. */
 export function SheetContent({ title, header, footer, onClose, children }) {
   const { t } = useTranslation();
+  const { scrollRef, contentRef } = useScrollToFocusedInput();
   const styles = useStyles();
   return (
     <>
@@ -77,6 +79,8 @@ export function SheetContent({ title, header, footer, onClose, children }) {
         )}
       </Row>
       <ScrollView
+        ref={scrollRef}
+        innerViewRef={contentRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.gutters, styles.content]}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -12,13 +13,25 @@ import {
 import { formatDateTime } from '../../../utils/dates';
 
 export function UsedCodeResult({ error, onClose }) {
-  const { collectedAt, officerName } = error.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { applicationId, collectedAt, officerName } = error.params;
+
+  function openApplication() {
+    onClose();
+    navigation.navigate('Review', { applicationId });
+  }
+
   return (
     <CodeResult
       name="used"
       icon="hand-left-outline"
       tone="danger"
       messageValues={{ time: formatDateTime(collectedAt), officerName }}
+      action={{
+        label: t('applications.viewApplication'),
+        onPress: openApplication,
+      }}
       onClose={onClose}
     />
   );
@@ -34,7 +47,8 @@ export function ForeignCodeResult(props) {
   );
 }
 
-function CodeResult({ name, icon, tone, messageValues, onTypeCode, onClose }) {
+/** `action` holds the props of the second Button. */
+function CodeResult({ name, icon, tone, messageValues, action, onClose }) {
   const { t } = useTranslation();
   const title = t(`handover.results.${name}.title`);
   useAnnouncement(title);
@@ -42,13 +56,7 @@ function CodeResult({ name, icon, tone, messageValues, onTypeCode, onClose }) {
   const footer = (
     <>
       <Button label={t('handover.scanAnother')} onPress={onClose} />
-      {onTypeCode && (
-        <Button
-          variant="secondary"
-          label={t('handover.typeInstead')}
-          onPress={onTypeCode}
-        />
-      )}
+      <Button variant="secondary" {...action} />
     </>
   );
   return (

@@ -54,7 +54,7 @@ function CollectedResult({ application, onClose }) {
             })}
           </Text>
           <Text color="textSecondary" align="center">
-            {joinWithDots(localizeText(documentType.name), reference)}
+            {joinWithDots(reference, localizeText(documentType.name))}
           </Text>
         </Column>
       </Card>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   ErrorNotice,
   OnlineButton,
   SheetContent,
@@ -31,6 +32,7 @@ function HandoverStep({ lookup, onClose }) {
   const { t } = useTranslation();
   const { source, mutation, startTyping } = lookup;
   const { data: application, error, variables: pickupCode } = mutation;
+  const typeAction = { label: t('handover.typeInstead'), onPress: startTyping };
 
   if (application) {
     return (
@@ -46,19 +48,26 @@ function HandoverStep({ lookup, onClose }) {
   if (source === 'keyboard')
     return <TypedCodeForm mutation={mutation} onClose={onClose} />;
   if (source === 'foreignQrCode')
-    return <ForeignCodeResult onTypeCode={startTyping} onClose={onClose} />;
+    return <ForeignCodeResult action={typeAction} onClose={onClose} />;
   if (error?.code === 'pickup_code_unknown')
-    return <UnknownCodeResult onTypeCode={startTyping} onClose={onClose} />;
+    return <UnknownCodeResult action={typeAction} onClose={onClose} />;
   if (error) {
     return (
       <SheetContent
         title={t('handover.lookupFailed')}
         footer={
-          <OnlineButton
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={() => mutation.mutate(pickupCode)}
-          />
+          <>
+            <OnlineButton
+              icon="refresh"
+              label={t('common.retry')}
+              onPress={() => mutation.mutate(pickupCode)}
+            />
+            <Button
+              variant="secondary"
+              label={t('handover.scanAnother')}
+              onPress={onClose}
+            />
+          </>
         }
         onClose={onClose}
       >
@@ -68,7 +77,7 @@ function HandoverStep({ lookup, onClose }) {
   }
   return (
     <SheetContent title={t('handover.checking')} onClose={onClose}>
-      <SkeletonCards count={1} />
+      <SkeletonCards count={2} />
     </SheetContent>
   );
 }

@@ -42,12 +42,15 @@ export function IdentityMatch({ application, mutation, onConfirm, onClose }) {
         isBusy={mutation.isPending}
         onPress={confirmHandover}
       />
-      <Button
-        variant="secondary"
-        label={t('handover.scanAnother')}
-        disabled={mutation.isPending}
-        onPress={onClose}
-      />
+      {/* The keyboard leaves room for one button. */}
+      {!hasCollector && (
+        <Button
+          variant="secondary"
+          label={t('handover.scanAnother')}
+          disabled={mutation.isPending}
+          onPress={onClose}
+        />
+      )}
     </>
   );
   return (

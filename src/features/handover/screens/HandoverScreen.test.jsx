@@ -15,7 +15,11 @@ const COLLECT_ROUTE = 'POST /applications/application-1/collect';
 
 const unknownCodeProblem = buildProblem(404, 'pickup_code_unknown');
 const usedCodeProblem = buildProblem(409, 'pickup_code_used', {
-  params: { collectedAt: '2027-01-07T12:00:00Z', officerName: 'Rina Wijaya' },
+  params: {
+    applicationId: 'application-1',
+    collectedAt: '2027-01-07T12:00:00Z',
+    officerName: 'Rina Wijaya',
+  },
 });
 
 function renderHandover(routes, permission) {
@@ -66,6 +70,15 @@ describe('a scan', () => {
     await renderHandover({ [LOOKUP_ROUTE]: result });
     await scanPayload();
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('opens the application of a used code', async () => {
+    const { pressButton } = await renderHandover({
+      [LOOKUP_ROUTE]: usedCodeProblem,
+    });
+    await scanPayload();
+    await pressButton('View application');
+    expect(await screen.findByText('History')).toBeOnTheScreen();
   });
 
   test('does not send the payload of a foreign QR code to the server', async () => {

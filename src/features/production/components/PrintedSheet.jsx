@@ -39,7 +39,7 @@ export function PrintedSheet({ item, onClose }) {
         <DocumentSummary
           code={typeCode}
           title={applicantName}
-          subtitle={joinWithDots(localizeText(typeName), reference)}
+          subtitle={joinWithDots(reference, localizeText(typeName))}
         />
         <Divider />
         <ListRow

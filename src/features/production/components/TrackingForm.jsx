@@ -51,7 +51,7 @@ export function TrackingForm({ application, action, onDone }) {
       header={<ApplicationHeader application={application} />}
       footer={footer}
     >
-      {action === 'dispatch' && <RecipientSection application={application} />}
+      <RecipientSection application={application} />
       <SectionLabel>{t('production.tracking.title')}</SectionLabel>
       <TrackingFields form={form} />
       {action === 'tracking' && (

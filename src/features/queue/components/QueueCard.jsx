@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card, Chip, Row, Text, Touchable } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { spacing } from '../../../theme';
-import { joinWithDots } from '../../../utils/format';
 import { DocumentSummary } from '../../applications/components/DocumentSummary';
 import { useColleagueLease } from '../hooks/useColleagueLease';
 
-/** Shows a QueueItem. `detail` follows the type's name, `children` are chips and `action` is a button. */
-export function QueueCard({ item, detail, time, action, onPress, children }) {
+/** Shows a QueueItem. `children` are chips and `action` is a button. */
+export function QueueCard({ item, subtitle, time, action, onPress, children }) {
   const { t } = useTranslation();
   const colleagueLease = useColleagueLease(item);
   return (
@@ -17,7 +15,7 @@ export function QueueCard({ item, detail, time, action, onPress, children }) {
         <DocumentSummary
           code={item.typeCode}
           title={item.applicantName || t('queue.deletedAccount')}
-          subtitle={joinWithDots(localizeText(item.typeName), detail)}
+          subtitle={subtitle}
           titleNote={
             <Text variant="caption" color="textSecondary">
               {time}
@@ -39,7 +37,7 @@ export function QueueCard({ item, detail, time, action, onPress, children }) {
           )}
         </Row>
       </Touchable>
-      {action && <View style={styles.action}>{action}</View>}
+      {action}
     </Card>
   );
 }
@@ -47,5 +45,4 @@ export function QueueCard({ item, detail, time, action, onPress, children }) {
 const styles = StyleSheet.create({
   card: { padding: 0 },
   summary: { gap: spacing.md, padding: spacing.lg },
-  action: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { getPagedItems } from '../../../api/queryOptions';
-import { Button, Chip, PagedList, SectionLabel } from '../../../components';
+import { Chip, PagedList, SectionLabel } from '../../../components';
+import { localizeText } from '../../../i18n';
+import { joinWithDots } from '../../../utils/format';
+import { PrintedRowAction } from '../../production/components/PrintedRowAction';
 import {
   addProductionSections,
   isReadyToPrint,
@@ -25,23 +28,20 @@ export function QueueList({
   function renderItem({ item }) {
     if (item.sectionTitle)
       return <SectionLabel>{item.sectionTitle}</SectionLabel>;
+    const typeName = localizeText(item.typeName);
     const printedButton = isReadyToPrint(item) && (
-      <Button
-        isCompact
-        variant="secondary"
-        icon="print-outline"
-        label={t('production.printed.action')}
-        aria-label={`${t('production.printed.action')}: ${item.reference}`}
+      <PrintedRowAction
+        reference={item.reference}
         onPress={() => onMarkPrinted(item)}
       />
     );
     return (
       <QueueCard
         item={item}
-        detail={
+        subtitle={
           segment === 'review'
-            ? t(`domain.reasons.${item.reason}`)
-            : item.reference
+            ? joinWithDots(typeName, t(`domain.reasons.${item.reason}`))
+            : joinWithDots(item.reference, typeName)
         }
         time={formatAge(item.submittedAt, now)}
         action={printedButton}

@@ -221,6 +221,13 @@ describe('Production', () => {
     ).toBeOnTheScreen();
   });
 
+  test('disables Mark printed offline', async () => {
+    await renderSegment('Production 9', [buildReadyItem('pickup')]);
+    const button = await screen.findByLabelText('Mark printed: KTP-27-00418');
+    await setOnline(false);
+    expect(button).toBeDisabled();
+  });
+
   test('disables the confirmation offline', async () => {
     await openPrintedSheet('pickup');
     await setOnline(false);

@@ -7,8 +7,10 @@ import {
   ScreenFrame,
   ScreenHeader,
 } from '../../../components';
+import { localizeText } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
+import { joinWithDots } from '../../../utils/format';
 import { StateChip } from '../../applications/components/StateChip';
 import { QueueCard } from '../components/QueueCard';
 import { SearchInput } from '../components/SearchInput';
@@ -29,7 +31,7 @@ export function SearchScreen({ navigation, route }) {
   const renderItem = ({ item }) => (
     <QueueCard
       item={item}
-      detail={item.reference}
+      subtitle={joinWithDots(item.reference, localizeText(item.typeName))}
       time={formatShortDate(item.submittedAt)}
       onPress={() => openResult(item)}
     >

@@ -26,9 +26,9 @@ export function ApplicationHeader({ application }) {
       </Row>
       <Text variant="caption" color="textSecondary">
         {joinWithDots(
+          reference,
           localizeText(documentType.name),
           t(`domain.reasons.${reason}`),
-          reference,
         )}
       </Text>
     </ScreenHeader>

@@ -5,7 +5,7 @@ import { getDisplayedState } from '../../applications/utils/stages';
 /** Says that the application changed during the review, and names its current state. */
 export function ConflictNotice({ application }) {
   const { t } = useTranslation();
-  // A transition that the server made has no actorName.
+  // Only a transition that staff made has an actorName.
   const { actorName } = application.events.at(-1);
   const title = actorName
     ? t('review.conflict.changedBy', { name: actorName })

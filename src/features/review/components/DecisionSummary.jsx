@@ -13,7 +13,7 @@ export function DecisionSummary({ application }) {
       <DocumentSummary
         code={documentType.code}
         title={applicant?.fullName}
-        subtitle={joinWithDots(localizeText(documentType.name), reference)}
+        subtitle={joinWithDots(reference, localizeText(documentType.name))}
       />
       {flagChips.length > 0 && (
         <Row wrap gap="sm" rowGap="xs">

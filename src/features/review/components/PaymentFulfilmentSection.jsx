@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, SectionLabel } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
@@ -21,6 +22,7 @@ const tonesByFeeStatus = {
 
 export function PaymentFulfilmentSection({ application }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { fee, fulfilment, deliveryAddress, courier, trackingNo } = application;
   const feeStatus = getFeeStatus(application);
   const payment = findPayment(application, 'paid');
@@ -65,7 +67,14 @@ export function PaymentFulfilmentSection({ application }) {
           />
         )}
         {courier ? (
-          <ListRow icon="cube-outline" title={courier} subtitle={trackingNo} />
+          <ListRow
+            icon="cube-outline"
+            title={courier}
+            subtitle={trackingNo}
+            onPress={() =>
+              navigation.navigate('Delivery', { applicationId: application.id })
+            }
+          />
         ) : null}
       </Card>
     </>

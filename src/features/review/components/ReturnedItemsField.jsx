@@ -1,5 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ChoiceChip, Column, FieldError, Row, Text } from '../../../components';
+import {
+  ChoiceChip,
+  Column,
+  FieldError,
+  Row,
+  ScrollRow,
+  Text,
+} from '../../../components';
 import {
   listApplicantItems,
   listAttachmentItems,
@@ -12,7 +19,12 @@ export function ReturnedItemsField({ application, value, error, onChange }) {
   const groups = [
     { name: 'attachments', items: listAttachmentItems(application) },
     { name: 'form', items: listFieldItems(application) },
-    { name: 'applicant', items: listApplicantItems(application) },
+    // Wrapped, these eight chips would push the note out of view on a small phone.
+    {
+      name: 'applicant',
+      items: listApplicantItems(application),
+      isScrollable: true,
+    },
   ].filter(({ items }) => items.length > 0);
 
   function toggleItem(item) {
@@ -23,24 +35,30 @@ export function ReturnedItemsField({ application, value, error, onChange }) {
     );
   }
 
+  const renderChip = ({ item, label }) => (
+    <ChoiceChip
+      key={item}
+      role="checkbox"
+      label={label}
+      isSelected={value.includes(item)}
+      onPress={() => toggleItem(item)}
+    />
+  );
+
   return (
     <Column gap="sm">
-      {groups.map(({ name, items }) => (
+      {groups.map(({ name, items, isScrollable }) => (
         <Column key={name} gap="none">
           <Text role="heading" variant="overline" color="textSecondary">
             {t(`review.sections.${name}`)}
           </Text>
-          <Row wrap gap="sm" rowGap="none">
-            {items.map(({ item, label }) => (
-              <ChoiceChip
-                key={item}
-                role="checkbox"
-                label={label}
-                isSelected={value.includes(item)}
-                onPress={() => toggleItem(item)}
-              />
-            ))}
-          </Row>
+          {isScrollable ? (
+            <ScrollRow>{items.map(renderChip)}</ScrollRow>
+          ) : (
+            <Row wrap gap="sm" rowGap="none">
+              {items.map(renderChip)}
+            </Row>
+          )}
         </Column>
       ))}
       <FieldError message={error} />

@@ -14,8 +14,8 @@ test.each([
 });
 
 test.each([
-  ['2010-02-04', 'Born 4 Feb 2010; 17th birthday on 4 Feb 2027'],
-  ['2012-02-29', 'Born 29 Feb 2012; 17th birthday on 1 Mar 2029'],
+  ['2010-02-04', 'Born 4 Feb 2010; turns 17 on 4 Feb 2027'],
+  ['2012-02-29', 'Born 29 Feb 2012; turns 17 on 1 Mar 2029'],
 ])(
   'names the 17th birthday of an applicant born on %s',
   (birthDate, expected) => {

@@ -1,0 +1,18 @@
+import { renderHook } from '@testing-library/react-native';
+import { Keyboard, TextInput } from 'react-native';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
+
+test('scrolls to the label of the focused input once the keyboard is shown', () => {
+  const addListener = jest.spyOn(Keyboard, 'addListener');
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
+    measureLayout: (_contentView, onSuccess) => onSuccess(16, 400),
+  });
+  const scrollTo = jest.fn();
+  const { result } = renderHook(useScrollToFocusedInput);
+  result.current.scrollRef.current = { scrollTo };
+
+  const [, handleKeyboardShown] = addListener.mock.lastCall;
+  handleKeyboardShown();
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 368 });
+});
