@@ -1,5 +1,7 @@
 import { DOCUMENT_IMAGE_PATH } from './applications';
 
+export const DOCUMENT_PDF_PATH = 'e2e/fixtures/document.pdf';
+
 export function getSlot(page, label) {
   return page.getByRole('group', { name: label, exact: true });
 }
@@ -12,4 +14,13 @@ export async function pickFile(
   const fileChooser = slot.page().waitForEvent('filechooser');
   await slot.getByRole('button', { name: sourceName }).click();
   await (await fileChooser).setFiles(file);
+}
+
+/** In a browser, expo-camera reports ready before its video has a frame to capture. */
+export async function waitForCameraFrame(page) {
+  await page.waitForFunction(
+    () =>
+      document.querySelector('video')?.readyState ===
+      HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
 }

@@ -1,16 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  Chip,
-  FieldError,
-  Icon,
-  IconButton,
-  Row,
-} from '../../../components';
+import { Card, Chip, FieldError, Icon, Row } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
 import { useAttachmentSlot } from '../hooks/useAttachmentSlot';
 import { getFileErrorMessage } from '../utils/describeSlot';
+import { CancelUploadButton } from './CancelUploadButton';
 import { SlotPreview } from './SlotPreview';
 import { SlotSummary } from './SlotSummary';
 import { SourceButtons } from './SourceButtons';
@@ -58,11 +52,7 @@ export function AttachmentSlot({
           <Chip tone="danger" label={t('attachments.replace')} />
         )}
         {QUEUED_STATUSES.includes(status) && (
-          <IconButton
-            icon="close"
-            label={t('attachments.cancelUpload', { label })}
-            onPress={slotState.cancelUpload}
-          />
+          <CancelUploadButton label={label} onCancel={slotState.cancelUpload} />
         )}
       </Row>
       <FieldError message={refusalCode && getFileErrorMessage(refusalCode)} />
