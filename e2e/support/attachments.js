@@ -24,3 +24,13 @@ export async function waitForCameraFrame(page) {
       HTMLMediaElement.HAVE_ENOUGH_DATA,
   );
 }
+
+/** Waits until the page has decoded at least `imageCount` images. */
+export async function waitForImages(page, imageCount) {
+  await page.waitForFunction(
+    expectedCount =>
+      [...document.images].filter(image => image.naturalWidth > 0).length >=
+      expectedCount,
+    imageCount,
+  );
+}

@@ -1,0 +1,148 @@
+import { createResident } from '../support/api';
+import { getButton, getVisibleText, openApp } from '../support/app';
+import { createDraft } from '../support/applications';
+import {
+  DOCUMENT_PDF_PATH,
+  getSlot,
+  pickFile,
+  waitForCameraFrame,
+  waitForImages,
+} from '../support/attachments';
+import { installFakeCamera } from '../support/photos';
+import {
+  captureInEachVariant,
+  captureInLightVariant,
+} from '../support/screenshots';
+import { resumeDraft } from '../support/wizard';
+
+const CONTENT_URL = '**/content?*';
+const oversizedFile = {
+  name: 'scan.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.alloc(6_000_000),
+};
+
+/** Opens the four slots of a children's identity card. */
+async function openSlots({ page, language }, draftOptions) {
+  const resident = await createResident();
+  const { documentType } = await createDraft(resident, {
+    code: 'KIA',
+    ...draftOptions,
+  });
+  await openApp(page, resident);
+  await resumeDraft(page, documentType.name[language], language);
+  return [
+    ...documentType.requiredAttachments,
+    ...documentType.optionalAttachments,
+  ]
+    .filter(({ reasons }) => reasons.length === 0)
+    .map(({ label }) => getSlot(page, label[language]));
+}
+
+const pressButton = (slot, name) => slot.getByRole('button', { name }).click();
+
+captureInEachVariant('slot states', async context => {
+  const { page, capture, t } = context;
+  const slots = await openSlots(context, { hasAttachments: false });
+  await pickFile(slots[0], { file: oversizedFile });
+  await slots[0].getByRole('alert').waitFor();
+  await capture('attachments/slots-refused');
+
+  await pickFile(slots[0]);
+  await slots[0].getByText(t('attachments.status.uploaded')).waitFor();
+  await waitForImages(page, 1);
+  await page.route(CONTENT_URL, route => route.abort());
+  await pickFile(slots[2], { file: DOCUMENT_PDF_PATH, sourceName: 'PDF' });
+  await slots[2].getByText(t('attachments.status.failed')).waitFor();
+  await capture('attachments/slots-failed');
+
+  await page.route(CONTENT_URL, () => {});
+  await slots[2].getByText(/%/).waitFor();
+  await pickFile(slots[1]);
+  await slots[1].getByText(t('attachments.status.waiting')).waitFor();
+  await waitForImages(page, 2);
+  await capture('attachments/slots-uploading');
+});
+
+captureInLightVariant('slot sheets and offline', async context => {
+  const { page, capture, t } = context;
+  const [slot] = await openSlots(context);
+  await pressButton(slot, t('attachments.replace'));
+  await waitForImages(page, 3);
+  await capture('attachments/slot-replace');
+
+  await pressButton(slot, t('attachments.remove.action'));
+  await capture('attachments/remove-sheet');
+
+  await getButton(page, t('attachments.keepFile')).click();
+  await page.context().setOffline(true);
+  await pickFile(slot);
+  await slot.getByText(t('attachments.status.offline')).waitFor();
+  await capture('attachments/slots-offline');
+
+  await pressButton(slot, 'Cancel upload');
+  await capture('attachments/cancel-sheet');
+});
+
+captureInEachVariant('camera', async context => {
+  const { page, capture, t } = context;
+  await installFakeCamera(page);
+  const slots = await openSlots(context, { hasAttachments: false });
+  await pressButton(slots[1], t('attachments.sources.camera'));
+  await waitForCameraFrame(page);
+  await capture('attachments/camera');
+
+  await getButton(page, t('attachments.camera.takePhoto')).click();
+  await waitForImages(page, 1);
+  await capture('attachments/camera-review');
+});
+
+captureInEachVariant('camera denied', async context => {
+  const { page, capture, t } = context;
+  await page.context().grantPermissions([]);
+  const slots = await openSlots(context, { hasAttachments: false });
+  await pressButton(slots[1], t('attachments.sources.camera'));
+  await getButton(page, t('attachments.camera.openSettings')).waitFor();
+  await capture('attachments/camera-denied');
+});
+
+captureInEachVariant('viewer', async context => {
+  const { page, capture, t } = context;
+  const [slot] = await openSlots(context);
+  await pressButton(slot, t('attachments.replace'));
+  await pickFile(slot, { file: DOCUMENT_PDF_PATH, sourceName: 'PDF' });
+  await slot.getByText('· 1 KB').waitFor();
+  await getButton(page, t('common.continue')).click();
+  await page
+    .getByRole('button', { name: t('attachments.view', { label: '' }) })
+    .nth(1)
+    .click();
+  await getVisibleText(
+    page,
+    t('attachments.viewer.position', { number: 2, total: 3 }),
+  ).waitFor();
+  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  await capture('attachments/viewer');
+
+  await getButton(page, t('attachments.viewer.rotate')).click();
+  await capture('attachments/viewer-rotated');
+});
+
+captureInLightVariant('viewer states', async context => {
+  const { page, capture, t } = context;
+  await page.route(CONTENT_URL, route => route.abort());
+  const [slot] = await openSlots(context);
+  await pressButton(slot, 'View');
+  await getButton(page, t('common.retry')).waitFor();
+  await capture('attachments/viewer-error');
+
+  await page.context().setOffline(true);
+  await getButton(page, t('common.retry')).click();
+  await getVisibleText(page, t('common.offlineTitle')).waitFor();
+  await capture('attachments/viewer-offline');
+
+  await page.route(CONTENT_URL, () => {});
+  await page.context().setOffline(false);
+  await page.getByRole('progressbar').waitFor();
+  await capture('attachments/viewer-loading');
+});
