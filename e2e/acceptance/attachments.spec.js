@@ -14,6 +14,7 @@ import {
   waitForCameraFrame,
 } from '../support/attachments';
 import { API_URL } from '../support/environment';
+import { failRequests } from '../support/network';
 import {
   generateTextPhoto,
   inspectImage,
@@ -119,11 +120,11 @@ test('a camera photo is stored', async ({ page }) => {
 
 test('a failed upload resumes by itself after a restart', async ({ page }) => {
   const { slot, downloadStoredFile } = await openEmptySlot(page);
-  await page.route('**/content?*', route => route.abort());
+  const stopFailing = await failRequests(page, /^PUT \/attachments/);
   await pickFile(slot, { file: DOCUMENT_PDF_PATH, sourceName: 'PDF' });
   await expect(slot).toContainText('Upload failed');
   await page.goto('about:blank');
-  await page.unrouteAll();
+  await stopFailing();
 
   await openApp(page);
   await resumeDraft(page, TYPE_NAME);

@@ -8,6 +8,7 @@ import {
   waitForCameraFrame,
   waitForImages,
 } from '../support/attachments';
+import { failRequests, holdRequests } from '../support/network';
 import { installFakeCamera } from '../support/photos';
 import {
   captureInEachVariant,
@@ -15,7 +16,7 @@ import {
 } from '../support/screenshots';
 import { resumeDraft } from '../support/wizard';
 
-const CONTENT_URL = '**/content?*';
+const CONTENT_ROUTE = /\/content$/;
 const oversizedFile = {
   name: 'scan.jpg',
   mimeType: 'image/jpeg',
@@ -39,6 +40,16 @@ async function openSlots({ page, language }, draftOptions) {
     .map(({ label }) => getSlot(page, label[language]));
 }
 
+async function throttleUploads(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 1500,
+  });
+}
+
 const pressButton = (slot, name) => slot.getByRole('button', { name }).click();
 
 captureInEachVariant('slot states', async context => {
@@ -51,16 +62,20 @@ captureInEachVariant('slot states', async context => {
   await pickFile(slots[0]);
   await slots[0].getByText(t('attachments.status.uploaded')).waitFor();
   await waitForImages(page, 1);
-  await page.route(CONTENT_URL, route => route.abort());
+  const stopFailing = await failRequests(page, CONTENT_ROUTE);
   await pickFile(slots[2], { file: DOCUMENT_PDF_PATH, sourceName: 'PDF' });
   await slots[2].getByText(t('attachments.status.failed')).waitFor();
+  await slots[3].scrollIntoViewIfNeeded();
   await capture('attachments/slots-failed');
 
-  await page.route(CONTENT_URL, () => {});
-  await slots[2].getByText(/%/).waitFor();
+  await stopFailing();
+  await slots[2].getByText(t('attachments.status.uploaded')).waitFor();
+  await throttleUploads(page);
   await pickFile(slots[1]);
-  await slots[1].getByText(t('attachments.status.waiting')).waitFor();
-  await waitForImages(page, 2);
+  await slots[1].getByText(/%/).waitFor();
+  await pickFile(slots[3]);
+  await slots[3].getByText(t('attachments.status.waiting')).waitFor();
+  await slots[1].getByText(/[4-9]\d%/).scrollIntoViewIfNeeded();
   await capture('attachments/slots-uploading');
 });
 
@@ -130,7 +145,7 @@ captureInEachVariant('viewer', async context => {
 
 captureInLightVariant('viewer states', async context => {
   const { page, capture, t } = context;
-  await page.route(CONTENT_URL, route => route.abort());
+  await failRequests(page, CONTENT_ROUTE);
   const [slot] = await openSlots(context);
   await pressButton(slot, 'View');
   await getButton(page, t('common.retry')).waitFor();
@@ -141,7 +156,7 @@ captureInLightVariant('viewer states', async context => {
   await getVisibleText(page, t('common.offlineTitle')).waitFor();
   await capture('attachments/viewer-offline');
 
-  await page.route(CONTENT_URL, () => {});
+  await holdRequests(page, CONTENT_ROUTE);
   await page.context().setOffline(false);
   await page.getByRole('progressbar').waitFor();
   await capture('attachments/viewer-loading');

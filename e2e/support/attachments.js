@@ -20,8 +20,8 @@ export async function pickFile(
 export async function waitForCameraFrame(page) {
   await page.waitForFunction(
     () =>
-      document.querySelector('video')?.readyState ===
-      HTMLMediaElement.HAVE_ENOUGH_DATA,
+      document.querySelector('video')?.getVideoPlaybackQuality()
+        .totalVideoFrames > 1,
   );
 }
 

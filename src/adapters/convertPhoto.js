@@ -1,14 +1,13 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-// An A4 page at this size has about 170 dpi, which keeps a family card's small print legible.
-const MAX_EDGE_PIXELS = 2000;
+// Encodes a dense page of 2,000 by 1,500 pixels in about 500 KB.
 const JPEG_QUALITY = 0.8;
 
 /**
  * Writes the image at `sourceUri` as a temporary JPEG and returns its URI.
  * Decoding applies the EXIF orientation, and encoding writes none of the source's metadata.
  */
-export async function convertPhoto(sourceUri) {
+export async function convertPhoto(sourceUri, maxEdgePixels) {
   const context = ImageManipulator.manipulate(sourceUri);
   const nativeObjects = [context];
   try {
@@ -16,8 +15,8 @@ export async function convertPhoto(sourceUri) {
     nativeObjects.push(original);
 
     const longEdge = original.width >= original.height ? 'width' : 'height';
-    if (original[longEdge] > MAX_EDGE_PIXELS) {
-      context.resize({ [longEdge]: MAX_EDGE_PIXELS });
+    if (original[longEdge] > maxEdgePixels) {
+      context.resize({ [longEdge]: maxEdgePixels });
     }
     const resized = await context.renderAsync();
     nativeObjects.push(resized);

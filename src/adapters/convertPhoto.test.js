@@ -29,20 +29,20 @@ test.each([
   'limits the long edge of a %d by %d photo',
   async (width, height, expectedSize) => {
     const { context } = mockPhoto(width, height);
-    await convertPhoto('file:///photo.jpg');
+    await convertPhoto('file:///photo.jpg', 2000);
     expect(context.resize).toHaveBeenCalledWith(expectedSize);
   },
 );
 
 test('does not enlarge a small photo', async () => {
   const { context } = mockPhoto(900, 600);
-  await convertPhoto('file:///photo.jpg');
+  await convertPhoto('file:///photo.jpg', 2000);
   expect(context.resize).not.toHaveBeenCalled();
 });
 
 test('encodes a small photo as JPEG too', async () => {
   const { image } = mockPhoto(900, 600);
-  expect(await convertPhoto('file:///photo.heic')).toBe(
+  expect(await convertPhoto('file:///photo.heic', 2000)).toBe(
     'file:///converted.jpg',
   );
   expect(image.saveAsync).toHaveBeenCalledWith(
@@ -54,7 +54,7 @@ test('releases the bitmaps when encoding fails', async () => {
   const { context, image } = mockPhoto(4000, 3000);
   image.saveAsync.mockRejectedValue(new Error('disk is full'));
 
-  await expect(convertPhoto('file:///photo.jpg')).rejects.toThrow(
+  await expect(convertPhoto('file:///photo.jpg', 2000)).rejects.toThrow(
     'disk is full',
   );
 

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildDraft } from '../../../../testkit/draftFactories';
-import { buildAttachment } from '../../../../testkit/factories';
+import {
+  buildApplication,
+  buildAttachment,
+  buildStaffProfile,
+} from '../../../../testkit/factories';
+import { renderApp } from '../../../../testkit/renderApp';
 import { renderWizardStep } from '../../../../testkit/renderWizard';
 
 test('opens the viewer at the pressed thumbnail', async () => {
@@ -16,4 +21,33 @@ test('opens the viewer at the pressed thumbnail', async () => {
   await pressButton('View Police loss report');
 
   expect(await screen.findByText('2 of 2 · 412 KB')).toBeOnTheScreen();
+});
+
+function renderReview(overrides) {
+  return renderApp({
+    profile: buildStaffProfile(),
+    route: ['Review', { applicationId: 'application-1' }],
+    routes: {
+      'GET /applications/application-1': buildApplication({
+        allowedActions: [],
+        autoCheck: { nikFormat: true, duplicateOpen: false, ageOk: true },
+        ...overrides,
+      }),
+    },
+  });
+}
+
+test('marks a file that a resubmission replaced', async () => {
+  await renderReview({
+    state: 'Resubmitted',
+    changes: [{ item: 'attachment:familyCard' }],
+  });
+  expect(
+    await screen.findByRole('button', { name: 'View Family card, replaced' }),
+  ).toHaveTextContent(/Replaced/);
+});
+
+test('says so when nothing is attached', async () => {
+  await renderReview({ attachments: [] });
+  expect(await screen.findByText('No documents attached.')).toBeOnTheScreen();
 });

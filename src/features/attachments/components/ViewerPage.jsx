@@ -5,7 +5,7 @@ import { useAdapters } from '../../../runtime/RuntimeContext';
 import { createThemedStyles, spacing, useTheme } from '../../../theme';
 import { useFileSource } from '../hooks/useFileSource';
 import { PDF_MIME } from '../utils/fileRules';
-import { AttachmentImage } from './AttachmentImage';
+import { FullResolutionImage } from './FullResolutionImage';
 import { RotatedView } from './RotatedView';
 import { ZoomableView } from './ZoomableView';
 
@@ -91,15 +91,7 @@ function FileView({
   return (
     <ZoomableView size={size} isZoomed={isZoomed} onZoomChange={onZoomChange}>
       <RotatedView size={size} quarterTurns={quarterTurns}>
-        <AttachmentImage
-          accessible
-          role="img"
-          accessibilityLabel={file.label}
-          file={file}
-          source={source}
-          contentFit="contain"
-          allowDownscaling={false}
-        />
+        <FullResolutionImage file={file} source={source} size={size} />
       </RotatedView>
     </ZoomableView>
   );

@@ -42,7 +42,7 @@ export function Viewfinder({ hint, capture, onOpenGallery, onMountError }) {
           />
         )}
       </View>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.instructions}>
         <Text variant="subheading" align="center">
           {t('attachments.camera.guide')}
         </Text>
@@ -82,6 +82,7 @@ export function Viewfinder({ hint, capture, onOpenGallery, onMountError }) {
 
 const useStyles = createThemedStyles(colors => ({
   container: { padding: spacing.lg, paddingTop: spacing.sm },
+  instructions: { paddingHorizontal: spacing.lg },
   preview: {
     flex: 1,
     alignItems: 'center',

@@ -5,45 +5,44 @@ import { useRuntime } from '../../../runtime/RuntimeContext';
 import { selectUid } from '../../../store/slices/authSlice';
 import { getAttachmentUrl } from '../api/attachmentsApi';
 
+const NO_LOAD = { loadKey: null, errorCount: 0 };
+
 /**
  * Resolves the URI of a file: local while it is queued, otherwise a signed URL held only in memory.
  * The view reports to `onLoad` and `onError`, and remounts when `loadKey` changes.
  * @param {import('../utils/attachmentFiles').AttachmentFile} file
  */
 export function useFileSource(file) {
-  const query = useFileUri(file);
-  const [errorCount, setErrorCount] = useState(0);
-  const [loadedKey, setLoadedKey] = useState(null);
+  const [lastLoad, setLastLoad] = useState(NO_LOAD);
+  const query = useFileUri(file, {
+    refetchOnReconnect: lastLoad.errorCount > 0 ? 'always' : true,
+  });
   const loadKey = query.dataUpdatedAt;
-
-  function handleLoad() {
-    setErrorCount(0);
-    setLoadedKey(loadKey);
-  }
+  const isSettled = lastLoad.loadKey === loadKey;
 
   // Image and PDF views report no HTTP status, so a first error is treated as an expired URL.
   function handleError() {
-    if (errorCount === 0) query.refetch();
-    setErrorCount(errorCount + 1);
+    if (lastLoad.errorCount === 0) query.refetch();
+    setLastLoad({ loadKey, errorCount: lastLoad.errorCount + 1 });
   }
 
   function reloadFile() {
-    setErrorCount(0);
+    setLastLoad(NO_LOAD);
     query.refetch();
   }
 
   return {
-    status: getSourceStatus(query, errorCount),
+    status: getSourceStatus(query, isSettled && lastLoad.errorCount > 1),
     uri: query.data,
     loadKey,
-    isLoaded: loadedKey === loadKey,
-    onLoad: handleLoad,
+    isLoaded: isSettled && lastLoad.errorCount === 0,
+    onLoad: () => setLastLoad({ loadKey, errorCount: 0 }),
     onError: handleError,
     reloadFile,
   };
 }
 
-function useFileUri({ id, fileName }) {
+function useFileUri({ id, fileName }, queryOptions) {
   const { adapters, api } = useRuntime();
   const uid = useSelector(selectUid);
 
@@ -57,14 +56,15 @@ function useFileUri({ id, fileName }) {
     queryKey: ['attachmentUris', id],
     queryFn: resolveUri,
     networkMode: fileName ? 'always' : 'online',
-    // Each request by staff is an entry in the resident's access log, so none is made in the background.
+    // Each request by staff is an entry in the resident's access log, so a URL is renewed only after it fails.
     staleTime: Infinity,
     gcTime: 0,
+    ...queryOptions,
   });
 }
 
-function getSourceStatus(query, errorCount) {
+function getSourceStatus(query, hasLoadFailed) {
   if (query.isPaused) return 'offline';
   if (query.isPending || query.isFetching) return 'loading';
-  return query.isError || errorCount > 1 ? 'failed' : 'ready';
+  return query.isError || hasLoadFailed ? 'failed' : 'ready';
 }

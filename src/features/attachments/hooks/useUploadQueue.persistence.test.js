@@ -4,10 +4,12 @@ import {
   buildCredentials,
   buildProfile,
 } from '../../../../testkit/factories';
+import { buildPickedPhoto } from '../../../../testkit/fakeFileAdapters';
 import { PENDING_RESPONSE } from '../../../../testkit/fakeServer';
 import { advanceTime } from '../../../../testkit/renderApp';
 import {
   CREATE_ATTACHMENT_ROUTE,
+  FAMILY_CARD_SLOT,
   renderAppWithDraft,
 } from '../../../../testkit/uploads';
 import {
@@ -15,6 +17,7 @@ import {
   signInWithCode,
   signOut,
 } from '../../../store/authThunks';
+import { attachFromPicker } from '../utils/pickerThunks';
 
 async function renderWithUploadInFlight() {
   const app = await renderAppWithDraft();
@@ -116,4 +119,16 @@ test('drops a photo when the user changes during its conversion', async () => {
 
   expect(server.getRequests(CREATE_ATTACHMENT_ROUTE)).toEqual([]);
   expect(fileStore.listFiles('resident-1')).toEqual([]);
+});
+
+test('drops a photo that is picked after a forced sign-out', async () => {
+  const { dispatch, fileStore, runtime } = await renderAppWithDraft();
+  async function pickPhoto() {
+    await runtime.store.dispatch(expireSignIn());
+    return buildPickedPhoto();
+  }
+
+  await dispatch(attachFromPicker(FAMILY_CARD_SLOT, pickPhoto));
+
+  expect(fileStore.saveFile).not.toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { FooterHint, IconButton, MediaFrame } from '../../../components';
+import { Button, MediaFrame, Row, Text } from '../../../components';
 import { joinWithDots } from '../../../utils/format';
 import { Pager } from '../components/Pager';
 import { ThumbnailStrip } from '../components/ThumbnailStrip';
@@ -55,9 +55,6 @@ export function AttachmentViewerScreen({ route }) {
   });
   const footer = (
     <>
-      <FooterHint icon="expand-outline">
-        {t('attachments.viewer.zoomHint')}
-      </FooterHint>
       {hasSeveralFiles && (
         <ThumbnailStrip
           files={files}
@@ -65,6 +62,18 @@ export function AttachmentViewerScreen({ route }) {
           onSelect={index => pagerRef.current.showPage(index)}
         />
       )}
+      <Row>
+        <Text fill variant="bodySmall" color="textSecondary">
+          {t('attachments.viewer.zoomHint')}
+        </Text>
+        <Button
+          isCompact
+          variant="secondary"
+          icon="reload"
+          label={t('attachments.viewer.rotate')}
+          onPress={rotatePage}
+        />
+      </Row>
     </>
   );
 
@@ -75,13 +84,6 @@ export function AttachmentViewerScreen({ route }) {
         hasSeveralFiles && position,
         formatFileSize(sizeBytes),
       )}
-      trailing={
-        <IconButton
-          icon="reload"
-          label={t('attachments.viewer.rotate')}
-          onPress={rotatePage}
-        />
-      }
       footer={footer}
     >
       <GestureHandlerRootView>

@@ -42,6 +42,7 @@ test('converts and uploads an accepted photo', async () => {
   await waitFor(() => expect(fileStore.uploadFile).toHaveBeenCalledTimes(1));
   expect(adapters.convertPhoto).toHaveBeenCalledWith(
     'file:///cache/camera.jpg',
+    2000,
   );
 });
 

@@ -1,3 +1,4 @@
+import { selectUid } from '../../../store/slices/authSlice';
 import {
   selectPickerSlot,
   setPickerSlot,
@@ -8,19 +9,23 @@ import { attachFile, refuseFile } from './uploadThunks';
  * Runs `pickFile`, a method of the filePicker adapter, and attaches its result to `slot`.
  * Resolves when the picker closes, without waiting for the conversion.
  */
-export const attachFromPicker = (slot, pickFile) => async dispatch => {
-  dispatch(setPickerSlot(slot));
-  try {
-    const pickedFile = await pickFile();
-    if (pickedFile) dispatch(attachFile(slot, pickedFile));
-    return { isCancelled: !pickedFile };
-  } catch {
-    dispatch(refuseFile(slot, 'file_unreadable'));
-    return { isCancelled: false };
-  } finally {
-    dispatch(setPickerSlot(null));
-  }
-};
+export const attachFromPicker =
+  (slot, pickFile) => async (dispatch, getState) => {
+    const uid = selectUid(getState());
+    dispatch(setPickerSlot(slot));
+    try {
+      const pickedFile = await pickFile();
+      // A forced sign-out can happen while the picker is open.
+      const isSameUser = selectUid(getState()) === uid;
+      if (pickedFile && isSameUser) dispatch(attachFile(slot, pickedFile));
+      return { isCancelled: !pickedFile };
+    } catch {
+      dispatch(refuseFile(slot, 'file_unreadable'));
+      return { isCancelled: false };
+    } finally {
+      dispatch(setPickerSlot(null));
+    }
+  };
 
 /**
  * Android can end the process while a picker is open, which leaves `pickerSlot` in storage.

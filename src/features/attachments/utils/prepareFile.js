@@ -1,4 +1,10 @@
-import { FileError, JPEG_MIME, MAX_FILE_BYTES, PDF_MIME } from './fileRules';
+import {
+  FileError,
+  JPEG_MIME,
+  MAX_FILE_BYTES,
+  MAX_PHOTO_EDGE_PIXELS,
+  PDF_MIME,
+} from './fileRules';
 
 const PDF_SIGNATURE = '%PDF-';
 
@@ -23,13 +29,15 @@ export async function prepareFile(adapters, uid, pickedFile) {
 }
 
 async function savePhoto(adapters, uid, uri) {
-  const jpegUri = await adapters.convertPhoto(uri).catch(cause => {
-    throw new FileError(
-      'unsupported_file_type',
-      'file cannot be decoded as an image',
-      { cause },
-    );
-  });
+  const jpegUri = await adapters
+    .convertPhoto(uri, MAX_PHOTO_EDGE_PIXELS)
+    .catch(cause => {
+      throw new FileError(
+        'unsupported_file_type',
+        'file cannot be decoded as an image',
+        { cause },
+      );
+    });
   try {
     return await saveFile(adapters, uid, {
       uri: jpegUri,

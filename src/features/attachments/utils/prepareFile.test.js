@@ -40,7 +40,10 @@ test('converts a photo named .jpg, whose bytes may be HEIC', async () => {
     buildPickedPhoto({ uri: 'file:///cache/kk.jpg' }),
   );
 
-  expect(adapters.convertPhoto).toHaveBeenCalledWith('file:///cache/kk.jpg');
+  expect(adapters.convertPhoto).toHaveBeenCalledWith(
+    'file:///cache/kk.jpg',
+    2000,
+  );
   expect(adapters.fileStore.saveFile).toHaveBeenCalledWith(
     UID,
     file.fileName,
