@@ -141,6 +141,11 @@ captureInEachVariant('viewer', async context => {
 
   await getButton(page, t('attachments.viewer.rotate')).click();
   await capture('attachments/viewer-rotated');
+
+  await page.getByRole('tab').first().click();
+  await page.getByTitle('PDF').waitFor();
+  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  await capture('attachments/viewer-pdf');
 });
 
 captureInLightVariant('viewer states', async context => {
