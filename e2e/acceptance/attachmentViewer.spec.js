@@ -22,7 +22,7 @@ async function openViewer(page) {
 }
 
 function getPhotoBox(page) {
-  return page.getByAltText('Family card').boundingBox();
+  return page.getByAltText('Family card', { exact: true }).boundingBox();
 }
 
 /** Moves one finger horizontally for each `[startX, endX]` of `paths`. */

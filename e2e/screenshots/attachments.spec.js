@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { createResident } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { createDraft } from '../support/applications';
@@ -9,7 +10,7 @@ import {
   waitForImages,
 } from '../support/attachments';
 import { failRequests, holdRequests } from '../support/network';
-import { installFakeCamera } from '../support/photos';
+import { inspectImage, installFakeCamera } from '../support/photos';
 import {
   captureInEachVariant,
   captureInLightVariant,
@@ -48,6 +49,11 @@ async function throttleUploads(page) {
     downloadThroughput: -1,
     uploadThroughput: 1500,
   });
+}
+
+// The browser's PDF plugin has no event for its first paint, so this looks for white paper.
+async function waitForPdfPage(page) {
+  await expect.poll(async () => inspectImage(page, await page.getByTitle('PDF').screenshot(), { x: 24, y: 24 })).toMatchObject({ red: 255 });
 }
 
 const pressButton = (slot, name) => slot.getByRole('button', { name }).click();
@@ -143,8 +149,7 @@ captureInEachVariant('viewer', async context => {
   await capture('attachments/viewer-rotated');
 
   await page.getByRole('tab').first().click();
-  await page.getByTitle('PDF').waitFor();
-  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  await waitForPdfPage(page);
   await capture('attachments/viewer-pdf');
 });
 

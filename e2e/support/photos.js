@@ -81,7 +81,9 @@ export async function installFakeCamera(page) {
           context.fillRect(0, 0, 1200, 1600);
           context.drawImage(image, 150, 500);
         }, 200);
-        return canvas.captureStream();
+        // expo-camera mirrors the preview of a track that does not report facing away.
+      MediaStreamTrack.prototype.getSettings = () => ({ facingMode: 'environment' });
+      return canvas.captureStream();
       };
     },
     readFileSync(DOCUMENT_IMAGE_PATH, 'base64'),

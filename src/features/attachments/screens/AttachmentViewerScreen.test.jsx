@@ -190,3 +190,14 @@ test('loads a photo by itself after a reconnect', async () => {
 
   expect(await findPhoto()).toBeOnTheScreen();
 });
+
+test('reloads a failed photo after a reconnect', async () => {
+  await renderViewer();
+  await firePhotoEvent('error');
+  await firePhotoEvent('error');
+  await setOnline(false);
+
+  await setOnline(true);
+
+  expect(await findPhoto()).toBeOnTheScreen();
+});
