@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { attachFile } from '../src/features/attachments/utils/uploadThunks';
-import { buildApplication } from './factories';
+import { buildDraft } from './draftFactories';
 import { buildPickedPhoto } from './fakeFileAdapters';
 import { renderApp } from './renderApp';
 
@@ -16,11 +16,7 @@ export async function renderAppWithDraft({ routes, ...options } = {}) {
   let attachmentCount = 0;
   const app = await renderApp({
     routes: {
-      'GET /applications/application-1': buildApplication({
-        state: 'Draft',
-        allowedActions: ['edit', 'submit', 'delete'],
-        attachments: [],
-      }),
+      'GET /applications/application-1': buildDraft({ attachments: [] }),
       [CREATE_ATTACHMENT_ROUTE]: () => {
         attachmentCount += 1;
         return {

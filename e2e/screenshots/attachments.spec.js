@@ -53,7 +53,14 @@ async function throttleUploads(page) {
 
 // The browser's PDF plugin has no event for its first paint, so this looks for white paper.
 async function waitForPdfPage(page) {
-  await expect.poll(async () => inspectImage(page, await page.getByTitle('PDF').screenshot(), { x: 24, y: 24 })).toMatchObject({ red: 255 });
+  await expect
+    .poll(async () =>
+      inspectImage(page, await page.getByTitle('PDF').screenshot(), {
+        x: 24,
+        y: 24,
+      }),
+    )
+    .toMatchObject({ red: 255 });
 }
 
 const pressButton = (slot, name) => slot.getByRole('button', { name }).click();

@@ -82,8 +82,10 @@ export async function installFakeCamera(page) {
           context.drawImage(image, 150, 500);
         }, 200);
         // expo-camera mirrors the preview of a track that does not report facing away.
-      MediaStreamTrack.prototype.getSettings = () => ({ facingMode: 'environment' });
-      return canvas.captureStream();
+        MediaStreamTrack.prototype.getSettings = () => ({
+          facingMode: 'environment',
+        });
+        return canvas.captureStream();
       };
     },
     readFileSync(DOCUMENT_IMAGE_PATH, 'base64'),

@@ -1,9 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  buildApplication,
-  buildCredentials,
-  buildProfile,
-} from '../../../../testkit/factories';
+import { buildDraft } from '../../../../testkit/draftFactories';
+import { buildCredentials, buildProfile } from '../../../../testkit/factories';
 import { buildPickedPhoto } from '../../../../testkit/fakeFileAdapters';
 import { PENDING_RESPONSE } from '../../../../testkit/fakeServer';
 import { advanceTime } from '../../../../testkit/renderApp';
@@ -53,7 +50,7 @@ test('does not repeat an upload that completed while the app was closed', async 
   await renderAppWithDraft({
     adapters,
     routes: {
-      'GET /applications/application-1': buildApplication({ state: 'Draft' }),
+      'GET /applications/application-1': buildDraft(),
     },
   });
 

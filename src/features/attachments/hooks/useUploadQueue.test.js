@@ -1,4 +1,4 @@
-import { buildApplication } from '../../../../testkit/factories';
+import { buildDraft } from '../../../../testkit/draftFactories';
 import { buildUploadResponse } from '../../../../testkit/fakeFileAdapters';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
 import { advanceTime, setOnline } from '../../../../testkit/renderApp';
@@ -50,7 +50,7 @@ test('waits for a connection', async () => {
 
 test('waits until the server has created the draft', async () => {
   const localDraft = {
-    ...buildApplication({ state: 'Draft' }),
+    ...buildDraft(),
     isLocalOnly: true,
   };
   const { attachPhoto, dispatch, fileStore } = await renderAppWithDraft({
@@ -148,7 +148,7 @@ test('does not upload twice after a lost response', async () => {
   fileStore.uploadFile.mockRejectedValueOnce(connectionError);
   await attachPhoto();
   server.setRoutes({
-    'GET /applications/application-1': buildApplication({ state: 'Draft' }),
+    'GET /applications/application-1': buildDraft(),
   });
 
   await advanceTime(1000);
