@@ -30,6 +30,9 @@ captureInEachVariant('settings', async ({ page, capture, t }) => {
   await getButton(page, t('common.close')).click();
   await getButton(page, t('admin.office.editDetails')).click();
   await capture('admin/office-details');
+
+  await page.getByLabel(t('admin.office.email')).scrollIntoViewIfNeeded();
+  await capture('admin/office-contact');
 });
 
 captureInEachVariant('officer settings', async ({ page, capture, isSmall }) => {

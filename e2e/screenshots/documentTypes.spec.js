@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { openSettings, pressRow } from '../support/admin';
 import { getButton, getVisibleText, openTab } from '../support/app';
 import {
@@ -25,6 +26,9 @@ captureInEachVariant('document type editor', async ({ page, capture, t }) => {
   await capture('admin/type-availability');
 
   await openTab(page, t('admin.editor.sections.attachments'));
+  await expect(
+    getVisibleText(page, t('admin.editor.intros.attachments')),
+  ).toBeInViewport({ ratio: 1 });
   await capture('admin/type-attachments');
 
   await pressRow(page, t('domain.reasons.lost'));

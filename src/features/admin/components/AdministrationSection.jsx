@@ -41,7 +41,7 @@ export function AdministrationSection() {
           onPress={() => navigation.navigate('Refunds')}
           {...(dueCount > 0 && {
             tone: 'warning',
-            value: t('admin.refundsDue', { dueCountText }),
+            subtitle: t('admin.refundsDue', { dueCountText }),
           })}
         />
       </Card>

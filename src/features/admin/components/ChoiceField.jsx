@@ -1,7 +1,12 @@
-import { ChoiceChip, Field, Row } from '../../../components';
+import { Field, Row, Text, Touchable } from '../../../components';
+import { createThemedStyles, radius, spacing } from '../../../theme';
 
-/** @param {{ options: { value: string, label: string, icon?: string }[] }} props Radio chips, of which one is always selected. */
+/**
+ * A row of radio tiles, of which one is always selected.
+ * @param {{ options: { value: string, label: string, graphic: import('react').ReactNode }[] }} props
+ */
 export function ChoiceField({ options, value, onChange, ...fieldProps }) {
+  const styles = useStyles();
   return (
     <Field {...fieldProps}>
       <Row
@@ -9,18 +14,50 @@ export function ChoiceField({ options, value, onChange, ...fieldProps }) {
         role="radiogroup"
         aria-label={fieldProps.label}
         gap="sm"
-        rowGap="none"
+        align="stretch"
       >
-        {options.map(option => (
-          <ChoiceChip
-            key={option.value}
-            icon={option.icon}
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              style={[styles.tile, isSelected && styles.selected]}
+              onPress={() => onChange(option.value)}
+            >
+              {option.graphic}
+              <Text
+                variant={isSelected ? 'captionStrong' : 'caption'}
+                color={isSelected ? 'text' : 'textSecondary'}
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
       </Row>
     </Field>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minWidth: '22%',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: {
+    borderColor: colors.selected,
+    boxShadow: `inset 0 0 0 1px ${colors.selected}`,
+    backgroundColor: colors.warningFill,
+  },
+}));

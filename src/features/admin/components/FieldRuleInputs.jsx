@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Checkbox, FormField } from '../../../components';
+import { Checkbox, FormField, Icon } from '../../../components';
 import { iconsByFieldType } from '../utils/fieldTypes';
 import { ChoiceField } from './ChoiceField';
 import { ReasonsField } from './ReasonsField';
@@ -16,7 +16,7 @@ export function FieldRuleInputs({ control }) {
         label={t('admin.field.type')}
         options={Object.entries(iconsByFieldType).map(([value, icon]) => ({
           value,
-          icon,
+          graphic: <Icon name={icon} size={22} />,
           label: t(`admin.field.types.${value}`),
         }))}
       />

@@ -9,9 +9,11 @@ import {
   Text,
 } from '../../../components';
 import { localizeText } from '../../../i18n';
+import { timeZones } from '../utils/officeValues';
 
 export function OfficeSummary({ office, onEdit }) {
   const { t } = useTranslation();
+  const timeZone = timeZones[office.timeZone];
   return (
     <Card>
       <ListRow
@@ -25,7 +27,7 @@ export function OfficeSummary({ office, onEdit }) {
       <DetailLine icon="mail-outline" text={office.email} />
       <DetailLine
         icon="globe-outline"
-        text={t(`admin.office.timeZones.${office.timeZone}`)}
+        text={`${timeZone.name} (${timeZone.offset})`}
       />
       <Button
         isCompact

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, HeroCard, Icon, Logo, Row, Text } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { useOffice } from '../../catalog/hooks/useOffice';
-import { formatOpeningHours } from '../../catalog/utils/openingHours';
+import { listOpeningHours } from '../../catalog/utils/openingHours';
 
 /** The user's `role`, and their office once it has loaded. */
 export function StaffHeroCard({ role }) {
@@ -26,9 +26,13 @@ export function StaffHeroCard({ role }) {
           </Column>
           <Row gap="sm" align="flex-start">
             <Icon name="time-outline" size={16} color="heroAccent" />
-            <Text fill variant="bodySmall" color="onHero">
-              {formatOpeningHours(office.hours)}
-            </Text>
+            <Row fill wrap rowGap="none">
+              {listOpeningHours(office.hours).map(text => (
+                <Text key={text} variant="bodySmall" color="onHero">
+                  {text}
+                </Text>
+              ))}
+            </Row>
           </Row>
         </>
       )}

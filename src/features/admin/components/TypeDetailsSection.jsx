@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { FormField, Notice, SectionLabel } from '../../../components';
+import {
+  DocumentIllustration,
+  FormField,
+  Notice,
+  SectionLabel,
+} from '../../../components';
 import { FeeField } from '../../catalog/components/FeeField';
 import { useOffice } from '../../catalog/hooks/useOffice';
 import { getFeeRules } from '../../catalog/utils/feeRules';
@@ -33,6 +38,7 @@ export function TypeDetailsSection() {
           hint={t('admin.details.codeHint')}
           options={DOCUMENT_CODES.map(value => ({
             value,
+            graphic: <DocumentIllustration code={value} width={40} />,
             label: t(`admin.details.codes.${value}`),
           }))}
         />

@@ -8,6 +8,7 @@ import {
   ScreenTitle,
   SectionLabel,
   showToast,
+  Text,
 } from '../../../components';
 import { applyFieldErrors } from '../../../utils/errors';
 import { getReturnKeyProps } from '../../../utils/getReturnKeyProps';
@@ -17,7 +18,7 @@ import { ChoiceField } from '../components/ChoiceField';
 import { LocalizedTextFields } from '../components/LocalizedTextFields';
 import { SaveFooter } from '../components/SaveFooter';
 import { useUpdateOffice } from '../hooks/useUpdateOffice';
-import { getOfficeDetailValues, TIME_ZONES } from '../utils/officeValues';
+import { getOfficeDetailValues, timeZones } from '../utils/officeValues';
 
 /** Opens from screens that have loaded the office. */
 export function OfficeDetailsScreen() {
@@ -67,9 +68,10 @@ export function OfficeDetailsScreen() {
         control={form.control}
         name="timeZone"
         label={t('admin.office.timeZone')}
-        options={TIME_ZONES.map(value => ({
+        options={Object.entries(timeZones).map(([value, { name, offset }]) => ({
           value,
-          label: t(`admin.office.timeZones.${value}`),
+          graphic: <Text variant="subheading">{name}</Text>,
+          label: offset,
         }))}
       />
       <FormField

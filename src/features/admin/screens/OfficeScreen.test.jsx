@@ -34,7 +34,7 @@ describe('details', () => {
     await pressButton('Add details');
     await fillInput('Regency in Indonesian', 'Kabupaten Belu');
     await fillInput('Address', 'Jl. Eltari 1');
-    await pressControl('radio', 'WITA (UTC+8)');
+    await pressControl('radio', /WITA/);
     expect(await saveOffice()).toMatchObject({
       regency: { id: 'Kabupaten Belu', en: '' },
       address: 'Jl. Eltari 1',

@@ -9,7 +9,6 @@ import {
   SegmentedControl,
 } from '../../../components';
 import { localizeText } from '../../../i18n';
-import { joinWithDots } from '../../../utils/format';
 import { SaveFooter } from '../components/SaveFooter';
 import { SectionIntro } from '../components/SectionIntro';
 import { TypeAttachmentsSection } from '../components/TypeAttachmentsSection';
@@ -22,6 +21,7 @@ export function TypeEditorScreen({ navigation }) {
   const { t } = useTranslation();
   const { documentType, hasChanges, section, setSection, mutation, saveType } =
     useTypeEditor();
+  const statusKey = documentType.active ? 'admin.active' : 'admin.deactivated';
 
   function changeSection(newSection) {
     Keyboard.dismiss();
@@ -32,9 +32,8 @@ export function TypeEditorScreen({ navigation }) {
     <>
       <ScreenHeader
         title={localizeText(documentType.name) ?? t('admin.types.new')}
-        subtitle={joinWithDots(
-          !documentType.active && t('admin.deactivated'),
-          hasChanges && t('admin.editor.unsaved'),
+        subtitle={t(
+          hasChanges || !documentType.id ? 'admin.editor.unsaved' : statusKey,
         )}
         trailing={
           <IconButton

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  ChoiceChip,
   Notice,
   Screen,
   ScreenHeader,
+  ScrollRow,
   SectionLabel,
   Text,
 } from '../../../components';
@@ -12,7 +14,6 @@ import { localizeText } from '../../../i18n';
 import { DocumentFields } from '../../apply/components/DocumentFields';
 import { DocumentTypeCard } from '../../apply/components/DocumentTypeCard';
 import { REASONS, selectByReason } from '../../catalog/utils/selectByReason';
-import { ChoiceField } from '../components/ChoiceField';
 import { PreviewAttachments } from '../components/PreviewAttachments';
 import { useTypeEditor } from '../hooks/useTypeEditor';
 import { buildPreviewField } from '../utils/definitionValues';
@@ -41,15 +42,17 @@ export function TypePreviewScreen() {
         <DocumentTypeCard documentType={documentType} />
       )}
       {instructions && <Notice message={instructions} />}
-      <ChoiceField
-        label={t('admin.preview.reason')}
-        options={REASONS.map(value => ({
-          value,
-          label: t(`domain.reasons.${value}`),
-        }))}
-        value={reason}
-        onChange={setReason}
-      />
+      <SectionLabel>{t('admin.preview.reason')}</SectionLabel>
+      <ScrollRow>
+        {REASONS.map(value => (
+          <ChoiceChip
+            key={value}
+            label={t(`domain.reasons.${value}`)}
+            isSelected={value === reason}
+            onPress={() => setReason(value)}
+          />
+        ))}
+      </ScrollRow>
       <SectionLabel>{t('admin.editor.sections.form')}</SectionLabel>
       {fields.length > 0 ? (
         <DocumentFields

@@ -1,7 +1,12 @@
 import { getLocalizedValues } from './localizedValues';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-export const TIME_ZONES = ['Asia/Jakarta', 'Asia/Makassar', 'Asia/Jayapura'];
+
+export const timeZones = {
+  'Asia/Jakarta': { name: 'WIB', offset: 'UTC+7' },
+  'Asia/Makassar': { name: 'WITA', offset: 'UTC+8' },
+  'Asia/Jayapura': { name: 'WIT', offset: 'UTC+9' },
+};
 
 /** The server returns a default office with no address until an administrator saves one. */
 export function isOfficeConfigured(office) {

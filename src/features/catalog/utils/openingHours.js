@@ -20,9 +20,13 @@ export function formatWeekday(weekday, width = 'abbreviated') {
   return getDateLocale().localize.day(weekday % 7, { width });
 }
 
-/** Mon–Thu 08:00–15:00 · Fri 08:00–11:00. `hours` is sorted by weekday. */
+/** ['Mon–Thu 08:00–15:00', 'Fri 08:00–11:00']. `hours` is sorted by weekday. */
+export function listOpeningHours(hours) {
+  return groupConsecutiveDays(hours).map(formatDayGroup);
+}
+
 export function formatOpeningHours(hours) {
-  return joinWithDots(...groupConsecutiveDays(hours).map(formatDayGroup));
+  return joinWithDots(...listOpeningHours(hours));
 }
 
 function groupConsecutiveDays(hours) {

@@ -11,11 +11,18 @@ export function FigureTiles({ report }) {
     daysToReady: formatFigure(report.medianDaysToReady),
     onTime: formatShare(report.onTimeShare),
   };
+  const isCountLong = report.receivedCount >= 10_000;
   return (
-    <Row wrap gap="sm" align="stretch">
+    <Row gap="sm" align="stretch">
       {Object.entries(figuresByName).map(([name, figure]) => (
         <Card key={name} accessible gap="none" style={styles.tile}>
-          <Text variant="title">{figure}</Text>
+          <Text
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            variant={isCountLong ? 'subheading' : 'title'}
+          >
+            {figure}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {t(`report.${name}`)}
           </Text>
@@ -26,6 +33,5 @@ export function FigureTiles({ report }) {
 }
 
 const styles = StyleSheet.create({
-  // A tile is never narrower than its text, so large figures and large fonts wrap the row.
-  tile: { flexGrow: 1, minWidth: '28%', padding: spacing.md },
+  tile: { flex: 1, padding: spacing.md, paddingRight: spacing.xs },
 });
