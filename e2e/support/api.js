@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { testLogins } from '../../dev/testLogins';
 import { buildApplicant } from '../../testkit/factories';
-import { API_URL } from './environment';
+import { API_PORT, API_URL, getApiUrl } from './environment';
 
 /** Sends JSON, or a Buffer as it is, and returns the response body. Throws on a status above 299. */
 export async function sendRequest(method, path, body, accessToken) {
@@ -24,10 +24,10 @@ export function generateEmail() {
   return `${randomUUID().slice(0, 8)}@example.com`;
 }
 
-export async function getLatestCode(identifier) {
+export async function getLatestCode(identifier, apiPort = API_PORT) {
   const { code } = await sendRequest(
     'GET',
-    `/dev/codes?identifier=${encodeURIComponent(identifier)}`,
+    `${getApiUrl(apiPort)}/dev/codes?identifier=${encodeURIComponent(identifier)}`,
   );
   return code;
 }

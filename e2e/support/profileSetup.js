@@ -26,13 +26,15 @@ export async function fillResidenceStep(page, overrides, language = 'en') {
   await getField('phone').fill(applicant.phone);
 }
 
-export async function signInByEmail(page, email) {
-  await openApp(page);
+export async function signInByEmail(page, email, apiPort) {
+  await openApp(page, undefined, apiPort);
   await openTab(page, 'Email');
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await getButton(page, 'Send code').click();
   await page.getByLabel('6-digit code').waitFor();
-  await page.getByLabel('6-digit code').fill(await getLatestCode(email));
+  await page
+    .getByLabel('6-digit code')
+    .fill(await getLatestCode(email, apiPort));
 }
 
 export async function fillSetupSteps(page, identityOverrides) {
