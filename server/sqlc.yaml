@@ -37,6 +37,10 @@ sql:
               column: document_type_revisions.definition,
               go_type: lontar/server/api.DocumentType,
             }
+          - column: document_type_revisions.type_code
+            go_type: lontar/server/api.DocumentCode
+          - column: document_type_revisions.type_name
+            go_type: lontar/server/api.LocalizedText
           - { column: applications.state, go_type: lontar/server/api.State }
           - { column: applications.reason, go_type: lontar/server/api.Reason }
           - column: applications.fulfilment

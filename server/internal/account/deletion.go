@@ -23,8 +23,8 @@ func (s *Service) ListDeletionBlockers(ctx context.Context, actor auth.Actor) (a
 		blockers[index] = api.DeletionBlocker{
 			ApplicationID: row.ID,
 			Reference:     *row.Reference,
-			TypeCode:      row.Definition.Code,
-			TypeName:      row.Definition.Name,
+			TypeCode:      row.TypeCode,
+			TypeName:      row.TypeName,
 			State:         row.State,
 		}
 		if row.PaymentStatus != "" {

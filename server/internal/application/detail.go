@@ -2,11 +2,11 @@ package application
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"slices"
 
+	jsonv2 "github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
@@ -87,9 +87,9 @@ func (s *Service) addRelatedRecords(application *api.Application, detail databas
 	var attachments []database.Attachment
 	var payments []database.Payment
 	err := errors.Join(
-		json.Unmarshal(detail.Events, &application.Events),
-		json.Unmarshal(detail.Attachments, &attachments),
-		json.Unmarshal(detail.Payments, &payments),
+		jsonv2.Unmarshal(detail.Events, &application.Events),
+		jsonv2.Unmarshal(detail.Attachments, &attachments),
+		jsonv2.Unmarshal(detail.Payments, &payments),
 	)
 	if err != nil {
 		return err

@@ -2,7 +2,6 @@ package application
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -23,13 +22,6 @@ type listKey struct {
 	IsUnfinished bool
 	CreatedAt    time.Time
 	ID           uuid.UUID
-}
-
-// typeSummary is the part of an api.DocumentType that the list queries select.
-type typeSummary struct {
-	Code api.DocumentCode  `json:"code"`
-	Name api.LocalizedText `json:"name"`
-	Fee  int               `json:"fee"`
 }
 
 // ListApplications returns the resident's applications: unfinished first, then newest first.
@@ -100,10 +92,6 @@ func (s *Service) countByState(ctx context.Context, uid uuid.UUID) (map[string]i
 
 func (s *Service) convertSummary(entry database.ListApplicationsOfOwnerRow, actor auth.Actor) (api.ApplicationSummary, error) {
 	row := entry.Application
-	var documentType typeSummary
-	if err := json.Unmarshal(entry.TypeSummary, &documentType); err != nil {
-		return api.ApplicationSummary{}, fmt.Errorf("decode document type of application %s: %w", row.ID, err)
-	}
 	var formData api.FormData
 	if err := s.Keyring.DecryptJSON(row.FormCiphertext, &formData); err != nil {
 		return api.ApplicationSummary{}, fmt.Errorf("decrypt form of application %s: %w", row.ID, err)
@@ -111,14 +99,14 @@ func (s *Service) convertSummary(entry database.ListApplicationsOfOwnerRow, acto
 	return api.ApplicationSummary{
 		ID:             row.ID,
 		TypeID:         row.TypeID,
-		TypeCode:       documentType.Code,
-		TypeName:       documentType.Name,
+		TypeCode:       entry.TypeCode,
+		TypeName:       entry.TypeName,
 		Reference:      row.Reference,
 		ChildName:      convertEmptyToNil(formData[catalog.FieldKeyChildName]),
 		Reason:         row.Reason,
 		State:          row.State,
 		Version:        row.Version,
-		Fee:            getFee(row, documentType.Fee),
+		Fee:            getFee(row, entry.TypeFee),
 		Fulfilment:     row.Fulfilment,
 		DueAt:          getVisibleDueAt(row),
 		AheadCount:     getVisibleAheadCount(row, entry.AheadCount),

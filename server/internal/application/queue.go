@@ -2,7 +2,6 @@ package application
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -82,10 +81,6 @@ func (s *Service) countQueue(ctx context.Context) (api.QueueCounts, error) {
 
 func (s *Service) convertQueueItem(entry database.ListQueueRow, actor auth.Actor) (api.QueueItem, error) {
 	row := entry.Application
-	var documentType typeSummary
-	if err := json.Unmarshal(entry.TypeSummary, &documentType); err != nil {
-		return api.QueueItem{}, fmt.Errorf("decode document type of application %s: %w", row.ID, err)
-	}
 	var applicant api.Applicant
 	if err := s.Keyring.DecryptJSON(row.ApplicantCiphertext, &applicant); err != nil {
 		return api.QueueItem{}, fmt.Errorf("decrypt applicant of application %s: %w", row.ID, err)
@@ -95,8 +90,8 @@ func (s *Service) convertQueueItem(entry database.ListQueueRow, actor auth.Actor
 	return api.QueueItem{
 		ID:             row.ID,
 		TypeID:         row.TypeID,
-		TypeCode:       documentType.Code,
-		TypeName:       documentType.Name,
+		TypeCode:       entry.TypeCode,
+		TypeName:       entry.TypeName,
 		Reference:      *row.Reference,
 		ApplicantName:  applicant.FullName,
 		Reason:         row.Reason,

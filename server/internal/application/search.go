@@ -3,7 +3,6 @@ package application
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,8 +12,6 @@ import (
 	"lontar/server/internal/database"
 	"lontar/server/internal/pagination"
 )
-
-var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
 type searchKey struct {
 	SubmittedAt time.Time
@@ -28,11 +25,7 @@ func (s *Service) Search(ctx context.Context, actor auth.Actor, input api.Search
 	if err != nil {
 		return page, err
 	}
-	params := s.parseSearchTerm(input.Term)
-	params.AfterSubmittedAt, params.AfterID = request.After.SubmittedAt, request.After.ID
-	params.RowLimit = request.RowLimit()
-
-	entries, err := s.findMatches(ctx, params)
+	entries, err := s.findMatches(ctx, input.Term, request)
 	if err != nil {
 		return page, fmt.Errorf("search applications: %w", err)
 	}
@@ -41,41 +34,57 @@ func (s *Service) Search(ctx context.Context, actor auth.Actor, input api.Search
 	}
 	page.Items = make([]api.QueueItem, len(entries))
 	for index, entry := range entries {
-		if page.Items[index], err = s.convertQueueItem(database.ListQueueRow(entry), actor); err != nil {
+		if page.Items[index], err = s.convertQueueItem(entry, actor); err != nil {
 			return page, err
 		}
 	}
 	return page, nil
 }
 
-// parseSearchTerm sets the one criterion that has the form of term. Punctuation alone sets none.
-func (s *Service) parseSearchTerm(term string) database.SearchApplicationsParams {
+// findMatches runs the query for the form that term has.
+func (s *Service) findMatches(ctx context.Context, term string, request pagination.Request[searchKey]) ([]database.ListQueueRow, error) {
+	params := database.SearchApplicationsByKeyParams{
+		AfterSubmittedAt: request.After.SubmittedAt, AfterID: request.After.ID, RowLimit: request.RowLimit(),
+	}
 	if reference, isReference := parseReference(term); isReference {
-		return database.SearchApplicationsParams{Reference: &reference}
+		params.Reference = &reference
+	} else if nik := removeSeparators(term); nikPattern.MatchString(nik) {
+		params.NIKIndex = s.ComputeNIKIndex(nik)
+	} else {
+		return s.findNameMatches(ctx, term, request)
 	}
-	if nik := removeSeparators(term); nikPattern.MatchString(nik) {
-		return database.SearchApplicationsParams{NIKIndex: s.ComputeNIKIndex(nik)}
-	}
-	if name := normalizeName(term); name != "" {
-		return database.SearchApplicationsParams{NamePattern: new("%" + likeEscaper.Replace(name) + "%")}
-	}
-	return database.SearchApplicationsParams{}
+	rows, err := s.DB.SearchApplicationsByKey(ctx, params)
+	return convertToQueueRows(rows), err
 }
 
-// findMatches plans each search for its term: a rare name needs the trigram index, and a common
+// findNameMatches plans each search for its term: a rare name needs the trigram index, and a common
 // one is found sooner by reading the newest applications first.
-func (s *Service) findMatches(ctx context.Context, params database.SearchApplicationsParams) ([]database.SearchApplicationsRow, error) {
-	var entries []database.SearchApplicationsRow
+func (s *Service) findNameMatches(ctx context.Context, term string, request pagination.Request[searchKey]) ([]database.ListQueueRow, error) {
+	pattern, isSearchable := buildNamePattern(term)
+	if !isSearchable {
+		return nil, nil
+	}
+	var rows []database.SearchApplicationsByNameRow
 	err := s.DB.RunInTransaction(ctx, func(tx *database.Tx) (err error) {
 		if err := tx.ForceCustomPlans(ctx); err != nil {
 			return err
 		}
-		entries, err = tx.SearchApplications(ctx, params)
+		rows, err = tx.SearchApplicationsByName(ctx, database.SearchApplicationsByNameParams{
+			NamePattern: pattern, AfterSubmittedAt: request.After.SubmittedAt, AfterID: request.After.ID, RowLimit: request.RowLimit(),
+		})
 		return err
 	})
-	return entries, err
+	return convertToQueueRows(rows), err
 }
 
-func getSearchKey(entry database.SearchApplicationsRow) searchKey {
+func convertToQueueRows[Row database.SearchApplicationsByKeyRow | database.SearchApplicationsByNameRow](rows []Row) []database.ListQueueRow {
+	queueRows := make([]database.ListQueueRow, len(rows))
+	for index, row := range rows {
+		queueRows[index] = database.ListQueueRow(row)
+	}
+	return queueRows
+}
+
+func getSearchKey(entry database.ListQueueRow) searchKey {
 	return searchKey{SubmittedAt: *entry.Application.SubmittedAt, ID: entry.Application.ID}
 }

@@ -52,6 +52,32 @@ func TestSearchFindsPartOfNameHoweverItIsTyped(t *testing.T) {
 	requireOnlyMatch(t, application, "KARTI", "desy  kartika ", "Désy", "r.a. desy", "kartika s.pd")
 }
 
+func TestSearchFindsNameWithoutItsMiddlePart(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.NewApplicationInState(api.StateSubmitted, withFullName(server, "Dewi Lestari"))
+	application := server.NewApplicationInState(api.StateSubmitted, withFullName(server, "Dewi Ayu Santoso"))
+
+	requireOnlyMatch(t, application, "Dewi Santoso")
+}
+
+func TestSearchMatchesInitialAtStartOfNextWord(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.NewApplicationInState(api.StateSubmitted, withFullName(server, "Dewi Lestari"))
+	application := server.NewApplicationInState(api.StateSubmitted, withFullName(server, "Dewi Santoso"))
+
+	requireOnlyMatch(t, application, "Dewi S.")
+}
+
+func TestSearchForTwoLettersFindsNothing(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	application := server.NewApplicationInState(api.StateSubmitted, withFullName(server, "Dewi Santoso"))
+
+	require.Empty(t, searchApplications(application.Officer, "ew.").Items)
+}
+
 func TestEitherApostropheFindsBothSpellings(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

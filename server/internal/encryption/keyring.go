@@ -11,6 +11,8 @@ import (
 	"fmt"
 	"maps"
 	"slices"
+
+	jsonv2 "github.com/go-json-experiment/json"
 )
 
 // KeySize is the length of a master key in bytes.
@@ -98,7 +100,7 @@ func (k *Keyring) DecryptJSON(ciphertext []byte, target any) error {
 	if err != nil {
 		return err
 	}
-	return json.Unmarshal(plaintext, target)
+	return jsonv2.Unmarshal(plaintext, target)
 }
 
 // DeriveKey returns a stable 256-bit key that is independent for each purpose.

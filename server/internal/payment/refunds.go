@@ -112,8 +112,8 @@ func (s *Service) convertRefund(row refundRow, actor auth.Actor) (api.Refund, er
 	return api.Refund{
 		Payment:       application.ConvertPayment(row.Payment, actor, s.Clock.Now()),
 		Reference:     *row.Reference,
-		TypeCode:      row.Definition.Code,
-		TypeName:      row.Definition.Name,
+		TypeCode:      row.TypeCode,
+		TypeName:      row.TypeName,
 		ApplicantName: applicant.FullName,
 	}, nil
 }

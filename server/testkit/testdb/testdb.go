@@ -19,12 +19,16 @@ import (
 	"lontar/server/migrations"
 )
 
-const defaultDatabaseURL = "postgres:///postgres"
+const (
+	defaultDatabaseURL = "postgres:///postgres"
+	// Parallel tests must together stay below PostgreSQL's default limit of 100 connections.
+	poolSizeParameter = "&pool_max_conns=4"
+)
 
 // Open returns a pool on a new database that is dropped when the test passes.
 func Open(t testing.TB) *database.DB {
 	t.Helper()
-	db, err := database.Open(t.Context(), CreateDatabase(t))
+	db, err := database.Open(t.Context(), CreateDatabase(t)+poolSizeParameter)
 	require.NoError(t, err)
 	t.Cleanup(db.Pool.Close)
 	return db

@@ -1,7 +1,7 @@
 -- name: ListDeletionBlockers :many
 -- An application with both kinds of blocking payment reports refund_due.
 SELECT DISTINCT ON (applications.submitted_at, applications.id)
-    applications.id, applications.reference, applications.state, revisions.definition,
+    applications.id, applications.reference, applications.state, revisions.type_code, revisions.type_name,
     coalesce(payments.status, '')::text AS payment_status
 FROM applications
 JOIN document_type_revisions AS revisions

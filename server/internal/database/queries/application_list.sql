@@ -1,13 +1,10 @@
 -- name: ListApplicationsOfOwner :many
 SELECT
-    sqlc.embed(applications),
-    jsonb_build_object(
-        'code', revisions.definition -> 'code', 'name', revisions.definition -> 'name', 'fee', revisions.definition -> 'fee'
-    ) AS type_summary,
+    sqlc.embed(applications), revisions.type_code, revisions.type_name, revisions.type_fee,
     (
         SELECT count(*) FROM applications AS ahead
         WHERE applications.queue_segment = 'review'
-            AND ahead.queue_segment = 'review' AND NOT ahead.is_waiting_for_resident
+            AND ahead.queue_segment = 'review'
             AND (ahead.submitted_at, ahead.id) < (applications.submitted_at, applications.id)
     )::integer AS ahead_count
 FROM applications

@@ -13,7 +13,7 @@ SELECT
     (
         SELECT count(*) FROM applications AS ahead
         WHERE applications.queue_segment = 'review'
-            AND ahead.queue_segment = 'review' AND NOT ahead.is_waiting_for_resident
+            AND ahead.queue_segment = 'review'
             AND (ahead.submitted_at, ahead.id) < (applications.submitted_at, applications.id)
     )::integer AS ahead_count,
     (

@@ -1,7 +1,7 @@
 -- name: ListNotifications :many
 SELECT stage_events.id, stage_events.application_id, stage_events.to_state, stage_events.at,
     coalesce(approval.note, stage_events.note)::text AS note,
-    applications.reference, applications.fee, revisions.definition,
+    applications.reference, applications.fee, revisions.type_code, revisions.type_name,
     (stage_events.id <= users.last_read_event_id)::boolean AS is_read
 FROM (
     SELECT event_id FROM inbox_entries

@@ -1,5 +1,5 @@
 -- name: ListRefundsDue :many
-SELECT sqlc.embed(payments), applications.reference, applications.applicant_ciphertext, revisions.definition
+SELECT sqlc.embed(payments), applications.reference, applications.applicant_ciphertext, revisions.type_code, revisions.type_name
 FROM payments
 JOIN applications ON applications.id = payments.application_id
 JOIN document_type_revisions AS revisions
@@ -10,7 +10,7 @@ ORDER BY payments.paid_at, payments.id
 LIMIT @row_limit::integer;
 
 -- name: ListCompletedRefunds :many
-SELECT sqlc.embed(payments), applications.reference, applications.applicant_ciphertext, revisions.definition
+SELECT sqlc.embed(payments), applications.reference, applications.applicant_ciphertext, revisions.type_code, revisions.type_name
 FROM payments
 JOIN applications ON applications.id = payments.application_id
 JOIN document_type_revisions AS revisions
