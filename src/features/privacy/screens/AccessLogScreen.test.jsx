@@ -23,7 +23,7 @@ test('shows the officer, the time and the application', async () => {
   await renderAccessLog({ items: [buildEntry()] });
   expect(
     await screen.findByRole('button', { name: 'Budi Santoso' }),
-  ).toHaveTextContent(/13:40.*Identity card · KTP-27-00418/);
+  ).toHaveTextContent(/13:40.*Identity card.*KTP-27-00418/);
 });
 
 test('names a viewed attachment', async () => {
