@@ -77,3 +77,25 @@ test('a colleague sees who is reviewing until that officer leaves', async ({
   await getButton(page, 'Back').click();
   await expect(row).not.toContainText('Rina Wijaya is reviewing');
 });
+
+test('two presses approve an application and open the next one', async ({
+  page,
+}) => {
+  const resident = await createResident();
+  const application = await createApplicationInState(resident, 'Submitted');
+  // Guarantees a next application, whatever parallel tests have leased.
+  await createApplicationInState(resident, 'Submitted', { code: 'KK' });
+  await openApp(page, await createStaffMember());
+  await openReview(page, application);
+
+  await getButton(page, 'Approve').click();
+  await getButton(page, 'Approve for Rp25.000').click();
+
+  await expect(getButton(page, /^Copy Reference number/)).not.toContainText(
+    application.reference,
+  );
+  await expect(getButton(page, 'Approve')).toBeEnabled();
+  expect(await getApplication(resident, application.id)).toMatchObject({
+    state: 'AwaitingPayment',
+  });
+});
