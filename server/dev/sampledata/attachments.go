@@ -7,7 +7,6 @@ import (
 	"net/http"
 	"net/url"
 	"runtime"
-	"slices"
 
 	"golang.org/x/sync/errgroup"
 
@@ -28,7 +27,7 @@ func renderAttachments(runs []*scenarioRun) error {
 
 func (r *scenarioRun) renderEveryKind() (err error) {
 	r.contentsByKind = map[string][]byte{}
-	definitions := slices.Concat(r.documentType.RequiredAttachments, r.documentType.OptionalAttachments)
+	definitions := catalog.ListAttachments(r.documentType)
 	for _, definition := range catalog.SelectAttachments(definitions, r.reason) {
 		if r.contentsByKind[definition.Kind], err = r.renderKind(definition.Kind); err != nil {
 			return fmt.Errorf("render %s of %s: %w", definition.Kind, r.resident.fullName, err)

@@ -7,6 +7,7 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/catalog"
+	"lontar/server/internal/locale"
 )
 
 var courierNames = []string{"Kurir Sukamaju", "Kilat Nusantara"}
@@ -34,7 +35,7 @@ func reject(ctx context.Context, r *scenarioRun) error {
 
 func returnPhoto(ctx context.Context, r *scenarioRun) error {
 	definition := r.getLastRequiredAttachment()
-	label := strings.ToLower(catalog.Localize(definition.Label, api.LanguageEn))
+	label := strings.ToLower(locale.Localize(definition.Label, api.LanguageEn))
 	return r.returnItem(ctx, "attachment:"+definition.Kind, "The "+label+" is cut off at the bottom. Please photograph the whole page.")
 }
 

@@ -4,11 +4,11 @@ import (
 	"context"
 	"fmt"
 	"math"
-	"slices"
 	"strconv"
 
 	"lontar/server/api"
 	"lontar/server/internal/auth"
+	"lontar/server/internal/catalog"
 	"lontar/server/internal/database"
 	"lontar/server/internal/pagination"
 )
@@ -49,13 +49,8 @@ func convertAccessLogEntry(row database.ListAccessLogRow) api.AccessLogEntry {
 		OfficerName:   row.OfficerName,
 		At:            row.At,
 	}
-	if row.AttachmentKind == nil {
-		return entry
-	}
-	for _, attachment := range slices.Concat(row.Definition.RequiredAttachments, row.Definition.OptionalAttachments) {
-		if attachment.Kind == *row.AttachmentKind {
-			entry.AttachmentLabel = &attachment.Label
-		}
+	if row.AttachmentKind != nil {
+		entry.AttachmentLabel = catalog.FindAttachmentLabel(row.Definition, *row.AttachmentKind)
 	}
 	return entry
 }

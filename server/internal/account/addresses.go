@@ -11,8 +11,8 @@ import (
 	"lontar/server/api"
 	"lontar/server/internal/auth"
 	"lontar/server/internal/database"
+	"lontar/server/internal/normalize"
 	"lontar/server/internal/problem"
-	"lontar/server/internal/whitespace"
 )
 
 const maxAddressCount = 10
@@ -113,11 +113,11 @@ func (s *Service) convertAddress(row database.Address) (api.Address, error) {
 
 func normalizeAddress(input api.AddressInput) api.AddressInput {
 	return api.AddressInput{
-		Label:      whitespace.Collapse(input.Label),
-		Recipient:  whitespace.Collapse(input.Recipient),
-		Line:       whitespace.Collapse(input.Line),
-		Village:    whitespace.Collapse(input.Village),
-		District:   whitespace.Collapse(input.District),
+		Label:      normalize.CollapseWhitespace(input.Label),
+		Recipient:  normalize.CollapseWhitespace(input.Recipient),
+		Line:       normalize.CollapseWhitespace(input.Line),
+		Village:    normalize.CollapseWhitespace(input.Village),
+		District:   normalize.CollapseWhitespace(input.District),
 		PostalCode: input.PostalCode,
 	}
 }

@@ -9,8 +9,8 @@ import (
 	"lontar/server/api"
 	"lontar/server/internal/catalog"
 	"lontar/server/internal/identifier"
+	"lontar/server/internal/normalize"
 	"lontar/server/internal/problem"
-	"lontar/server/internal/whitespace"
 )
 
 // parseProfileInput applies the checks that validate tags cannot express, and normalizes input.
@@ -25,7 +25,7 @@ func (s *Service) parseProfileInput(ctx context.Context, input api.ProfileInput)
 		return api.Applicant{}, err
 	}
 	phone, isValidPhone := identifier.NormalizePhoneNumber(input.Phone)
-	fullName := whitespace.Collapse(input.FullName)
+	fullName := normalize.CollapseWhitespace(input.FullName)
 
 	fields := problem.Fields{}
 	if strings.ContainsFunc(fullName, unicode.IsControl) {
@@ -51,7 +51,7 @@ func (s *Service) parseProfileInput(ctx context.Context, input api.ProfileInput)
 		BirthDate:   input.BirthDate,
 		Village:     input.Village,
 		District:    input.District,
-		AddressLine: whitespace.Collapse(input.AddressLine),
+		AddressLine: normalize.CollapseWhitespace(input.AddressLine),
 		Phone:       phone,
 	}, nil
 }

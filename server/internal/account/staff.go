@@ -13,8 +13,8 @@ import (
 	"lontar/server/internal/auth"
 	"lontar/server/internal/database"
 	"lontar/server/internal/identifier"
+	"lontar/server/internal/normalize"
 	"lontar/server/internal/problem"
-	"lontar/server/internal/whitespace"
 )
 
 // ListStaff returns every officer and administrator, active or not, by name.
@@ -98,7 +98,7 @@ func (s *Service) upsertStaffMember(ctx context.Context, input api.StaffInput) (
 	if err != nil {
 		return api.StaffMember{}, err
 	}
-	fullName := whitespace.Collapse(input.FullName)
+	fullName := normalize.CollapseWhitespace(input.FullName)
 	if fullName == "" {
 		return api.StaffMember{}, problem.NewValidation(problem.Fields{"fullName": api.FieldErrorCodeRequired})
 	}

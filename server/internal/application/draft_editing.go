@@ -10,6 +10,7 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/auth"
+	"lontar/server/internal/catalog"
 	"lontar/server/internal/database"
 	"lontar/server/internal/problem"
 )
@@ -62,8 +63,7 @@ func LockForAttachmentChange(ctx context.Context, tx *database.Tx, ownerUID, app
 		return row, err
 	}
 	// The reason is not checked, because an upload can arrive before the patch that changes it.
-	attachments := slices.Concat(revision.Definition.RequiredAttachments, revision.Definition.OptionalAttachments)
-	if !slices.Contains(listKinds(attachments), kind) {
+	if !slices.Contains(listKinds(catalog.ListAttachments(revision.Definition)), kind) {
 		return row, problem.NewValidation(problem.Fields{"kind": api.FieldErrorCodeUnknownOption})
 	}
 	if row.State == api.StateReturned && !slices.Contains(row.ReturnedItems, attachmentItemPrefix+kind) {

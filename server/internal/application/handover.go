@@ -11,6 +11,7 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/auth"
+	"lontar/server/internal/normalize"
 	"lontar/server/internal/problem"
 )
 
@@ -29,7 +30,7 @@ func (s *Service) Collect(ctx context.Context, command Command, input api.Collec
 		if code, _ := parsePickupCode(input.PickupCode); code != *t.row.PickupCode {
 			return newUnknownPickupCodeError()
 		}
-		t.row.CollectedBy = convertEmptyToNil(trimOptionalText(input.CollectedBy))
+		t.row.CollectedBy = normalize.TrimOptional(input.CollectedBy)
 		return nil
 	})
 	// The state table refuses a second confirmation; the officer needs to know who made the first.

@@ -1,17 +1,16 @@
 package application
 
 import (
-	"slices"
+	"strings"
 
 	"lontar/server/api"
+	"lontar/server/internal/catalog"
 )
 
 // FindItemLabel returns the label of an attachment or field item, and nil for a profile item.
 func FindItemLabel(documentType api.DocumentType, item string) *api.LocalizedText {
-	for _, attachment := range slices.Concat(documentType.RequiredAttachments, documentType.OptionalAttachments) {
-		if item == attachmentItemPrefix+attachment.Kind {
-			return &attachment.Label
-		}
+	if kind, isAttachment := strings.CutPrefix(item, attachmentItemPrefix); isAttachment {
+		return catalog.FindAttachmentLabel(documentType, kind)
 	}
 	for _, field := range documentType.FormFields {
 		if item == fieldItemPrefix+field.Key {

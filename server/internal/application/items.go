@@ -42,8 +42,7 @@ func addDependentItems(items []string) []string {
 
 // listApplicableKinds returns the kinds of the required and optional attachments for reason.
 func listApplicableKinds(documentType api.DocumentType, reason api.Reason) []string {
-	attachments := slices.Concat(documentType.RequiredAttachments, documentType.OptionalAttachments)
-	return listKinds(catalog.SelectAttachments(attachments, reason))
+	return listKinds(catalog.SelectAttachments(catalog.ListAttachments(documentType), reason))
 }
 
 func listKinds(attachments []api.AttachmentDef) []string {

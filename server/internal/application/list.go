@@ -11,12 +11,10 @@ import (
 	"lontar/server/internal/auth"
 	"lontar/server/internal/catalog"
 	"lontar/server/internal/database"
+	"lontar/server/internal/normalize"
 	"lontar/server/internal/pagination"
 	"lontar/server/internal/problem"
 )
-
-// maxTime starts a list that is sorted newest first.
-var maxTime = time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)
 
 type listKey struct {
 	IsUnfinished bool
@@ -27,7 +25,7 @@ type listKey struct {
 // ListApplications returns the resident's applications: unfinished first, then newest first.
 func (s *Service) ListApplications(ctx context.Context, actor auth.Actor, params api.ListApplicationsParams) (api.ApplicationPage, error) {
 	var page api.ApplicationPage
-	request, err := pagination.ParseRequest(params.Cursor, params.Limit, listKey{IsUnfinished: true, CreatedAt: maxTime})
+	request, err := pagination.ParseRequest(params.Cursor, params.Limit, listKey{IsUnfinished: true, CreatedAt: pagination.MaxTime})
 	if err != nil {
 		return page, err
 	}
@@ -102,7 +100,7 @@ func (s *Service) convertSummary(entry database.ListApplicationsOfOwnerRow, acto
 		TypeCode:       entry.TypeCode,
 		TypeName:       entry.TypeName,
 		Reference:      row.Reference,
-		ChildName:      convertEmptyToNil(formData[catalog.FieldKeyChildName]),
+		ChildName:      normalize.ConvertEmptyToNil(formData[catalog.FieldKeyChildName]),
 		Reason:         row.Reason,
 		State:          row.State,
 		Version:        row.Version,

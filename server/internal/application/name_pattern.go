@@ -3,6 +3,8 @@ package application
 import (
 	"regexp"
 	"strings"
+
+	"lontar/server/internal/normalize"
 )
 
 var (
@@ -18,7 +20,7 @@ var (
 // Any text may stand between two long words. That finds a name whose middle part was not typed,
 // and omits the trigrams of word boundaries, which have the most index entries.
 func buildNamePattern(term string) (pattern string, isSearchable bool) {
-	name := normalizeName(term)
+	name := normalize.FoldName(term)
 	words := strings.Fields(name)
 	for index, word := range words {
 		separator := " "

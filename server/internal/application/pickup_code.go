@@ -3,6 +3,8 @@ package application
 import (
 	"crypto/rand"
 	"strings"
+
+	"lontar/server/internal/normalize"
 )
 
 // PickupQRPrefix precedes the pickup code in its QR code.
@@ -25,7 +27,7 @@ func generatePickupCode() string {
 
 // parsePickupCode accepts a QR payload, or a typed code in any letter case and spacing.
 func parsePickupCode(input string) (string, bool) {
-	code := strings.TrimPrefix(strings.ToUpper(removeSeparators(input)), PickupQRPrefix)
+	code := strings.TrimPrefix(strings.ToUpper(normalize.RemoveSeparators(input)), PickupQRPrefix)
 	isOutsideAlphabet := func(character rune) bool { return !strings.ContainsRune(pickupCodeAlphabet, character) }
 	if len(code) != pickupCodeLength || strings.ContainsFunc(code, isOutsideAlphabet) {
 		return "", false

@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"lontar/server/api"
+	"lontar/server/internal/normalize"
 )
 
 // otherDocumentAbbreviation ("dokumen") replaces the code OTHER, which means nothing to a resident.
@@ -37,7 +38,7 @@ func formatReference(prefix string, serial int) string {
 
 // parseReference accepts any letter case and separators, and a serial number without leading zeros.
 func parseReference(input string) (string, bool) {
-	match := referencePattern.FindStringSubmatch(strings.ToUpper(removeSeparators(input)))
+	match := referencePattern.FindStringSubmatch(strings.ToUpper(normalize.RemoveSeparators(input)))
 	if match == nil {
 		return "", false
 	}

@@ -18,7 +18,9 @@ func (s *Service) Approve(ctx context.Context, command Command, input api.Approv
 		if input.Fee != nil {
 			t.row.Fee = *input.Fee
 		}
-		t.note = trimOptionalText(input.Note)
+		if input.Note != nil {
+			t.note = strings.TrimSpace(*input.Note)
+		}
 
 		if t.row.Fee > 0 && !s.PaymentsEnabled {
 			return problem.New(api.ErrorCodePaymentsUnavailable, "fee is %d, but no payment gateway is configured", t.row.Fee)

@@ -10,6 +10,7 @@ import (
 	"lontar/server/api"
 	"lontar/server/internal/auth"
 	"lontar/server/internal/database"
+	"lontar/server/internal/normalize"
 	"lontar/server/internal/pagination"
 )
 
@@ -21,7 +22,7 @@ type searchKey struct {
 // Search returns the submitted applications that match a reference, a NIK or part of a name, newest first.
 func (s *Service) Search(ctx context.Context, actor auth.Actor, input api.SearchInput) (api.SearchPage, error) {
 	var page api.SearchPage
-	request, err := pagination.ParseRequest(input.Cursor, nil, searchKey{SubmittedAt: maxTime})
+	request, err := pagination.ParseRequest(input.Cursor, nil, searchKey{SubmittedAt: pagination.MaxTime})
 	if err != nil {
 		return page, err
 	}
@@ -48,7 +49,7 @@ func (s *Service) findMatches(ctx context.Context, term string, request paginati
 	}
 	if reference, isReference := parseReference(term); isReference {
 		params.Reference = &reference
-	} else if nik := removeSeparators(term); nikPattern.MatchString(nik) {
+	} else if nik := normalize.RemoveSeparators(term); nikPattern.MatchString(nik) {
 		params.NIKIndex = s.ComputeNIKIndex(nik)
 	} else {
 		return s.findNameMatches(ctx, term, request)

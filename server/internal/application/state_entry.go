@@ -7,6 +7,7 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/database"
+	"lontar/server/internal/normalize"
 )
 
 // notifiedStates are those in which the resident must act, and the outcomes that they wait for.
@@ -59,7 +60,7 @@ func (t *transition) insertStageEvent(ctx context.Context, previousState api.Sta
 		ToState:        t.row.State,
 		Note:           t.note,
 		ReturnedItems:  []string{},
-		IdempotencyKey: convertEmptyToNil(t.command.IdempotencyKey),
+		IdempotencyKey: normalize.ConvertEmptyToNil(t.command.IdempotencyKey),
 		At:             t.now,
 	}
 	if t.command.Actor != nil {

@@ -11,6 +11,7 @@ import (
 	"lontar/server/api"
 	"lontar/server/internal/auth"
 	"lontar/server/internal/database"
+	"lontar/server/internal/normalize"
 	"lontar/server/internal/problem"
 )
 
@@ -81,7 +82,7 @@ func (s *Service) performTransition(ctx context.Context, tx *database.Tx, comman
 
 	target := getStateRule(action).target
 	if target == "" {
-		t.row.IdempotencyKey = convertEmptyToNil(command.IdempotencyKey)
+		t.row.IdempotencyKey = normalize.ConvertEmptyToNil(command.IdempotencyKey)
 	}
 	for state := target; state != ""; state = getAutomaticTarget(t.row) {
 		if err := s.enterState(ctx, t, state); err != nil {

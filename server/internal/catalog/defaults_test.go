@@ -2,7 +2,6 @@ package catalog_test
 
 import (
 	"net/http"
-	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -112,7 +111,7 @@ func TestConcurrentInstallDefaultsStoresEachTypeOnce(t *testing.T) {
 
 func listTexts(documentType api.DocumentType) []*api.LocalizedText {
 	texts := []*api.LocalizedText{&documentType.Name, documentType.Instructions}
-	for _, attachment := range slices.Concat(documentType.RequiredAttachments, documentType.OptionalAttachments) {
+	for _, attachment := range catalog.ListAttachments(documentType) {
 		texts = append(texts, &attachment.Label, attachment.Hint)
 	}
 	for _, field := range documentType.FormFields {

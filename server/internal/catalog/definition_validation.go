@@ -5,6 +5,8 @@ import (
 	"slices"
 
 	"lontar/server/api"
+	"lontar/server/internal/locale"
+	"lontar/server/internal/normalize"
 	"lontar/server/internal/problem"
 )
 
@@ -109,7 +111,7 @@ func checkDuplicates(entries []listEntry, keyProperty string, fieldErrors proble
 
 func checkDistinctText(path string, text, otherText api.LocalizedText, fieldErrors problem.Fields) {
 	for _, language := range []api.Language{api.LanguageID, api.LanguageEn} {
-		if normalizeLabel(Localize(text, language)) == normalizeLabel(Localize(otherText, language)) {
+		if normalize.FoldName(locale.Localize(text, language)) == normalize.FoldName(locale.Localize(otherText, language)) {
 			fieldErrors[path+"."+string(language)] = api.FieldErrorCodeDuplicate
 			return
 		}

@@ -46,6 +46,21 @@ func SelectFields(documentType api.DocumentType, reason api.Reason) []api.FieldD
 	})
 }
 
+// ListAttachments returns the required attachments of documentType, followed by the optional ones.
+func ListAttachments(documentType api.DocumentType) []api.AttachmentDef {
+	return slices.Concat(documentType.RequiredAttachments, documentType.OptionalAttachments)
+}
+
+// FindAttachmentLabel returns nil when documentType has no attachment of kind.
+func FindAttachmentLabel(documentType api.DocumentType, kind string) *api.LocalizedText {
+	for _, attachment := range ListAttachments(documentType) {
+		if attachment.Kind == kind {
+			return &attachment.Label
+		}
+	}
+	return nil
+}
+
 // SelectAttachments returns the attachments that an application for reason has.
 func SelectAttachments(attachments []api.AttachmentDef, reason api.Reason) []api.AttachmentDef {
 	return slices.DeleteFunc(slices.Clone(attachments), func(attachment api.AttachmentDef) bool {

@@ -5,6 +5,7 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/catalog"
+	"lontar/server/internal/locale"
 	"lontar/server/testkit/apitest"
 )
 
@@ -64,7 +65,7 @@ func listDocumentTypes(client *apitest.Client) []api.DocumentType {
 
 func listTypeNames(documentTypes []api.DocumentType) (names []string) {
 	for _, documentType := range documentTypes {
-		names = append(names, catalog.Localize(documentType.Name, api.LanguageEn))
+		names = append(names, locale.Localize(documentType.Name, api.LanguageEn))
 	}
 	return names
 }

@@ -12,6 +12,7 @@ import (
 	"lontar/server/api"
 	"lontar/server/internal/auth"
 	"lontar/server/internal/database"
+	"lontar/server/internal/locale"
 )
 
 // PrivacyNoticeVersion is recorded with each consent. Change it whenever the app's notice changes.
@@ -76,8 +77,8 @@ func (s *Service) UpdateOffice(ctx context.Context, actor auth.Actor, input api.
 
 func newDefaultOfficeDetails() api.OfficeInput {
 	details := api.OfficeInput{
-		Name:     NewText("Dinas Kependudukan dan Pencatatan Sipil", "Population and Civil Registration Office"),
-		Regency:  NewText("Pemerintah Kabupaten", "Regency Government"),
+		Name:     locale.NewText("Dinas Kependudukan dan Pencatatan Sipil", "Population and Civil Registration Office"),
+		Regency:  locale.NewText("Pemerintah Kabupaten", "Regency Government"),
 		TimeZone: "Asia/Jakarta",
 		Holidays: []api.Holiday{},
 	}

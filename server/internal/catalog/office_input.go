@@ -8,6 +8,7 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/identifier"
+	"lontar/server/internal/normalize"
 	"lontar/server/internal/problem"
 )
 
@@ -18,8 +19,8 @@ func normalizeOfficeInput(input api.OfficeInput) (api.OfficeInput, error) {
 		Name:     trimText(input.Name),
 		Regency:  trimText(input.Regency),
 		Address:  strings.TrimSpace(input.Address),
-		Phone:    trimOptionalString(input.Phone),
-		Email:    trimOptionalString(input.Email),
+		Phone:    normalize.TrimOptional(input.Phone),
+		Email:    normalize.TrimOptional(input.Email),
 		TimeZone: input.TimeZone,
 		Holidays: []api.Holiday{},
 	}

@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"lontar/server/api"
+	"lontar/server/internal/locale"
 	"lontar/server/internal/problem"
 )
 
@@ -28,38 +29,38 @@ const (
 
 var protectedFieldsByCode = map[api.DocumentCode][]api.FieldDef{
 	api.DocumentCodeKTP: {{
-		Key: FieldKeyMaritalStatus, Label: NewText("Status perkawinan", "Marital status"),
+		Key: FieldKeyMaritalStatus, Label: locale.NewText("Status perkawinan", "Marital status"),
 		Type: api.FieldTypeSelect, Required: true,
 		Options: []api.FieldOption{
-			{Value: MaritalStatusSingle, Label: NewText("Belum kawin", "Single")},
-			{Value: MaritalStatusMarried, Label: NewText("Kawin", "Married")},
-			{Value: MaritalStatusDivorced, Label: NewText("Cerai hidup", "Divorced")},
-			{Value: MaritalStatusWidowed, Label: NewText("Cerai mati", "Widowed")},
+			{Value: MaritalStatusSingle, Label: locale.NewText("Belum kawin", "Single")},
+			{Value: MaritalStatusMarried, Label: locale.NewText("Kawin", "Married")},
+			{Value: MaritalStatusDivorced, Label: locale.NewText("Cerai hidup", "Divorced")},
+			{Value: MaritalStatusWidowed, Label: locale.NewText("Cerai mati", "Widowed")},
 		},
 	}},
 	api.DocumentCodeKIA: {{
-		Key: FieldKeyChildName, Label: NewText("Nama anak", "Child’s name"),
+		Key: FieldKeyChildName, Label: locale.NewText("Nama anak", "Child’s name"),
 		Type: api.FieldTypeText, Required: true,
 	}, {
-		Key: FieldKeyBirthCertificateNumber, Label: NewText("Nomor akta kelahiran", "Birth certificate number"),
+		Key: FieldKeyBirthCertificateNumber, Label: locale.NewText("Nomor akta kelahiran", "Birth certificate number"),
 		Type: api.FieldTypeText, Required: true,
 	}, {
-		Key: FieldKeyChildBirthDate, Label: NewText("Tanggal lahir anak", "Child’s date of birth"),
+		Key: FieldKeyChildBirthDate, Label: locale.NewText("Tanggal lahir anak", "Child’s date of birth"),
 		Type: api.FieldTypeDate, Required: true,
 	}},
 }
 
 var amendmentFields = []api.FieldDef{{
-	Key: FieldKeyAmendedField, Label: NewText("Data yang diubah", "Detail to change"),
+	Key: FieldKeyAmendedField, Label: locale.NewText("Data yang diubah", "Detail to change"),
 	Type: api.FieldTypeSelect, Required: true, Reasons: []api.Reason{api.ReasonAmendment},
 	Options: []api.FieldOption{
-		{Value: "fullName", Label: NewText("Nama", "Name")},
-		{Value: "birthDate", Label: NewText("Tanggal lahir", "Date of birth")},
-		{Value: "address", Label: NewText("Alamat", "Address")},
-		{Value: "other", Label: NewText("Data lainnya", "Another detail")},
+		{Value: "fullName", Label: locale.NewText("Nama", "Name")},
+		{Value: "birthDate", Label: locale.NewText("Tanggal lahir", "Date of birth")},
+		{Value: "address", Label: locale.NewText("Alamat", "Address")},
+		{Value: "other", Label: locale.NewText("Data lainnya", "Another detail")},
 	},
 }, {
-	Key: FieldKeyNewValue, Label: NewText("Data yang baru", "New value"),
+	Key: FieldKeyNewValue, Label: locale.NewText("Data yang baru", "New value"),
 	Type: api.FieldTypeText, Required: true, Reasons: []api.Reason{api.ReasonAmendment},
 }}
 

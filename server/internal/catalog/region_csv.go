@@ -12,7 +12,7 @@ import (
 	"golang.org/x/text/transform"
 	"golang.org/x/text/unicode/norm"
 
-	"lontar/server/internal/whitespace"
+	"lontar/server/internal/normalize"
 )
 
 const (
@@ -80,7 +80,7 @@ func readRecords(text string, delimiter rune) ([]csvRecord, error) {
 			return nil, err
 		}
 		for index, cell := range cells {
-			cells[index] = whitespace.Collapse(cell)
+			cells[index] = normalize.CollapseWhitespace(cell)
 		}
 		if strings.Join(cells, "") != "" {
 			lineNumber, _ := reader.FieldPos(0)

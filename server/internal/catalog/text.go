@@ -4,19 +4,12 @@ import (
 	"strings"
 
 	"lontar/server/api"
+	"lontar/server/internal/normalize"
 )
-
-// Localize returns text in language, or in Indonesian when it has no such translation.
-func Localize(text api.LocalizedText, language api.Language) string {
-	if language == api.LanguageEn && text.En != nil {
-		return *text.En
-	}
-	return text.ID
-}
 
 // trimText removes surrounding white space, and a translation that is blank.
 func trimText(text api.LocalizedText) api.LocalizedText {
-	return api.LocalizedText{ID: strings.TrimSpace(text.ID), En: trimOptionalString(text.En)}
+	return api.LocalizedText{ID: strings.TrimSpace(text.ID), En: normalize.TrimOptional(text.En)}
 }
 
 func trimOptionalText(text *api.LocalizedText) *api.LocalizedText {
@@ -24,17 +17,4 @@ func trimOptionalText(text *api.LocalizedText) *api.LocalizedText {
 		return nil
 	}
 	return new(trimText(*text))
-}
-
-// trimOptionalString returns nil for a blank value.
-func trimOptionalString(value *string) *string {
-	if value == nil || strings.TrimSpace(*value) == "" {
-		return nil
-	}
-	return new(strings.TrimSpace(*value))
-}
-
-// NewText returns a text that has both languages.
-func NewText(indonesian, english string) api.LocalizedText {
-	return api.LocalizedText{ID: indonesian, En: &english}
 }

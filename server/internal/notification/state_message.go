@@ -17,7 +17,7 @@ func composeStateMessage(event database.GetNotificationEventRow, office catalog.
 	placeholders := strings.NewReplacer(
 		"{reference}", *event.Reference,
 		"{fee}", locale.FormatRupiah(event.Fee),
-		"{typeName}", catalog.Localize(event.Definition.Name, event.Language),
+		"{typeName}", locale.Localize(event.Definition.Name, event.Language),
 	)
 	subject = placeholders.Replace(stateTemplate.headline)
 	summary := subject + ". " + placeholders.Replace(stateTemplate.instruction)
@@ -35,7 +35,7 @@ func composeStateMessage(event database.GetNotificationEventRow, office catalog.
 }
 
 func formatSignature(office catalog.Office, language api.Language) string {
-	lines := []string{catalog.Localize(office.Name, language), catalog.Localize(office.Regency, language)}
+	lines := []string{locale.Localize(office.Name, language), locale.Localize(office.Regency, language)}
 	for _, contact := range []*string{&office.Address, office.Phone, office.Email} {
 		if contact != nil && *contact != "" {
 			lines = append(lines, *contact)

@@ -5,6 +5,7 @@ import (
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
+	"time"
 
 	"lontar/server/api"
 	"lontar/server/internal/problem"
@@ -14,6 +15,9 @@ const (
 	defaultLimit = 20
 	maxLimit     = 100
 )
+
+// MaxTime is the initial key of a list that is sorted newest first.
+var MaxTime = time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)
 
 // Request selects one page. Key is the sort key of the list.
 type Request[Key any] struct {

@@ -24,8 +24,6 @@ type refundKey struct {
 	ID   uuid.UUID
 }
 
-var maxRefundKey = refundKey{Time: time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)}
-
 type refundRow = database.ListRefundsDueRow
 
 // MarkRefunded records that the office returned the money of a refund_due Payment.
@@ -58,7 +56,7 @@ func (s *Service) MarkRefunded(ctx context.Context, actor auth.Actor, paymentID 
 func (s *Service) ListRefunds(ctx context.Context, actor auth.Actor, params api.ListRefundsParams) (api.RefundPage, error) {
 	initialKey, listRows := refundKey{}, s.DB.ListRefundsDue
 	if params.Refunded != nil && *params.Refunded {
-		initialKey, listRows = maxRefundKey, s.listCompletedRefunds
+		initialKey, listRows = refundKey{Time: pagination.MaxTime}, s.listCompletedRefunds
 	}
 	request, err := pagination.ParseRequest(params.Cursor, params.Limit, initialKey)
 	if err != nil {

@@ -63,7 +63,7 @@ func (d document) drawFooters(now time.Time) {
 }
 
 func (d document) localizeText(text api.LocalizedText) string {
-	return catalog.Localize(text, d.language)
+	return locale.Localize(text, d.language)
 }
 
 func (d document) formatTime(timestamp time.Time) string {

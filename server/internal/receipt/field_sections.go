@@ -8,7 +8,6 @@ import (
 	"lontar/server/api"
 	"lontar/server/internal/catalog"
 	"lontar/server/internal/locale"
-	"lontar/server/internal/wording"
 )
 
 func (d document) drawApplicationSection() {
@@ -21,7 +20,7 @@ func (d document) drawApplicationSection() {
 		},
 		[]field{
 			{d.labels.documentType, d.localizeText(d.application.DocumentType.Name)},
-			{d.labels.reason, d.localizeText(wording.ReasonNames[d.application.Reason])},
+			{d.labels.reason, d.localizeText(locale.ReasonNames[d.application.Reason])},
 			{d.labels.submittedAt, d.formatTime(*d.application.SubmittedAt)},
 		},
 		[]field{
@@ -57,7 +56,7 @@ func (d document) drawOfficeSection() {
 func (d document) listAttachmentLabels() []string {
 	documentType := d.application.DocumentType
 	var attachmentLabels []string
-	for _, definition := range slices.Concat(documentType.RequiredAttachments, documentType.OptionalAttachments) {
+	for _, definition := range catalog.ListAttachments(documentType) {
 		isUploaded := slices.ContainsFunc(d.application.Attachments, func(attachment api.Attachment) bool {
 			return attachment.Kind == definition.Kind && attachment.Status == api.AttachmentStatusUploaded
 		})

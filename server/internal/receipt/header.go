@@ -4,7 +4,7 @@ import (
 	"strings"
 
 	"lontar/server/api"
-	"lontar/server/internal/wording"
+	"lontar/server/internal/locale"
 )
 
 const (
@@ -36,7 +36,7 @@ func (d document) drawHeader() {
 	titleEndX := d.drawText(d.labels.title+" ", styleTitle, margin, titleTop)
 	d.drawText(d.labels.titleAccent, styleTitleAccent, titleEndX, titleTop)
 	referenceEndX := d.drawText(*d.application.Reference, styleReference, margin, referenceTop)
-	d.drawChip(d.localizeText(wording.StateNames[d.application.State]), getStateTone(d.application.State), referenceEndX+12, referenceTop)
+	d.drawChip(d.localizeText(locale.StateNames[d.application.State]), getStateTone(d.application.State), referenceEndX+12, referenceTop)
 
 	d.y = bottom + headerRuleHeight + rowGap
 }

@@ -6,8 +6,8 @@ import (
 	"github.com/google/uuid"
 
 	"lontar/server/internal/database"
+	"lontar/server/internal/locale"
 	"lontar/server/internal/spreadsheet"
-	"lontar/server/internal/wording"
 )
 
 type revisionKey struct {
@@ -83,13 +83,13 @@ func (e *exporter) listApplicationValues(row database.ListApplicationsForExportR
 		}
 	}
 	if row.Fulfilment != nil {
-		fulfilmentName = e.localizeText(wording.FulfilmentNames[*row.Fulfilment])
+		fulfilmentName = e.localizeText(locale.FulfilmentNames[*row.Fulfilment])
 	}
 	return []any{
 		row.Reference,
 		typeName,
-		e.localizeText(wording.ReasonNames[row.Reason]),
-		e.localizeText(wording.StateNames[row.State]),
+		e.localizeText(locale.ReasonNames[row.Reason]),
+		e.localizeText(locale.StateNames[row.State]),
 		row.SubmittedAt,
 		row.ReadyAt,
 		daysToReady,

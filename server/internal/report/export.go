@@ -10,6 +10,7 @@ import (
 	"lontar/server/internal/auth"
 	"lontar/server/internal/catalog"
 	"lontar/server/internal/database"
+	"lontar/server/internal/locale"
 	"lontar/server/internal/spreadsheet"
 )
 
@@ -83,9 +84,9 @@ func (e *exporter) buildFile(ctx context.Context, report api.OfficeReport) (*byt
 }
 
 func (e *exporter) localizeText(text api.LocalizedText) string {
-	return catalog.Localize(text, e.language)
+	return locale.Localize(text, e.language)
 }
 
 func (e *exporter) selectText(indonesian, english string) string {
-	return e.localizeText(catalog.NewText(indonesian, english))
+	return e.localizeText(locale.NewText(indonesian, english))
 }

@@ -6,11 +6,11 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"lontar/server/api"
-	"lontar/server/internal/catalog"
+	"lontar/server/internal/locale"
 	"lontar/server/testkit/apitest"
 )
 
-var familyCardLabel = catalog.NewText("Kartu Keluarga", "Family card")
+var familyCardLabel = locale.NewText("Kartu Keluarga", "Family card")
 
 func TestReceivedCountsEachSubmittedApplicationOnce(t *testing.T) {
 	t.Parallel()
@@ -69,7 +69,7 @@ func TestReturnedItemsAreListedMostFrequentFirst(t *testing.T) {
 	assert.Equal(t, []api.ReturnedItemCount{
 		{Item: "profile:nik", Count: 3},
 		{Item: "attachment:familyCard", Label: &familyCardLabel, Count: 2},
-		{Item: "field:occupation", Label: new(catalog.NewText("Pekerjaan", "Occupation")), Count: 1},
+		{Item: "field:occupation", Label: new(locale.NewText("Pekerjaan", "Occupation")), Count: 1},
 	}, getReport(server, api.ReportPeriodWeek).MostReturnedItems)
 }
 

@@ -5,8 +5,8 @@ import (
 
 	"lontar/server/internal/application"
 	"lontar/server/internal/database"
+	"lontar/server/internal/locale"
 	"lontar/server/internal/spreadsheet"
-	"lontar/server/internal/wording"
 )
 
 // writePayments lists the payments of the period, oldest first. Its paid rows sum to the summary's total.
@@ -51,7 +51,7 @@ func (e *exporter) listPaymentValues(row database.ListPaymentsForExportRow) []an
 		row.Reference,
 		payment.ProviderRef,
 		payment.Amount,
-		e.localizeText(wording.PaymentStatusNames[payment.Status]),
+		e.localizeText(locale.PaymentStatusNames[payment.Status]),
 		payment.CreatedAt,
 		payment.PaidAt,
 		payment.RefundedAt,

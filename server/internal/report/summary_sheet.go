@@ -5,8 +5,8 @@ import (
 	"strings"
 
 	"lontar/server/api"
+	"lontar/server/internal/locale"
 	"lontar/server/internal/spreadsheet"
-	"lontar/server/internal/wording"
 )
 
 func (e *exporter) buildSummary(report api.OfficeReport) spreadsheet.Summary {
@@ -46,7 +46,7 @@ func (e *exporter) buildBacklogSection(backlog []api.StateCount) spreadsheet.Sec
 		Headings: []string{e.selectText("Permohonan dalam proses saat ini", "Applications open now"), e.selectText("Jumlah", "Count")},
 	}
 	for _, entry := range backlog {
-		section.Rows = append(section.Rows, newLabelledRow(e.localizeText(wording.StateNames[entry.State]), entry.Count, spreadsheet.FormatInteger))
+		section.Rows = append(section.Rows, newLabelledRow(e.localizeText(locale.StateNames[entry.State]), entry.Count, spreadsheet.FormatInteger))
 	}
 	return section
 }
@@ -86,7 +86,7 @@ func getItemLabel(item api.ReturnedItemCount) api.LocalizedText {
 		return *item.Label
 	}
 	_, profileKey, _ := strings.Cut(item.Item, ":")
-	return wording.ProfileFieldNames[profileKey]
+	return locale.ProfileFieldNames[profileKey]
 }
 
 func newLabelledRow(label string, value any, format spreadsheet.Format) []spreadsheet.Cell {

@@ -1,4 +1,4 @@
-package wording_test
+package locale_test
 
 import (
 	"maps"
@@ -9,7 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lontar/server/api"
-	"lontar/server/internal/wording"
+	"lontar/server/internal/locale"
 )
 
 func TestEveryEnumValueHasAName(t *testing.T) {
@@ -18,10 +18,10 @@ func TestEveryEnumValueHasAName(t *testing.T) {
 	require.NoError(t, err)
 
 	for schemaName, namedValues := range map[string][]string{
-		"State":         listKeys(wording.StateNames),
-		"Reason":        listKeys(wording.ReasonNames),
-		"Fulfilment":    listKeys(wording.FulfilmentNames),
-		"PaymentStatus": listKeys(wording.PaymentStatusNames),
+		"State":         listKeys(locale.StateNames),
+		"Reason":        listKeys(locale.ReasonNames),
+		"Fulfilment":    listKeys(locale.FulfilmentNames),
+		"PaymentStatus": listKeys(locale.PaymentStatusNames),
 	} {
 		assert.ElementsMatch(t, spec.Components.Schemas[schemaName].Value.Enum, namedValues, schemaName)
 	}
@@ -34,7 +34,7 @@ func TestEveryProfileFieldHasAName(t *testing.T) {
 
 	expectedKeys := slices.Collect(maps.Keys(spec.Components.Schemas["Applicant"].Value.Properties))
 
-	assert.ElementsMatch(t, expectedKeys, listKeys(wording.ProfileFieldNames))
+	assert.ElementsMatch(t, expectedKeys, listKeys(locale.ProfileFieldNames))
 }
 
 func listKeys[Key ~string](names map[Key]api.LocalizedText) (keys []string) {

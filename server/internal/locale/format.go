@@ -1,4 +1,3 @@
-// Package locale formats amounts, dates and opening hours for the text that residents read.
 package locale
 
 import (
