@@ -31,6 +31,9 @@ captureInEachVariant('office report', async ({ page, capture, t, isSmall }) => {
     await capture(`report/${period}`);
   }
 
+  await page.getByTestId('bar-plot').click();
+  await capture('report/selected-bucket');
+
   await getButton(page, t('report.chart.showTable')).click();
   await capture('report/table');
 

@@ -14,7 +14,7 @@ const STARTUP_TIMEOUT_MS = 60_000;
 
 const runProgram = promisify(execFile);
 
-// Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
+// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
 async function provideEmptyServer({}, runTest) {
   const directory = await mkdtemp(join(tmpdir(), 'lontar-e2e-'));
   await runProgram('go', ['build', '-o', directory, './dev', './cmd/lontar'], {

@@ -105,3 +105,13 @@ test('disables Save offline', async () => {
   await setOnline(false);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
+
+test('returns to the unchanged list after Discard', async () => {
+  await renderTypeEditor();
+  await fillInput('Fee', '10000');
+  await pressButton('Back');
+  await pressButton('Discard');
+  expect(
+    await screen.findByRole('button', { name: /Rp25\.000/ }),
+  ).toBeOnTheScreen();
+});

@@ -25,7 +25,7 @@ test('labels the middle day of each five in the 30-day period', () => {
     startDate: `2027-01-1${index}`,
   }));
   expect(listAxisLabels({ period: 'month', buckets })).toEqual([
-    '12 Jan',
-    '17 Jan',
+    '12/1',
+    '17/1',
   ]);
 });
