@@ -6,6 +6,9 @@ import {
   randomUUID,
 } from 'expo-crypto';
 
+// A ciphertext starts with its 12-byte IV, which is 16 base64 characters without padding.
+const ENCODED_IV_LENGTH = 16;
+
 /** UUIDs and AES-256-GCM. Keys and ciphertexts are base64. */
 export const crypto = {
   generateId: () => randomUUID(),
@@ -26,10 +29,15 @@ export const crypto = {
 
   async decryptText(ciphertext, encodedKey) {
     const key = await AESEncryptionKey.import(encodedKey, 'base64');
-    const bytes = await aesDecryptAsync(
-      AESSealedData.fromCombined(ciphertext),
-      key,
+    // On Android, fromCombined throws on a base64 string.
+    const sealedData = AESSealedData.fromParts(
+      ciphertext.slice(0, ENCODED_IV_LENGTH),
+      ciphertext.slice(ENCODED_IV_LENGTH),
     );
-    return new TextDecoder().decode(bytes);
+    const bytes = await aesDecryptAsync(sealedData, key);
+    // Older Android versions return a buffer with `tagSize` zero bytes after the plaintext.
+    const { combinedSize, ivSize, tagSize } = sealedData;
+    const plaintextSize = combinedSize - ivSize - tagSize;
+    return new TextDecoder().decode(bytes.subarray(0, plaintextSize));
   },
 };
