@@ -9,6 +9,7 @@ import {
 import { ActivationGroups } from '../components/ActivationGroups';
 import { DividedCard } from '../components/DividedCard';
 import { StaffRow } from '../components/StaffRow';
+import { StaffSkeleton } from '../components/StaffSkeleton';
 import { useStaff } from '../hooks/useStaff';
 
 export function StaffScreen({ navigation }) {
@@ -42,7 +43,7 @@ export function StaffScreen({ navigation }) {
       footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<StaffSkeleton />}>
         {staff => (
           <>
             <ActivationGroups items={staff} renderGroup={renderGroup} />
