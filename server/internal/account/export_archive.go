@@ -2,6 +2,7 @@ package account
 
 import (
 	"archive/zip"
+	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -46,7 +47,7 @@ func (s *Service) writeRecords(archive *zip.Writer, export Export) error {
 		if err != nil {
 			return fmt.Errorf("encode %s: %w", document.fileName, err)
 		}
-		if err := s.writeEntry(archive, document.fileName, content); err != nil {
+		if err := s.writeEntry(archive, document.fileName, bytes.NewReader(content)); err != nil {
 			return err
 		}
 	}
@@ -62,26 +63,31 @@ func (s *Service) writeAttachments(ctx context.Context, archive *zip.Writer, own
 		if attachment.Status != api.AttachmentStatusUploaded {
 			continue
 		}
-		file, err := s.Attachments.ReadAttachment(ctx, owner, attachment.ID)
-		if err != nil {
-			return err
-		}
-		entryName := path.Join("attachments", directoryName, attachment.Kind+extensionByMediaType[file.Mime])
-		if err := s.writeEntry(archive, entryName, file.Content); err != nil {
+		if err := s.writeAttachment(ctx, archive, owner, attachment, directoryName); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
+func (s *Service) writeAttachment(ctx context.Context, archive *zip.Writer, owner auth.Actor, attachment api.Attachment, directoryName string) error {
+	download, err := s.Attachments.OpenAttachment(ctx, owner, attachment.ID)
+	if err != nil {
+		return err
+	}
+	defer download.Close()
+	entryName := path.Join("attachments", directoryName, attachment.Kind+extensionByMediaType[download.Mime])
+	return s.writeEntry(archive, entryName, download)
+}
+
 // writeEntry also deflates images, because a streaming ZIP reader cannot find the end of an
 // uncompressed entry whose size follows its data.
-func (s *Service) writeEntry(archive *zip.Writer, name string, content []byte) error {
+func (s *Service) writeEntry(archive *zip.Writer, name string, content io.Reader) error {
 	entry, err := archive.CreateHeader(&zip.FileHeader{Name: name, Method: zip.Deflate, Modified: s.Clock.Now()})
 	if err != nil {
 		return fmt.Errorf("create ZIP entry %s: %w", name, err)
 	}
-	if _, err := entry.Write(content); err != nil {
+	if _, err := io.Copy(entry, content); err != nil {
 		return fmt.Errorf("write ZIP entry %s: %w", name, err)
 	}
 	return nil

@@ -19,7 +19,7 @@ const blobStoreTimeout = time.Minute
 // stageBlob encrypts file and stores it under a new key, so concurrent transfers to one URL cannot
 // overwrite each other. It first records the key in a detached row whose ID is the key. Unless
 // unstageBlob commits, that row makes DeleteUnusedAttachments erase the blob, even after a crash.
-func (s *Service) stageBlob(ctx context.Context, file File) (storageKey uuid.UUID, err error) {
+func (s *Service) stageBlob(ctx context.Context, file receivedFile) (storageKey uuid.UUID, err error) {
 	storageKey = uuid.New()
 	err = s.DB.InsertUpload(ctx, database.InsertUploadParams{ID: storageKey, StorageKey: &storageKey, CreatedAt: s.Clock.Now()})
 	if err != nil {
@@ -28,7 +28,7 @@ func (s *Service) stageBlob(ctx context.Context, file File) (storageKey uuid.UUI
 
 	ctx, cancel := context.WithTimeout(ctx, blobStoreTimeout)
 	defer cancel()
-	if err := s.Blobs.Put(ctx, storageKey, s.Keyring.Encrypt(file.Content)); err != nil {
+	if err := s.Blobs.Put(ctx, storageKey, s.Keyring.Encrypt(file.content)); err != nil {
 		return uuid.Nil, s.convertBlobStoreError(ctx, err)
 	}
 	return storageKey, nil

@@ -1,6 +1,7 @@
 package attachment
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
@@ -15,45 +16,52 @@ import (
 	"lontar/server/internal/problem"
 )
 
+// Download is the plaintext of an attachment. It counts against the memory budget until Close.
+type Download struct {
+	*bytes.Reader
+	Mime   string
+	memory *reservation
+}
+
+// Close releases the download's memory reservation.
+func (d *Download) Close() error {
+	d.memory.release()
+	return nil
+}
+
 // GetAttachmentURL returns a signed download URL. A staff read is logged.
 func (s *Service) GetAttachmentURL(ctx context.Context, actor auth.Actor, attachmentID uuid.UUID) (api.SignedURL, error) {
-	if _, err := s.authorizeRead(ctx, actor, attachmentID); err != nil {
+	if err := s.authorizeRead(ctx, actor, attachmentID); err != nil {
 		return api.SignedURL{}, err
 	}
 	return s.signURL(http.MethodGet, attachmentID), nil
 }
 
-// DownloadAttachment returns the file of a signed request.
-func (s *Service) DownloadAttachment(ctx context.Context, request SignedRequest) (File, error) {
+// OpenSignedAttachment opens the file of a signed request.
+func (s *Service) OpenSignedAttachment(ctx context.Context, request SignedRequest) (*Download, error) {
 	if err := s.verifyRequest(http.MethodGet, request); err != nil {
-		return File{}, err
+		return nil, err
 	}
-	// Only an uploaded attachment gets a download URL, but it may have been detached since.
-	row, err := s.DB.GetAttachmentWithOwner(ctx, request.AttachmentID)
-	if err != nil {
-		return File{}, convertLoadError(err, request.AttachmentID)
-	}
-	return s.loadFile(ctx, row.Attachment)
+	return s.openDownload(ctx, request.AttachmentID)
 }
 
-// ReadAttachment returns the file of an uploaded attachment. A staff read is logged.
-func (s *Service) ReadAttachment(ctx context.Context, actor auth.Actor, attachmentID uuid.UUID) (File, error) {
-	row, err := s.authorizeRead(ctx, actor, attachmentID)
-	if err != nil {
-		return File{}, err
+// OpenAttachment opens the file of an uploaded attachment. A staff read is logged.
+func (s *Service) OpenAttachment(ctx context.Context, actor auth.Actor, attachmentID uuid.UUID) (*Download, error) {
+	if err := s.authorizeRead(ctx, actor, attachmentID); err != nil {
+		return nil, err
 	}
-	return s.loadFile(ctx, row)
+	return s.openDownload(ctx, attachmentID)
 }
 
-func (s *Service) authorizeRead(ctx context.Context, actor auth.Actor, attachmentID uuid.UUID) (database.Attachment, error) {
+func (s *Service) authorizeRead(ctx context.Context, actor auth.Actor, attachmentID uuid.UUID) error {
 	row, err := s.getVisibleAttachment(ctx, actor, attachmentID)
 	if err != nil {
-		return row, err
+		return err
 	}
 	if row.Status != api.AttachmentStatusUploaded {
-		return row, problem.NewNotFound("attachment")
+		return problem.NewNotFound("attachment")
 	}
-	return row, s.Applications.LogStaffRead(ctx, actor, *row.ApplicationID, &row.Kind)
+	return s.Applications.LogStaffRead(ctx, actor, *row.ApplicationID, &row.Kind)
 }
 
 // getVisibleAttachment returns a resident's own attachment or, for staff, one that is not in a draft.
@@ -69,12 +77,22 @@ func (s *Service) getVisibleAttachment(ctx context.Context, actor auth.Actor, at
 	return row, nil
 }
 
-func (s *Service) loadFile(ctx context.Context, row database.Attachment) (File, error) {
-	content, err := s.readBlob(ctx, *row.StorageKey)
+// openDownload requires an attachment that was uploaded. It may have been detached since.
+func (s *Service) openDownload(ctx context.Context, attachmentID uuid.UUID) (*Download, error) {
+	row, err := s.DB.GetAttachmentWithOwner(ctx, attachmentID)
 	if err != nil {
-		return File{}, fmt.Errorf("read attachment %s: %w", row.ID, err)
+		return nil, convertLoadError(err, attachmentID)
 	}
-	return File{Mime: row.Mime, Content: content}, nil
+	memory := s.memory.newReservation(row.OwnerUID)
+	if err := memory.addBytes(row.Attachment.SizeBytes); err != nil {
+		return nil, err
+	}
+	content, err := s.readBlob(ctx, *row.Attachment.StorageKey)
+	if err != nil {
+		memory.release()
+		return nil, fmt.Errorf("read attachment %s: %w", attachmentID, err)
+	}
+	return &Download{Reader: bytes.NewReader(content), Mime: row.Attachment.Mime, memory: memory}, nil
 }
 
 func convertLoadError(err error, attachmentID uuid.UUID) error {

@@ -1,6 +1,7 @@
 package attachment_test
 
 import (
+	"io"
 	"net/http"
 	"testing"
 	"time"
@@ -100,22 +101,24 @@ func TestOwnerReadIsNotLogged(t *testing.T) {
 	require.Empty(t, listAccessLog(slot.Resident))
 }
 
-func TestReadAttachmentReturnsPlaintextToOwner(t *testing.T) {
+func TestOpenAttachmentReturnsPlaintextToOwner(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
 	uploaded := slot.uploadFile(apitest.NewJPEG("photo"))
 
-	file, err := slot.server.Attachments.ReadAttachment(t.Context(), slot.Resident.Actor, uploaded.ID)
+	download, err := slot.server.Attachments.OpenAttachment(t.Context(), slot.Resident.Actor, uploaded.ID)
 
 	require.NoError(t, err)
-	require.Equal(t, apitest.NewJPEG("photo"), file.Content)
+	content, err := io.ReadAll(download)
+	require.NoError(t, err)
+	require.Equal(t, apitest.NewJPEG("photo"), content)
 }
 
-func TestReadAttachmentRefusesOtherResident(t *testing.T) {
+func TestOpenAttachmentRefusesOtherResident(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateSubmitted)
 
-	_, err := slot.server.Attachments.ReadAttachment(t.Context(), slot.server.NewResident().Actor, slot.Attachments[0].ID)
+	_, err := slot.server.Attachments.OpenAttachment(t.Context(), slot.server.NewResident().Actor, slot.Attachments[0].ID)
 
 	require.True(t, problem.HasCode(err, api.ErrorCodeNotFound), "error: %v", err)
 }

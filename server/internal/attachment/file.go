@@ -1,6 +1,7 @@
 package attachment
 
 import (
+	"errors"
 	"io"
 	"mime"
 	"net/http"
@@ -18,24 +19,27 @@ const (
 
 var allowedMediaTypes = []string{"image/jpeg", "image/png", "application/pdf"}
 
-// File is the plaintext of an attachment.
-type File struct {
-	// Mime is detected from Content, never taken from the client.
-	Mime    string
-	Content []byte
+// receivedFile is the validated body of an upload.
+type receivedFile struct {
+	// mediaType is detected from content, never taken from the client.
+	mediaType string
+	content   []byte
 }
 
 // readFile reads at most one byte more than maxFileBytes from body, and validates the result.
-func readFile(body io.Reader) (File, error) {
-	content, err := io.ReadAll(io.LimitReader(body, maxFileBytes+1))
+func readFile(body io.Reader, memory *reservation) (receivedFile, error) {
+	content, err := io.ReadAll(io.TeeReader(io.LimitReader(body, maxFileBytes+1), memory))
+	if _, isRefusal := errors.AsType[*problem.Error](err); isRefusal {
+		return receivedFile{}, err
+	}
 	if err != nil {
-		return File{}, problem.New(api.ErrorCodeBadRequest, "request body was interrupted after %d bytes", len(content))
+		return receivedFile{}, problem.New(api.ErrorCodeBadRequest, "request body was interrupted after %d bytes", len(content))
 	}
 	mediaType, err := validateFile(http.DetectContentType(content), len(content))
 	if err != nil {
-		return File{}, err
+		return receivedFile{}, err
 	}
-	return File{Mime: mediaType, Content: content}, nil
+	return receivedFile{mediaType: mediaType, content: content}, nil
 }
 
 // validateFile returns contentType in lower case and without parameters.

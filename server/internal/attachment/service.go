@@ -19,4 +19,6 @@ type Service struct {
 	Keyring      *encryption.Keyring
 	Blobs        blobstore.Store
 	Applications *application.Service
+
+	memory memoryBudget
 }

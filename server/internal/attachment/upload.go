@@ -20,10 +20,11 @@ func (s *Service) UploadAttachment(ctx context.Context, request SignedRequest, b
 	if err := s.verifyRequest(http.MethodPut, request); err != nil {
 		return api.Attachment{}, err
 	}
-	if err := s.startTransfer(ctx, request.AttachmentID); err != nil {
+	ownerUID, err := s.startTransfer(ctx, request.AttachmentID)
+	if err != nil {
 		return api.Attachment{}, fmt.Errorf("start transfer of attachment %s: %w", request.AttachmentID, err)
 	}
-	row, err := s.transferFile(ctx, request.AttachmentID, body)
+	row, err := s.transferFile(ctx, request.AttachmentID, ownerUID, body)
 	if err != nil {
 		s.markFailed(ctx, request.AttachmentID)
 		return api.Attachment{}, fmt.Errorf("store attachment %s: %w", request.AttachmentID, err)
@@ -31,20 +32,25 @@ func (s *Service) UploadAttachment(ctx context.Context, request SignedRequest, b
 	return application.ConvertAttachment(row), nil
 }
 
-func (s *Service) startTransfer(ctx context.Context, attachmentID uuid.UUID) error {
-	return s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
-		if _, _, err := lockUpload(ctx, tx, attachmentID); err != nil {
+func (s *Service) startTransfer(ctx context.Context, attachmentID uuid.UUID) (ownerUID uuid.UUID, err error) {
+	err = s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
+		parent, _, err := lockUpload(ctx, tx, attachmentID)
+		if err != nil {
 			return err
 		}
+		ownerUID = parent.UID
 		return tx.SetUnfinishedUploadStatus(ctx, database.SetUnfinishedUploadStatusParams{
 			ID:     attachmentID,
 			Status: api.AttachmentStatusUploading,
 		})
 	})
+	return ownerUID, err
 }
 
-func (s *Service) transferFile(ctx context.Context, attachmentID uuid.UUID, body io.Reader) (database.Attachment, error) {
-	file, err := readFile(body)
+func (s *Service) transferFile(ctx context.Context, attachmentID, ownerUID uuid.UUID, body io.Reader) (database.Attachment, error) {
+	memory := s.memory.newReservation(ownerUID)
+	defer memory.release()
+	file, err := readFile(body, memory)
 	if err != nil {
 		return database.Attachment{}, err
 	}
@@ -60,12 +66,12 @@ func (s *Service) transferFile(ctx context.Context, attachmentID uuid.UUID, body
 	return row, err
 }
 
-func (s *Service) completeUpload(ctx context.Context, tx *database.Tx, attachmentID, storageKey uuid.UUID, file File) (database.Attachment, error) {
+func (s *Service) completeUpload(ctx context.Context, tx *database.Tx, attachmentID, storageKey uuid.UUID, file receivedFile) (database.Attachment, error) {
 	parent, row, err := lockUpload(ctx, tx, attachmentID)
 	if err != nil {
 		return row, err
 	}
-	if err := checkStorageLimit(ctx, tx, parent, row.Kind, len(file.Content)); err != nil {
+	if err := checkStorageLimit(ctx, tx, parent, row.Kind, len(file.content)); err != nil {
 		return row, err
 	}
 	if err := unstageBlob(ctx, tx, storageKey); err != nil {
@@ -78,8 +84,8 @@ func (s *Service) completeUpload(ctx context.Context, tx *database.Tx, attachmen
 	row, err = tx.CompleteUpload(ctx, database.CompleteUploadParams{
 		ID:                 attachmentID,
 		StorageKey:         &storageKey,
-		Mime:               file.Mime,
-		SizeBytes:          len(file.Content),
+		Mime:               file.mediaType,
+		SizeBytes:          len(file.content),
 		UploadedAt:         new(s.Clock.Now()),
 		ApplicationVersion: parent.Version,
 	})

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"bytes"
 	"context"
 
 	"lontar/server/api"
@@ -35,10 +34,10 @@ func (h *Handlers) UploadAttachment(ctx context.Context, request api.UploadAttac
 // DownloadAttachment handles GET /attachments/{id}/content.
 func (h *Handlers) DownloadAttachment(ctx context.Context, request api.DownloadAttachmentRequestObject) (api.DownloadAttachmentResponseObject, error) {
 	signedRequest := attachment.SignedRequest{AttachmentID: request.ID, Expires: request.Params.Expires, Signature: request.Params.Signature}
-	file, err := h.Attachments.DownloadAttachment(ctx, signedRequest)
-	return api.DownloadAttachment200AsteriskResponse{
-		Body:          bytes.NewReader(file.Content),
-		ContentType:   file.Mime,
-		ContentLength: int64(len(file.Content)),
-	}, err
+	download, err := h.Attachments.OpenSignedAttachment(ctx, signedRequest)
+	if err != nil {
+		return nil, err
+	}
+	// The generated response closes Body.
+	return api.DownloadAttachment200AsteriskResponse{Body: download, ContentType: download.Mime, ContentLength: download.Size()}, nil
 }
