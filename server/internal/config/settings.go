@@ -39,8 +39,9 @@ type Listener struct {
 	TLSCertificateFile string         `env:"TLS_CERT_FILE"`
 	TLSKeyFile         string         `env:"TLS_KEY_FILE"`
 	TrustedProxies     []netip.Prefix `env:"TRUSTED_PROXIES"`
-	// A village's phones, or all officers, can share one IP address.
-	RequestsPerMinute int `env:"IP_REQUESTS_PER_MINUTE" envDefault:"900"`
+	// Six officers share one IP address, and each refetches every loaded page of the queue after a
+	// change. With five pages each and two changes a second, that is 3,600 requests a minute.
+	RequestsPerMinute int `env:"IP_REQUESTS_PER_MINUTE" envDefault:"6000"`
 }
 
 // SMTP locates the mail server.

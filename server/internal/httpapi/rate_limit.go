@@ -12,6 +12,9 @@ import (
 	"lontar/server/internal/problem"
 )
 
+// A sign-in request sends a message or tries a code, so the default limit admits only 300 a minute.
+const signInRequestWeight = 20
+
 // RateLimit caps the requests that one replica accepts from one client IP address.
 type RateLimit struct {
 	RequestsPerMinute int
@@ -28,6 +31,15 @@ func resolveClientIP(trustedProxies []netip.Prefix) func(http.Handler) http.Hand
 		cidrs = append(cidrs, prefix.String())
 	}
 	return middleware.ClientIPFromXFF(cidrs...)
+}
+
+func weighSignInRequests(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		if r.URL.Path == "/auth/request-code" || r.URL.Path == "/auth/verify" {
+			r = r.WithContext(httprate.WithIncrement(r.Context(), signInRequestWeight))
+		}
+		next.ServeHTTP(w, r)
+	})
 }
 
 func limitRequestRate(requestsPerMinute int) func(http.Handler) http.Handler {

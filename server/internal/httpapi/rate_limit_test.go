@@ -15,9 +15,9 @@ import (
 
 var loopbackPrefix = netip.MustParsePrefix("127.0.0.1/32")
 
-func newClientLimitedToOneRequest(t *testing.T, trustedProxies ...netip.Prefix) *apitest.Client {
+func newLimitedClient(t *testing.T, requestsPerMinute int, trustedProxies ...netip.Prefix) *apitest.Client {
 	return apitest.NewServer(t, func(deps *server.Dependencies) {
-		deps.RateLimit = httpapi.RateLimit{RequestsPerMinute: 1, TrustedProxies: trustedProxies}
+		deps.RateLimit = httpapi.RateLimit{RequestsPerMinute: requestsPerMinute, TrustedProxies: trustedProxies}
 	}).NewAnonymousClient()
 }
 
@@ -27,7 +27,7 @@ func sendForwardedRequest(client *apitest.Client, forwardedFor string) *apitest.
 
 func TestRequestAboveIPLimitGives429WithRetryAfter(t *testing.T) {
 	t.Parallel()
-	client := newClientLimitedToOneRequest(t)
+	client := newLimitedClient(t, 1)
 	client.Get("/health").RequireStatus(http.StatusOK)
 
 	response := client.Get("/health")
@@ -38,7 +38,7 @@ func TestRequestAboveIPLimitGives429WithRetryAfter(t *testing.T) {
 
 func TestClientsBehindTrustedProxyHaveSeparateLimits(t *testing.T) {
 	t.Parallel()
-	client := newClientLimitedToOneRequest(t, loopbackPrefix)
+	client := newLimitedClient(t, 1, loopbackPrefix)
 	sendForwardedRequest(client, "192.0.2.1").RequireStatus(http.StatusOK)
 
 	sendForwardedRequest(client, "192.0.2.2").RequireStatus(http.StatusOK)
@@ -46,7 +46,7 @@ func TestClientsBehindTrustedProxyHaveSeparateLimits(t *testing.T) {
 
 func TestOnlyTheAddressAppendedByTrustedProxyIsCounted(t *testing.T) {
 	t.Parallel()
-	client := newClientLimitedToOneRequest(t, loopbackPrefix)
+	client := newLimitedClient(t, 1, loopbackPrefix)
 	sendForwardedRequest(client, "192.0.2.1").RequireStatus(http.StatusOK)
 
 	sendForwardedRequest(client, "192.0.2.2, 192.0.2.1").RequireStatus(http.StatusTooManyRequests)
@@ -54,8 +54,19 @@ func TestOnlyTheAddressAppendedByTrustedProxyIsCounted(t *testing.T) {
 
 func TestForwardedForIsIgnoredWithoutTrustedProxy(t *testing.T) {
 	t.Parallel()
-	client := newClientLimitedToOneRequest(t)
+	client := newLimitedClient(t, 1)
 	sendForwardedRequest(client, "192.0.2.1").RequireStatus(http.StatusOK)
 
 	sendForwardedRequest(client, "192.0.2.2").RequireStatus(http.StatusTooManyRequests)
+}
+
+func TestSignInRequestCountsAsTwentyRequests(t *testing.T) {
+	t.Parallel()
+	client := newLimitedClient(t, 41)
+
+	client.Post("/auth/request-code", api.CodeRequest{Identifier: "siti@example.com"}).RequireStatus(http.StatusOK)
+	client.Post("/auth/verify", api.CodeVerification{Identifier: "ani@example.com", Code: "123456"}).RequireStatus(http.StatusBadRequest)
+
+	client.Get("/health").RequireStatus(http.StatusOK)
+	client.Get("/health").RequireStatus(http.StatusTooManyRequests)
 }

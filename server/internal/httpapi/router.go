@@ -66,7 +66,7 @@ func NewRouter(h *Handlers) (chi.Router, error) {
 	if len(h.AllowedOrigins) > 0 {
 		router.Use(allowOrigins(h.AllowedOrigins))
 	}
-	router.Use(resolveClientIP(h.RateLimit.TrustedProxies), limitRequestRate(h.RateLimit.RequestsPerMinute))
+	router.Use(resolveClientIP(h.RateLimit.TrustedProxies), weighSignInRequests, limitRequestRate(h.RateLimit.RequestsPerMinute))
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
 		h.writeError(w, r, problem.NewNotFound("route"))
 	})
