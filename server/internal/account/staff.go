@@ -33,6 +33,10 @@ func (s *Service) ListStaff(ctx context.Context) (api.StaffList, error) {
 // CreateStaffMember creates a staff account. An account that has only signed in becomes staff;
 // any other existing account gives identifier_in_use.
 func (s *Service) CreateStaffMember(ctx context.Context, actor auth.Actor, input api.StaffInput) (api.StaffMember, error) {
+	// An administrator who cannot sign in would still count as the last active one.
+	if _, err := s.Auth.ParseRecipient(input.Identifier); err != nil {
+		return api.StaffMember{}, err
+	}
 	member, err := s.upsertStaffMember(ctx, input)
 	if err != nil {
 		return api.StaffMember{}, err

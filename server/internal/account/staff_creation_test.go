@@ -8,6 +8,7 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/problem"
+	"lontar/server/internal/server"
 	"lontar/server/testkit/apitest"
 )
 
@@ -26,6 +27,16 @@ func TestStaffInputIsNormalized(t *testing.T) {
 		UID: member.UID, Identifier: "ani@example.com", FullName: "Ani Lestari",
 		Role: api.RoleOfficer, Active: true, CreatedAt: apitest.StartTime,
 	}, member)
+}
+
+func TestStaffPhoneNumberIsRefusedWithoutSMS(t *testing.T) {
+	t.Parallel()
+	withoutSMS := func(deps *server.Dependencies) { delete(deps.CodeSenders, api.SignInMethodPhone) }
+	admin := apitest.NewServer(t, withoutSMS).NewUser(api.RoleAdmin)
+
+	response := createOfficer(admin, "0812-3456-7890")
+
+	response.RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeSignInMethodUnavailable)
 }
 
 func TestStaffListHoldsOnlyStaffByName(t *testing.T) {

@@ -24,13 +24,9 @@ type outgoingCode struct {
 // RequestCode sends a new code. Earlier codes stay valid until they expire, because an SMS can
 // arrive after a resend. It never reads the accounts, so it cannot reveal whether one exists.
 func (s *Service) RequestCode(ctx context.Context, input api.CodeRequest) (api.CodeDelivery, error) {
-	recipient, err := identifier.Normalize(input.Identifier)
+	recipient, err := s.ParseRecipient(input.Identifier)
 	if err != nil {
 		return api.CodeDelivery{}, err
-	}
-	method := identifier.GetMethod(recipient)
-	if s.CodeSenders[method] == nil {
-		return api.CodeDelivery{}, problem.New(api.ErrorCodeSignInMethodUnavailable, "sign-in by %s is not configured", method)
 	}
 	digits, err := generateCode()
 	if err != nil {
@@ -41,7 +37,7 @@ func (s *Service) RequestCode(ctx context.Context, input api.CodeRequest) (api.C
 		language = *input.Language
 	}
 
-	code := outgoingCode{id: uuid.New(), digits: digits, recipient: recipient, method: method, createdAt: s.Clock.Now()}
+	code := outgoingCode{id: uuid.New(), digits: digits, recipient: recipient, method: identifier.GetMethod(recipient), createdAt: s.Clock.Now()}
 	if err := s.storeCode(ctx, code); err != nil {
 		return api.CodeDelivery{}, err
 	}
@@ -53,6 +49,18 @@ func (s *Service) RequestCode(ctx context.Context, input api.CodeRequest) (api.C
 		ResendAfterSeconds: int(resendCooldown.Seconds()),
 		ExpiresInSeconds:   int(CodeLifetime.Seconds()),
 	}, nil
+}
+
+// ParseRecipient normalizes an identifier, and refuses one to which no code can be sent.
+func (s *Service) ParseRecipient(input string) (string, error) {
+	recipient, err := identifier.Normalize(input)
+	if err != nil {
+		return "", err
+	}
+	if method := identifier.GetMethod(recipient); s.CodeSenders[method] == nil {
+		return "", problem.New(api.ErrorCodeSignInMethodUnavailable, "sign-in by %s is not configured", method)
+	}
+	return recipient, nil
 }
 
 // storeCode commits before the delivery, so no connection is held during the outside call.
