@@ -95,6 +95,30 @@ func TestResubmitCopiesOnlyFlaggedProfileFields(t *testing.T) {
 	require.Equal(t, expectedApplicant, *application.Applicant)
 }
 
+func TestReturningDistrictAlsoReturnsVillageOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	for _, items := range [][]string{{"profile:district"}, {"profile:district", "profile:village"}} {
+		application := server.NewApplicationInState(api.StateReturned, apitest.WithReturnedItems(items...))
+
+		require.Equal(t, []string{"profile:district", "profile:village"}, application.ReturnedItems)
+	}
+}
+
+func TestResubmitCopiesVillageWithCorrectedDistrict(t *testing.T) {
+	t.Parallel()
+	application := newReturnedApplication(t, "profile:district")
+	application.Resident.Put("/me", apitest.NewProfileInput(func(profile *api.ProfileInput) {
+		profile.District, profile.Village = "Gamping", "Balecatur"
+	})).RequireStatus(http.StatusOK)
+
+	performAction(application, api.ActionResubmit)
+
+	require.Equal(t, "Gamping", application.Applicant.District)
+	require.Equal(t, "Balecatur", application.Applicant.Village)
+}
+
 func TestResubmitRunsChecksAgain(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
