@@ -756,6 +756,9 @@ paths:
     put:
       operationId: uploadAttachment
       summary: Store the bytes through a signed URL.
+      description: >-
+        Uploads and downloads in progress may hold 100 MB for one resident (429 above it) and 1,100 MB
+        on one replica (503). Both answers carry Retry-After.
       security: []
       parameters:
         - { $ref: '#/components/parameters/ID' }
@@ -1687,6 +1690,10 @@ components:
         label: { $ref: '#/components/schemas/LocalizedText' }
         type: { $ref: '#/components/schemas/FieldType' }
         required: { type: boolean }
+        allowsFutureDate:
+          type: boolean
+          description: Unless it is true, submit refuses a date after today with future_date.
+          x-go-type-skip-optional-pointer: true
         options:
           type: array
           items: { $ref: '#/components/schemas/FieldOption' }
@@ -1700,8 +1707,8 @@ components:
           type: boolean
           description:
             Set by the server on the amendment fields, on a KTP's maritalStatus and on a KIA's child
-            fields. They cannot be removed; their type, required and reasons cannot change; and
-            maritalStatus keeps its four option values.
+            fields. They cannot be removed; their type, required, reasons and allowsFutureDate cannot
+            change; and maritalStatus keeps its four option values.
 
     AttachmentDef:
       type: object
@@ -2131,6 +2138,9 @@ components:
         returnedItems:
           type: array
           items: { type: string }
+          description:
+            With profile:district the server also returns profile:village, because a village belongs
+            to one district.
           x-oapi-codegen-extra-tags:
             { validate: 'min=1,max=50,unique,dive,max=80' }
         note: { $ref: '#/components/schemas/Note' }

@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"lontar/server/api"
-	"lontar/server/internal/catalog"
 	"lontar/server/internal/problem"
 )
 
@@ -49,8 +48,7 @@ func findValueError(field api.FieldDef, value string, today api.CalendarDate) ap
 		return api.FieldErrorCodeInvalid
 	case field.Type == api.FieldTypeSelect && !hasOption(field, value):
 		return api.FieldErrorCodeUnknownOption
-	// Other date fields are the administrator's, and may ask for a future date.
-	case field.Type == api.FieldTypeDate && field.Key == catalog.FieldKeyChildBirthDate && value > today:
+	case field.Type == api.FieldTypeDate && !field.AllowsFutureDate && value > today:
 		return api.FieldErrorCodeFutureDate
 	default:
 		return ""

@@ -97,6 +97,8 @@ func findChangedProperty(field, expected api.FieldDef) string {
 		return "required"
 	case !slices.Equal(field.Reasons, expected.Reasons):
 		return "reasons"
+	case field.AllowsFutureDate != expected.AllowsFutureDate:
+		return "allowsFutureDate"
 	case field.Key == FieldKeyMaritalStatus && !hasEveryOption(field, expected.Options):
 		return "options"
 	}

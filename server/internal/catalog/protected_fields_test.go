@@ -95,6 +95,14 @@ func TestProtectedPropertyCannotChange(t *testing.T) {
 	}
 }
 
+func TestChildBirthDateCannotAllowFutureDates(t *testing.T) {
+	t.Parallel()
+
+	response := sendTypeEdit(t, api.DocumentCodeKIA, func(input *api.DocumentTypeInput) { input.FormFields[2].AllowsFutureDate = true })
+
+	response.RequireFieldErrors(problem.Fields{"formFields.2.allowsFutureDate": api.FieldErrorCodeProtected})
+}
+
 func TestProtectedFieldCanBeRelabelled(t *testing.T) {
 	t.Parallel()
 	expectedLabel := api.LocalizedText{ID: "Status pernikahan"}

@@ -5,7 +5,7 @@ import { ChoiceField } from './ChoiceField';
 import { ReasonsField } from './ReasonsField';
 
 /** The inputs for the properties that a protected field cannot change. */
-export function FieldRuleInputs({ control }) {
+export function FieldRuleInputs({ control, type }) {
   const { t } = useTranslation();
   return (
     <>
@@ -28,6 +28,15 @@ export function FieldRuleInputs({ control }) {
         label={t('admin.editor.required')}
         description={t('admin.editor.requiredHint')}
       />
+      {type === 'date' && (
+        <FormField
+          component={Checkbox}
+          control={control}
+          name="allowsFutureDate"
+          label={t('admin.field.allowsFutureDate')}
+          description={t('admin.field.allowsFutureDateHint')}
+        />
+      )}
     </>
   );
 }

@@ -59,7 +59,7 @@ export function FieldEditorScreen({ route }) {
           />
         </Card>
       ) : (
-        <FieldRuleInputs control={form.control} />
+        <FieldRuleInputs control={form.control} type={type} />
       )}
       {type === 'select' && <OptionsEditor form={form} />}
     </DefinitionEditorFrame>

@@ -59,6 +59,14 @@ test.each([
   ]);
 });
 
+test('lets a date field allow future dates', async () => {
+  const { saveType } = await renderFields([]);
+  await startNewField('Date');
+  await pressControl('checkbox', /Allow future dates/);
+  await pressButton('Done');
+  expect((await saveType()).formFields[0].allowsFutureDate).toBe(true);
+});
+
 test('adds a select field with its options in the chosen order', async () => {
   const { saveType } = await renderFields([]);
   await startNewField('Choice');

@@ -4,7 +4,7 @@ import { localizeText } from '../../../i18n';
 import { getAgeInYears, getToday, isCalendarDate } from '../../../utils/dates';
 import { getFieldErrorMessage } from '../../../utils/errors';
 import { getReturnKeyProps } from '../../../utils/getReturnKeyProps';
-import { findFieldError, isChildBirthDate } from '../utils/fieldRules';
+import { findFieldError, refusesFutureDate } from '../utils/fieldRules';
 
 /** Renders a document type's `fields` (FieldDef[]) as the inputs of a react-hook-form `form`. */
 export function DocumentFields({ form, fields }) {
@@ -33,7 +33,11 @@ function validateValue(field, value) {
 
 function getInputProps(form, field, nextField) {
   if (field.type === 'date') {
-    return { component: FormDateField, isBirthDate: isChildBirthDate(field) };
+    return {
+      component: FormDateField,
+      isBirthDate: field.key === 'childBirthDate',
+      maximumDate: refusesFutureDate(field) ? getToday() : undefined,
+    };
   }
   if (field.type === 'select') {
     return {
@@ -62,12 +66,5 @@ function FormDateField({ value = '', isBirthDate, ...props }) {
     isBirthDate && date
       ? t('apply.form.age', { count: Math.max(getAgeInYears(date), 0) })
       : undefined;
-  return (
-    <DateField
-      value={date}
-      maximumDate={isBirthDate ? getToday() : undefined}
-      hint={ageHint}
-      {...props}
-    />
-  );
+  return <DateField value={date} hint={ageHint} {...props} />;
 }

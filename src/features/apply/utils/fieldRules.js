@@ -8,8 +8,8 @@ export function listDraftFields({ documentType, reason }) {
   return selectByReason(documentType.formFields, reason);
 }
 
-export function isChildBirthDate(field) {
-  return field.type === 'date' && field.key === 'childBirthDate';
+export function refusesFutureDate(field) {
+  return field.type === 'date' && !field.allowsFutureDate;
 }
 
 /** Returns the FieldErrorCode that the server would give at submit, or null for a valid value. */
@@ -18,7 +18,7 @@ export function findFieldError(field, rawValue = '') {
   if (value === '') return field.required ? 'required' : null;
   if (field.type === 'number' && !NUMBER_PATTERN.test(value)) return 'invalid';
   if (field.type === 'date' && !isCalendarDate(value)) return 'invalid';
-  if (isChildBirthDate(field) && value > getToday()) return 'future_date';
+  if (refusesFutureDate(field) && value > getToday()) return 'future_date';
   if (field.type === 'select') {
     const hasOption = field.options.some(option => option.value === value);
     return hasOption ? null : 'unknown_option';

@@ -2,7 +2,6 @@ import { buildField } from '../../../../testkit/draftFactories';
 import { findFieldError } from './fieldRules';
 
 const select = { type: 'select', options: [{ value: 'single' }] };
-const childBirthDate = { type: 'date', key: 'childBirthDate' };
 
 test.each([
   [{}, 'Guru', null],
@@ -12,10 +11,10 @@ test.each([
   [{ type: 'number' }, ' 3 ', null],
   [{ type: 'number' }, '3,5', null],
   [{ type: 'number' }, 'tiga', 'invalid'],
-  [{ type: 'date' }, '2030-02-28', null],
+  [{ type: 'date', allowsFutureDate: true }, '2030-02-28', null],
   [{ type: 'date' }, '2021-02-29', 'invalid'],
-  [childBirthDate, '2027-01-07', null],
-  [childBirthDate, '2027-01-09', 'future_date'],
+  [{ type: 'date' }, '2027-01-07', null],
+  [{ type: 'date' }, '2027-01-09', 'future_date'],
   [select, 'single', null],
   [select, 'removed', 'unknown_option'],
 ])(
