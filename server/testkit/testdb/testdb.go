@@ -28,7 +28,7 @@ const (
 // Open returns a pool on a new database that is dropped when the test passes.
 func Open(t testing.TB) *database.DB {
 	t.Helper()
-	db, err := database.Open(t.Context(), CreateDatabase(t)+poolSizeParameter)
+	db, err := database.Open(t.Context(), CreateDatabase(t))
 	require.NoError(t, err)
 	t.Cleanup(db.Pool.Close)
 	return db
@@ -37,7 +37,7 @@ func Open(t testing.TB) *database.DB {
 // CreateDatabase clones the migrated template database and returns the clone's URL.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	return pgtestdb.Custom(t, loadConfig(t), migrator{}).URL()
+	return pgtestdb.Custom(t, loadConfig(t), migrator{}).URL() + poolSizeParameter
 }
 
 // CreateEmptyDatabase returns the URL of a new database without any migration.
