@@ -54,17 +54,22 @@ function RestoredApp({ children }) {
     dispatch(restoreApp());
   }, [dispatch]);
 
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
   if (!isReady) return null;
   return (
     <ThemeProvider appearance={appearance}>
       <QueryProvider key={uid} uid={uid}>
         {children}
+        <SplashScreenHider />
       </QueryProvider>
       <ToastHost />
     </ThemeProvider>
   );
+}
+
+// It mounts together with the first screen, so cached content directly follows the splash screen.
+function SplashScreenHider() {
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+  return null;
 }

@@ -58,11 +58,10 @@ export function createDraftBackend(
 
   backend.routes = {
     'GET /document-types': { items: documentType.active ? [documentType] : [] },
-    'GET /applications': ({ params }) => ({
+    'GET /applications': ({ params: { state: states } }) => ({
       items: [backend.application]
-        .filter(
-          stored => stored && (params?.state?.includes(stored.state) ?? true),
-        )
+        .filter(Boolean)
+        .filter(({ state }) => states.length === 0 || states.includes(state))
         .map(summarizeDraft),
       stateCounts: {},
     }),

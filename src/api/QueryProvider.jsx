@@ -1,14 +1,19 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
+import { invalidateApplicationLists } from '../features/applications/utils/applicationCache';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { QUERY_CACHE_ITEM } from '../store/userStorage';
+import { queryKeys } from './queryKeys';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
 
-/** Owns one user's cache. Mount it with `key={uid}` so that no response outlives a sign-out. */
+/**
+ * Owns one user's cache, and renders `children` once it has loaded the stored copy.
+ * Mount it with `key={uid}` so that no response outlives a sign-out.
+ */
 export function QueryProvider({ uid, children }) {
   const { userStorage } = useRuntime();
   const [queryClient] = useState(createQueryClient);
@@ -19,7 +24,8 @@ export function QueryProvider({ uid, children }) {
     }),
     maxAge: Infinity,
     dehydrateOptions: {
-      shouldDehydrateQuery,
+      shouldDehydrateQuery: query =>
+        isResidentCache(queryClient) && isPersistedQuery(query),
       shouldDehydrateMutation: () => false,
     },
   }));
@@ -28,10 +34,16 @@ export function QueryProvider({ uid, children }) {
     <PersistQueryClientProvider
       client={queryClient}
       persistOptions={persistOptions}
+      // However recent the stored lists are, they missed the changes made while the app was closed.
+      onSuccess={() => invalidateApplicationLists(queryClient)}
     >
-      {children}
+      <RestoredContent>{children}</RestoredContent>
     </PersistQueryClientProvider>
   );
+}
+
+function RestoredContent({ children }) {
+  return useIsRestoring() ? null : children;
 }
 
 function createQueryClient() {
@@ -49,7 +61,12 @@ function createQueryClient() {
   });
 }
 
+// Staff cannot act offline, so their phones store no response.
+function isResidentCache(queryClient) {
+  return queryClient.getQueryData(queryKeys.profile)?.role === 'resident';
+}
+
 // The default predicate drops a query whose latest refetch failed, which is when its data matters most.
-function shouldDehydrateQuery(query) {
+function isPersistedQuery(query) {
   return Boolean(query.meta?.isPersisted) && query.state.data !== undefined;
 }

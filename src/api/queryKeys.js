@@ -12,3 +12,8 @@ export const queryKeys = {
 export function getApplicationKey(applicationId) {
   return [...queryKeys.applicationDetails, applicationId];
 }
+
+/** Empty `states` means every state. */
+export function getApplicationListKey(states = []) {
+  return [...queryKeys.applicationLists, { states }];
+}

@@ -1,4 +1,4 @@
-/** Stores a query on the device for offline use. Never set it on data that staff read about residents. */
+/** Stores a resident's query on the device for offline use. */
 export const persistedQueryOptions = { meta: { isPersisted: true } };
 
 /** Options of useInfiniteQuery for a `{ items, nextCursor }` list. */

@@ -9,10 +9,19 @@ export function ApplicationPrefetcher() {
   const deletedIds = useSelector(selectDeletedIds);
   return rows
     .filter(({ id }) => !deletedIds.includes(id))
-    .map(({ id }) => <ApplicationObserver key={id} applicationId={id} />);
+    .map(({ id, version }) => (
+      <ApplicationObserver
+        key={`${id}/${version}`}
+        applicationId={id}
+        version={version}
+      />
+    ));
 }
 
-function ApplicationObserver({ applicationId }) {
-  useApplication(applicationId);
+// A cached copy of the listed `version` needs no request until a live update invalidates it.
+function ApplicationObserver({ applicationId, version }) {
+  useApplication(applicationId, {
+    staleTime: query => (query.state.data?.version >= version ? Infinity : 0),
+  });
   return null;
 }

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { queryKeys } from '../../../api/queryKeys';
+import { getApplicationListKey } from '../../../api/queryKeys';
 import {
   pagedQueryOptions,
   persistedQueryOptions,
@@ -7,21 +7,22 @@ import {
 import { useApi } from '../../../runtime/RuntimeContext';
 import { listApplications } from '../api/applicationsApi';
 
-// Home reads the first page, which must hold 20 drafts and an open application of each type.
-const PAGE_SIZE = 50;
+// The first page must hold every unfinished application: at most 20 drafts, and one open per type.
+const PAGE_SIZE = 100;
 
 /** Pages of the resident's applications, unfinished first. Empty `states` means every state. */
-export function useApplications({ states = [] } = {}) {
+export function useApplications({ states = [], select } = {}) {
   const api = useApi();
   return useInfiniteQuery({
     ...persistedQueryOptions,
     ...pagedQueryOptions,
-    queryKey: [...queryKeys.applicationLists, { states }],
+    queryKey: getApplicationListKey(states),
     queryFn: ({ pageParam }) =>
       listApplications(api, {
         state: states,
         cursor: pageParam,
         limit: PAGE_SIZE,
       }),
+    select,
   });
 }

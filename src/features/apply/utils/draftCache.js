@@ -1,11 +1,9 @@
-import { getApplicationKey, queryKeys } from '../../../api/queryKeys';
+import {
+  getApplicationKey,
+  getApplicationListKey,
+} from '../../../api/queryKeys';
 import { invalidateApplication } from '../../applications/utils/applicationCache';
 import { summarizeDraft } from './draftMerging';
-
-export const unfinishedApplicationsKey = [
-  ...queryKeys.applicationLists,
-  'unfinished',
-];
 
 /** Caches the server's copy, which the screens show once the local copy is removed. */
 export function storeSyncedDraft(queryClient, application) {
@@ -15,7 +13,7 @@ export function storeSyncedDraft(queryClient, application) {
     () => application,
   );
   if (application.state === 'Draft') {
-    replaceQueryData(queryClient, unfinishedApplicationsKey, (rows = []) => [
+    replaceFirstPageRows(queryClient, rows => [
       summarizeDraft(application),
       ...rows.filter(row => row.id !== application.id),
     ]);
@@ -24,14 +22,23 @@ export function storeSyncedDraft(queryClient, application) {
 
 /** Removes a draft from the cache. A screen that shows it refetches it and learns its new state. */
 export function evictDraft(queryClient, applicationId) {
-  replaceQueryData(queryClient, unfinishedApplicationsKey, rows =>
-    rows?.filter(row => row.id !== applicationId || row.state !== 'Draft'),
+  replaceFirstPageRows(queryClient, rows =>
+    rows.filter(row => row.id !== applicationId || row.state !== 'Draft'),
   );
   queryClient.removeQueries({
     queryKey: getApplicationKey(applicationId),
     type: 'inactive',
   });
   invalidateApplication(queryClient, applicationId);
+}
+
+function replaceFirstPageRows(queryClient, updateRows) {
+  replaceQueryData(queryClient, getApplicationListKey(), list => {
+    if (!list) return undefined;
+    const [firstPage, ...laterPages] = list.pages;
+    const items = updateRows(firstPage.items);
+    return { ...list, pages: [{ ...firstPage, items }, ...laterPages] };
+  });
 }
 
 // A fetch that started before the write would overwrite it with older data, so it is restarted.
