@@ -10,22 +10,30 @@ const getItemPrefix = uid => `lontar.user.${uid}.`;
 /** AsyncStorage divided by uid and encrypted with a per-user key in the secure store. */
 export function createUserStorage({ secureStore, crypto }) {
   const openHandles = new Map();
+  // A draft is saved on each keystroke, and the Android Keystore is slow to read.
+  const keysByUid = new Map();
   // Encryption is asynchronous, so without a queue an older write could finish last.
   const enqueueOperation = createSerialQueue();
 
   async function readItem(uid, name) {
     const ciphertext = await AsyncStorage.getItem(getItemPrefix(uid) + name);
-    const key = await secureStore.getItem(getKeyName(uid));
+    const key = await readKey(uid);
     return ciphertext && key ? crypto.decryptText(ciphertext, key) : null;
   }
 
   async function writeItem(uid, name, text) {
-    const key =
-      (await secureStore.getItem(getKeyName(uid))) ?? (await createKey(uid));
+    const key = (await readKey(uid)) ?? (await createKey(uid));
     await AsyncStorage.setItem(
       getItemPrefix(uid) + name,
       await crypto.encryptText(text, key),
     );
+  }
+
+  async function readKey(uid) {
+    if (!keysByUid.get(uid)) {
+      keysByUid.set(uid, await secureStore.getItem(getKeyName(uid)));
+    }
+    return keysByUid.get(uid);
   }
 
   async function createKey(uid) {
@@ -63,6 +71,7 @@ export function createUserStorage({ secureStore, crypto }) {
       await AsyncStorage.multiRemove(
         itemKeys.filter(key => key.startsWith(getItemPrefix(uid))),
       );
+      keysByUid.delete(uid);
       await secureStore.removeItem(getKeyName(uid));
     });
   }
