@@ -1,8 +1,11 @@
 import { fetch } from 'expo/fetch';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { ApiError } from '../api/ApiError';
+import { ApiError, readApiError } from '../api/ApiError';
 import { deleteIfExists } from './deleteIfExists';
+
+// Android's HTTP client has no timeout of its own.
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 /** Deleted at each start and at sign-out. */
 export const getDownloadDirectory = () =>
@@ -11,14 +14,15 @@ export const getDownloadDirectory = () =>
 export const downloads = {
   /** Streams `url` to the cache and opens the system sheet that saves or shares the file. */
   async downloadAndShare({ url, headers, fileName }) {
-    const response = await fetch(url, { headers }).catch(() => {
-      throw new ApiError();
-    });
-    if (!response.ok) throw new ApiError({ status: response.status });
+    const signal = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
+    const response = await fetch(url, { headers, signal }).catch(
+      throwNetworkError,
+    );
+    if (!response.ok) throw await readApiError(response);
 
     const file = new File(getDownloadDirectory(), fileName);
     file.create({ intermediates: true, overwrite: true });
-    await response.body.pipeTo(file.writableStream());
+    await response.body.pipeTo(file.writableStream()).catch(throwNetworkError);
     await shareAsync(file.uri, {
       mimeType: response.headers.get('Content-Type'),
     });
@@ -28,3 +32,7 @@ export const downloads = {
     deleteIfExists(getDownloadDirectory());
   },
 };
+
+function throwNetworkError() {
+  throw new ApiError();
+}

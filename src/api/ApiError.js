@@ -21,3 +21,12 @@ export class ApiError extends Error {
     return this.status === 0 || this.status === 429 || this.status >= 500;
   }
 }
+
+/** Converts a failed response of `fetch`. A proxy's error page has no problem document. */
+export async function readApiError(response) {
+  return new ApiError({
+    status: response.status,
+    data: await response.json().catch(() => undefined),
+    headers: { 'retry-after': response.headers.get('Retry-After') },
+  });
+}
