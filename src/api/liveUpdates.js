@@ -29,7 +29,11 @@ export function subscribeToUpdates({
     if (isStopped) return Promise.resolve();
     return new Promise((resolve, reject) => {
       socket = createWebSocket(url);
-      socket.onopen = () => socket.send(JSON.stringify({ accessToken }));
+      // Android ignores `close` on a socket that is still connecting.
+      socket.onopen = () =>
+        isStopped
+          ? socket.close()
+          : socket.send(JSON.stringify({ accessToken }));
       socket.onmessage = event => handleMessage(JSON.parse(event.data));
       socket.onclose = event =>
         event.code === UNAUTHORIZED_CLOSE_CODE

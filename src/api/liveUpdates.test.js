@@ -72,3 +72,13 @@ test('does not reconnect after unsubscribing', async () => {
 
   expect(createWebSocket).toHaveBeenCalledTimes(1);
 });
+
+test('closes a socket that opens after unsubscribing', async () => {
+  const { getSocket, unsubscribe } = await openSubscription();
+  unsubscribe();
+  getSocket().close.mockClear();
+
+  getSocket().onopen();
+
+  expect(getSocket().close).toHaveBeenCalledTimes(1);
+});
