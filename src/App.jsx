@@ -10,7 +10,7 @@ import {
   useSelector,
 } from 'react-redux';
 import { QueryProvider } from './api/QueryProvider';
-import { iconFontAssets, ToastHost } from './components';
+import { ErrorBoundary, iconFontAssets, ToastHost } from './components';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RuntimeContext } from './runtime/RuntimeContext';
 import { useDeviceEvents } from './runtime/useDeviceEvents';
@@ -58,7 +58,7 @@ function RestoredApp({ children }) {
   return (
     <ThemeProvider appearance={appearance}>
       <QueryProvider key={uid} uid={uid}>
-        {children}
+        <ErrorBoundary>{children}</ErrorBoundary>
         <SplashScreenHider />
       </QueryProvider>
       <ToastHost />

@@ -16,6 +16,7 @@ export { ListRow } from './display/ListRow';
 export { PagedList } from './display/PagedList';
 export { Timeline } from './display/Timeline';
 export { EmptyState } from './feedback/EmptyState';
+export { ErrorBoundary } from './feedback/ErrorBoundary';
 export { ErrorNotice } from './feedback/ErrorNotice';
 export { FadeIn } from './feedback/FadeIn';
 export { FooterHint } from './feedback/FooterHint';
