@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, {
   Circle,
@@ -25,9 +25,15 @@ export function KawungPattern() {
   const { colors } = useTheme();
   const patternId = useId();
   const gradientId = useId();
+  // Android resolves a shape's percentages again only when the Svg's size props change.
+  const [layout, setLayout] = useState({ width: '100%', height: '100%' });
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
+    <View
+      aria-hidden
+      style={StyleSheet.absoluteFill}
+      onLayout={event => setLayout(event.nativeEvent.layout)}
+    >
+      <Svg width={layout.width} height={layout.height}>
         <Defs>
           <Pattern
             id={patternId}

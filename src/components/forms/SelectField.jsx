@@ -99,4 +99,5 @@ function WheelSelect({ label, items, value, valueText, onChange, children }) {
   );
 }
 
-const styles = StyleSheet.create({ transparent: { opacity: 0 } });
+// TalkBack skips a view whose opacity is exactly 0.
+const styles = StyleSheet.create({ transparent: { opacity: 0.001 } });

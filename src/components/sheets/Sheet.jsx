@@ -38,7 +38,12 @@ export function SheetFrame({ label, onClose, children }) {
       onRequestClose={onClose}
     >
       <FadeIn distance={0} style={[StyleSheet.absoluteFill, styles.scrim]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // An open keyboard covers the bottom inset, so the padding for it goes behind the keyboard.
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 // Leaves the input's label in view.
 const TOP_OFFSET = 32;
@@ -13,7 +14,8 @@ export function useScrollToFocusedInput() {
   const contentRef = useRef(null);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    // On Android, React Native's own Keyboard events observe the activity's window, not a Modal's.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       const input = TextInput.State.currentlyFocusedInput();
       input?.measureLayout(contentRef.current, (_x, y) =>
         scrollRef.current.scrollTo({ y: y - TOP_OFFSET }),

@@ -1,9 +1,9 @@
 import { renderHook } from '@testing-library/react-native';
-import { Keyboard, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 test('scrolls to the label of the focused input once the keyboard is shown', () => {
-  const addListener = jest.spyOn(Keyboard, 'addListener');
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
     measureLayout: (_contentView, onSuccess) => onSuccess(16, 400),
   });
@@ -11,7 +11,7 @@ test('scrolls to the label of the focused input once the keyboard is shown', () 
   const { result } = renderHook(useScrollToFocusedInput);
   result.current.scrollRef.current = { scrollTo };
 
-  const [, handleKeyboardShown] = addListener.mock.lastCall;
+  const [, handleKeyboardShown] = KeyboardEvents.addListener.mock.lastCall;
   handleKeyboardShown();
 
   expect(scrollTo).toHaveBeenCalledWith({ y: 368 });
