@@ -1,31 +1,37 @@
 import { useEffect, useState } from 'react';
 
-const TICK_INTERVAL_MS = 250;
+const SECOND_MS = 1000;
 
 /** Counts down to a deadline, so that time spent in another app is counted too. */
 export function useCountdown(initialSeconds = 0) {
   const [deadline, setDeadline] = useState(
-    () => Date.now() + initialSeconds * 1000,
+    () => Date.now() + initialSeconds * SECOND_MS,
   );
   const [remainingSeconds, setRemainingSeconds] = useState(initialSeconds);
-  const isRunning = remainingSeconds > 0;
 
   useEffect(() => {
-    if (!isRunning) return undefined;
-    const timer = setInterval(
-      () =>
-        setRemainingSeconds(
-          Math.max(0, Math.ceil((deadline - Date.now()) / 1000)),
-        ),
-      TICK_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, [deadline, isRunning]);
+    let timer;
+
+    // Runs each time the displayed second changes.
+    function updateRemainingSeconds() {
+      const remainingMs = Math.max(0, deadline - Date.now());
+      setRemainingSeconds(Math.ceil(remainingMs / SECOND_MS));
+      if (remainingMs > 0) {
+        timer = setTimeout(
+          updateRemainingSeconds,
+          remainingMs % SECOND_MS || SECOND_MS,
+        );
+      }
+    }
+
+    updateRemainingSeconds();
+    return () => clearTimeout(timer);
+  }, [deadline]);
 
   function startCountdown(seconds) {
-    setDeadline(Date.now() + seconds * 1000);
+    setDeadline(Date.now() + seconds * SECOND_MS);
     setRemainingSeconds(seconds);
   }
 
-  return { remainingSeconds, isRunning, startCountdown };
+  return { remainingSeconds, isRunning: remainingSeconds > 0, startCountdown };
 }

@@ -1,14 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Button,
   Column,
+  FormField,
   Notice,
   Screen,
   SegmentedControl,
-  TextField,
 } from '../../../components';
 import { selectHasExpired } from '../../../store/slices/authSlice';
 import { spacing } from '../../../theme';
@@ -16,8 +15,7 @@ import { useOffice } from '../../catalog/hooks/useOffice';
 import { PrivacyNoticeLink } from '../components/PrivacyNoticeLink';
 import { SignInErrorNotice } from '../components/SignInErrorNotice';
 import { SignInHero } from '../components/SignInHero';
-import { useRequestCode } from '../hooks/useRequestCode';
-import { useSignInError } from '../hooks/useSignInError';
+import { useSignInForm } from '../hooks/useSignInForm';
 
 const inputPropsByMethod = {
   phone: { inputMode: 'tel', autoComplete: 'tel' },
@@ -33,49 +31,24 @@ export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const office = useOffice().data;
   const hasExpired = useSelector(selectHasExpired);
-  const [chosenMethod, setChosenMethod] = useState('phone');
-  const [identifiers, setIdentifiers] = useState({ phone: '', email: '' });
-  const { error, waitSeconds, reportError, clearError } = useSignInError();
-
-  const methods = Object.keys(inputPropsByMethod).filter(
-    name => !office || office.signInMethods.includes(name),
-  );
-  const method = methods.length === 1 ? methods[0] : chosenMethod;
-  const isIdentifierInvalid = error?.code === 'validation_failed';
-
-  const codeRequest = useRequestCode({
-    onMutate: clearError,
-    onError: reportError,
-    onSuccess: ({ resendAfterSeconds }, identifier) =>
-      navigation.navigate('CodeEntry', {
-        method,
-        identifier,
-        resendAfterSeconds,
-      }),
+  const signIn = useSignInForm({
+    office,
+    onCodeSent: params => navigation.navigate('CodeEntry', params),
   });
-  const sendCode = () => codeRequest.mutate(identifiers[method].trim());
-
-  function changeMethod(newMethod) {
-    clearError();
-    setChosenMethod(newMethod);
-  }
-
-  function changeIdentifier(text) {
-    clearError();
-    setIdentifiers({ ...identifiers, [method]: text });
-  }
+  const { methods, method } = signIn;
 
   const footer = (
     <>
-      {!isIdentifierInvalid && (
-        <SignInErrorNotice error={error} waitSeconds={waitSeconds} />
-      )}
+      <SignInErrorNotice
+        error={signIn.error}
+        waitSeconds={signIn.waitSeconds}
+      />
       <Button
         label={t('auth.sendCode')}
         trailingIcon="arrow-forward"
-        disabled={waitSeconds > 0}
-        isBusy={codeRequest.isPending}
-        onPress={sendCode}
+        disabled={signIn.waitSeconds > 0}
+        isBusy={signIn.isSending}
+        onPress={signIn.submitForm}
       />
       <PrivacyNoticeLink />
     </>
@@ -93,20 +66,20 @@ export function SignInScreen({ navigation }) {
               label: t(`auth.methods.${value}`),
             }))}
             value={method}
-            onChange={changeMethod}
+            onChange={signIn.changeMethod}
           />
         )}
-        <TextField
+        <FormField
           key={method}
+          control={signIn.control}
+          name={method}
+          rules={signIn.rules}
           {...inputPropsByMethod[method]}
           label={t(`auth.methods.${method}`)}
           placeholder={t(`auth.placeholders.${method}`)}
           hint={t('auth.hint')}
-          error={isIdentifierInvalid ? t(`auth.invalid.${method}`) : undefined}
           enterKeyHint="send"
-          value={identifiers[method]}
-          onChange={changeIdentifier}
-          onSubmitEditing={sendCode}
+          onSubmitEditing={signIn.submitForm}
         />
       </Column>
     </Screen>

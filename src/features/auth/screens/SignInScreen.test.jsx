@@ -1,15 +1,20 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildOffice } from '../../../../testkit/factories';
 import { buildProblem, NETWORK_FAILURE } from '../../../../testkit/fakeServer';
 import { renderApp } from '../../../../testkit/renderApp';
 
+const lockoutProblem = buildProblem(429, 'too_many_attempts', {
+  headers: { 'retry-after': '900' },
+});
+
 async function requestCodeWithResult(result) {
-  const { user } = await renderApp({
+  const { server, user } = await renderApp({
     profile: null,
     routes: { 'POST /auth/request-code': result },
   });
   await user.paste(screen.getByLabelText('Phone number'), '0812-0000-0001');
   await user.press(screen.getByRole('button', { name: 'Send code' }));
+  return { server, user };
 }
 
 test('leads to code entry once the code is sent', async () => {
@@ -39,6 +44,59 @@ test('shows a refused number as a field error', async () => {
   expect(
     await screen.findByText(/Enter an Indonesian mobile number/),
   ).toBeOnTheScreen();
+});
+
+test('shows a field error for an empty number', async () => {
+  const { user } = await renderApp({ profile: null });
+
+  await user.press(screen.getByRole('button', { name: 'Send code' }));
+
+  expect(
+    await screen.findByText(/Enter an Indonesian mobile number/),
+  ).toBeOnTheScreen();
+});
+
+test('sends a trimmed email address although the number is empty', async () => {
+  const { server, user } = await renderApp({
+    profile: null,
+    routes: { 'POST /auth/request-code': { resendAfterSeconds: 60 } },
+  });
+  await user.press(screen.getByRole('tab', { name: 'Email' }));
+  await user.paste(screen.getByLabelText('Email'), ' siti@example.com ');
+
+  await user.press(screen.getByRole('button', { name: 'Send code' }));
+
+  await screen.findByLabelText('6-digit code');
+  const [{ body }] = server.getRequests('POST /auth/request-code');
+  expect(body.identifier).toBe('siti@example.com');
+});
+
+test('keeps the typed number after switching to email and back', async () => {
+  const { user } = await renderApp({ profile: null });
+  await user.paste(screen.getByLabelText('Phone number'), '0812');
+
+  await user.press(screen.getByRole('tab', { name: 'Email' }));
+  await user.press(screen.getByRole('tab', { name: 'Phone number' }));
+
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('0812');
+});
+
+test('ignores the Send key while the number is locked out', async () => {
+  const { server } = await requestCodeWithResult(lockoutProblem);
+  await screen.findByText(/Try again in/);
+
+  await fireEventAsync(screen.getByLabelText('Phone number'), 'submitEditing');
+
+  expect(server.getRequests('POST /auth/request-code')).toHaveLength(1);
+});
+
+test('allows another number while the first is locked out', async () => {
+  const { user } = await requestCodeWithResult(lockoutProblem);
+  await screen.findByText(/Try again in/);
+
+  await user.paste(screen.getByLabelText('Phone number'), '0812-0000-0002');
+
+  expect(screen.getByRole('button', { name: 'Send code' })).toBeEnabled();
 });
 
 test('offers email only when the office has no SMS gateway', async () => {
