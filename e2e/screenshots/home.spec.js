@@ -72,7 +72,7 @@ captureInEachVariant('banners', async ({ page, capture, t, isSmall }) => {
     isSmall,
   );
   await openApp(page, resident);
-  await getVisibleText(page, t('home.documentReady')).waitFor();
+  await getVisibleText(page, t('home.actionNeeded')).waitFor();
   await capture('home/home-banners');
 });
 

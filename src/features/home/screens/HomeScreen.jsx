@@ -33,9 +33,7 @@ export function HomeScreen() {
       header={<Greeting fullName={profile.fullName} />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      {openRows.map(application => (
-        <ActionBanner key={application.id} application={application} />
-      ))}
+      <ActionBanner applications={openRows} />
       <IdentityHero profile={profile} />
       <QueryContent query={query} skeleton={<SkeletonCards count={2} />}>
         {() => isEmpty && <EmptyHome hasHistory={rows.some(isFinished)} />}

@@ -126,6 +126,32 @@ test.each([
   });
 });
 
+function renderHomeWithTwoActions() {
+  return renderApp({
+    routes: buildApplicationRoutes([
+      buildApplicationInState('Returned'),
+      buildApplicationInState('AwaitingPayment', { id: 'application-2' }),
+    ]),
+  });
+}
+
+test('shows several actions in one banner', async () => {
+  await renderHomeWithTwoActions();
+
+  expect(await screen.findAllByText('Action needed')).toHaveLength(1);
+});
+
+test('opens the screen of a row in the banner', async () => {
+  const { navigation, user } = await renderHomeWithTwoActions();
+
+  await user.press(await findButton(/Pay the Rp25.000 fee/));
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'Payment',
+    params: { applicationId: 'application-2' },
+  });
+});
+
 test('shows no banner while the office must act', async () => {
   await renderHome(buildApplicationInState('Paid', { fulfilment: 'pickup' }));
   await screen.findByText('KTP-27-00418');
