@@ -21,6 +21,15 @@ export const NETWORK_FAILURE = new FailedResponse(undefined);
 /** A route result for a request that stays in flight. */
 export const PENDING_RESPONSE = new Promise(() => {});
 
+/** `response` is a route result that stays in flight until `resolveResponse(result)`. */
+export function createDeferredResponse() {
+  let resolveResponse;
+  const response = new Promise(resolve => {
+    resolveResponse = resolve;
+  });
+  return { response, resolveResponse };
+}
+
 /**
  * An axios adapter that answers from `routes`, keyed as "GET /me".
  * A route is a response body, or a function from `{ body, params, headers }` to one.

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildStaffProfile } from './factories';
-import { renderApp } from './renderApp';
+import { pressButton } from './interactions';
+import { advanceTime, renderApp } from './renderApp';
 import {
   buildLease,
   buildQueuePage,
@@ -28,11 +29,16 @@ export async function renderAsOfficer({
   });
   return {
     ...app,
-    pressButton: async name =>
-      app.user.press(await screen.findByRole('button', { name })),
+    pressButton,
     getRequestBodies: route =>
       app.server.getRequests(route).map(request => request.body),
   };
+}
+
+export function renderQueue(items, routes) {
+  return renderAsOfficer({
+    routes: { 'GET /queue': buildQueuePage(items), ...routes },
+  });
 }
 
 export async function renderReview(options) {
@@ -42,4 +48,10 @@ export async function renderReview(options) {
   });
   await screen.findByText('History');
   return app;
+}
+
+/** Presses Approve, Return or Reject, and advances past the sheet's double-tap timeout. */
+export async function openDecisionSheet(buttonName) {
+  await pressButton(buttonName);
+  await advanceTime(500);
 }

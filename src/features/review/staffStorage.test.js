@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../testkit/interactions';
 import { advanceTime } from '../../../testkit/renderApp';
 import { renderAsOfficer } from '../../../testkit/renderAsOfficer';
 import {
@@ -17,7 +18,7 @@ async function viewUntilPersisted(text) {
 
 test('an officer’s phone stores no resident’s data from Queue, Search, Review, Delivery or Handover', async () => {
   const application = buildStaffApplication('Dispatched');
-  const { adapters, user, pressButton } = await renderAsOfficer({
+  const { adapters, user } = await renderAsOfficer({
     application,
     routes: {
       'GET /queue': buildQueuePage([buildQueueItem()]),

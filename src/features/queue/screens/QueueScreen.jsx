@@ -21,18 +21,19 @@ export function QueueScreen({ navigation }) {
   const filters = filtersBySegment[segment] ?? {};
   const { query, counts } = useQueue(segment, filters);
   const reviewNext = useReviewNext(filters, {
-    onLeased: openReview,
+    onLeased: leasedApplication =>
+      navigation.navigate('Review', {
+        applicationId: leasedApplication.id,
+        leasedApplication,
+        filters,
+      }),
     onQueueEmpty: () => showToast(t('queue.noneAvailable')),
   });
-
-  function openReview(applicationId) {
-    navigation.navigate('Review', { applicationId, filters });
-  }
 
   function openItem({ id: applicationId }) {
     if (segment === 'delivery')
       navigation.navigate('Delivery', { applicationId });
-    else openReview(applicationId);
+    else navigation.navigate('Review', { applicationId, filters });
   }
 
   function changeFilters(newFilters) {

@@ -1,6 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, OnlineButton, Sheet } from '../../../components';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Column,
+  ErrorNotice,
+  OnlineButton,
+  Sheet,
+} from '../../../components';
+import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import { ConflictNotice } from './ConflictNotice';
+
+// The confirm button appears where the button that opens the sheet was, so a double tap would reach it.
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** The sheet of a `decision` from useDecision. `confirmButton` holds Button props. A conflict withdraws that button. */
 export function DecisionSheet({
@@ -14,6 +25,7 @@ export function DecisionSheet({
 }) {
   const { t } = useTranslation();
   const { mutation, submitDecision } = decision;
+  const canConfirm = useHasElapsed(DOUBLE_TAP_TIMEOUT_MS);
 
   function closeSheet() {
     // The sheet shows the request's failure, so it stays open until the request settles.
@@ -28,14 +40,14 @@ export function DecisionSheet({
       <Button label={t('review.conflict.view')} onPress={closeSheet} />
     </>
   ) : (
-    <>
+    <Column gap="sm" style={!canConfirm && styles.inert}>
       <ErrorNotice error={mutation.error} />
       <OnlineButton
         {...confirmButton}
         isBusy={mutation.isPending}
         onPress={submitDecision}
       />
-    </>
+    </Column>
   );
   return (
     <Sheet title={title} footer={footer} onClose={closeSheet}>
@@ -43,3 +55,5 @@ export function DecisionSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

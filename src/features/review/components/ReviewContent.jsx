@@ -54,7 +54,7 @@ export function ReviewContent({ application, filters, onRefresh }) {
       )}
       <DiscardGuard
         hasChanges={review.hasUnsentInput}
-        isSaved={review.isQueueEmpty}
+        isSaved={review.isFinished}
       />
     </>
   );

@@ -18,7 +18,10 @@ export function useDecision(
     mutation.mutate(
       { ...values, expectedVersion },
       {
-        onSuccess: () => onDecided(action),
+        onSuccess: () => {
+          form.reset();
+          onDecided(action);
+        },
         onError: error => applyFieldErrors(form, error),
       },
     ),

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components';
@@ -16,11 +16,19 @@ export function useReview(application, filters) {
   const navigation = useNavigation();
   const [reviewedApplication, setReviewedApplication] = useState(application);
   const [openAction, setOpenAction] = useState(null);
-  const [isQueueEmpty, setIsQueueEmpty] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
+  // A duplicate opens above an unfinished review, which Review next could open a second time.
+  const isAboveAnotherReview = useNavigationState(
+    ({ routes }) => routes.filter(({ name }) => name === 'Review').length > 1,
+  );
   // setParams starts no screen transition, which iOS would drop while a sheet is closing.
   const reviewNext = useReviewNext(filters, {
-    onLeased: applicationId => navigation.setParams({ applicationId }),
-    onQueueEmpty: () => setIsQueueEmpty(true),
+    onLeased: leasedApplication =>
+      navigation.setParams({
+        applicationId: leasedApplication.id,
+        leasedApplication,
+      }),
+    onQueueEmpty: () => setIsFinished(true),
   });
 
   const options = {
@@ -31,7 +39,8 @@ export function useReview(application, filters) {
       playSuccessHaptic();
       showToast(t(`review.${action}.done`, { reference }));
       setOpenAction(null);
-      reviewNext.leaseNext();
+      if (isAboveAnotherReview) setIsFinished(true);
+      else reviewNext.leaseNext();
     },
   };
   const decisions = {
@@ -47,14 +56,15 @@ export function useReview(application, filters) {
   const wasInReview = isInReview(reviewedApplication);
   // The live update of the officer's own decision can arrive before its response.
   const isOwnChange = Object.values(decisions).some(
-    ({ mutation }) => mutation.isPending || mutation.isSuccess,
+    ({ mutation }) =>
+      mutation.isPending || mutation.data?.version === application.version,
   );
   const hasNewVersion = application.version !== reviewedApplication.version;
 
   return {
     decisions,
     reviewNext,
-    isQueueEmpty,
+    isFinished,
     wasInReview,
     hasConflict:
       hasNewVersion && !isOwnChange && (wasInReview || isInReview(application)),

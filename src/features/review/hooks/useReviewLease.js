@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useApi } from '../../../runtime/RuntimeContext';
@@ -39,10 +39,9 @@ export function useReviewLease(application) {
     return () => clearInterval(timer);
   }, [needsLease, isOnline, isForeground, isHeldByColleague, sendRequest]);
 
-  useEffect(() => {
-    if (!needsLease) return undefined;
-    return () => {
-      sendRequest(releaseLease);
-    };
-  }, [needsLease, sendRequest]);
+  // The server clears the lease of an application that leaves review.
+  const releaseHeldLease = useEffectEvent(() => {
+    if (needsLease) sendRequest(releaseLease);
+  });
+  useEffect(() => () => releaseHeldLease(), []);
 }

@@ -5,8 +5,12 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
-import { renderReview } from '../../../../testkit/renderAsOfficer';
+import {
+  openDecisionSheet,
+  renderReview,
+} from '../../../../testkit/renderAsOfficer';
 import { buildStaffApplication } from '../../../../testkit/staffFactories';
 
 const APPROVE_ROUTE = 'POST /applications/application-1/approve';
@@ -17,7 +21,7 @@ const getNoteField = () => screen.getByLabelText('Note to the resident');
 const getReasonField = () =>
   screen.getByLabelText('Reason, shown to the resident');
 
-async function openSheet(buttonName, routes) {
+async function renderSheet(buttonName, routes) {
   const nextApplication = buildStaffApplication('Submitted', {
     id: 'application-2',
     reference: 'KTP-27-00419',
@@ -32,19 +36,19 @@ async function openSheet(buttonName, routes) {
       ...routes,
     },
   });
-  await app.pressButton(buttonName);
+  await openDecisionSheet(buttonName);
   return app;
 }
 
 async function typeRejection(routes) {
-  const app = await openSheet('Reject', routes);
+  const app = await renderSheet('Reject', routes);
   await app.user.paste(getReasonField(), 'Other regency.');
   return app;
 }
 
 describe('Approve', () => {
   test('takes two presses to approve and open the next application', async () => {
-    const { pressButton, getRequestBodies } = await openSheet('Approve');
+    const { getRequestBodies } = await renderSheet('Approve');
     await pressButton('Approve for Rp25.000');
     expect(await screen.findByText('KTP-27-00419')).toBeOnTheScreen();
     expect(getRequestBodies(APPROVE_ROUTE)).toEqual([
@@ -52,8 +56,15 @@ describe('Approve', () => {
     ]);
   });
 
+  test('is not confirmed by a double tap', async () => {
+    const { getRequestBodies } = await renderReview();
+    await pressButton('Approve');
+    await pressButton('Approve for Rp25.000');
+    expect(getRequestBodies(APPROVE_ROUTE)).toEqual([]);
+  });
+
   test('waives the fee without a note', async () => {
-    const { user, pressButton, getRequestBodies } = await openSheet('Approve');
+    const { user, getRequestBodies } = await renderSheet('Approve');
     await user.paste(screen.getByLabelText('Fee'), '0');
     await pressButton('Approve with no fee');
     await screen.findByText('KTP-27-00419');
@@ -61,7 +72,7 @@ describe('Approve', () => {
   });
 
   test('requires a note for a higher fee', async () => {
-    const { user, pressButton, getRequestBodies } = await openSheet('Approve');
+    const { user, getRequestBodies } = await renderSheet('Approve');
     await user.paste(screen.getByLabelText('Fee'), '50.000');
     await pressButton('Approve for Rp50.000');
     expect(await screen.findByText(/why the fee is higher/)).toBeOnTheScreen();
@@ -69,7 +80,7 @@ describe('Approve', () => {
   });
 
   test('sends a higher fee with its note', async () => {
-    const { user, pressButton, getRequestBodies } = await openSheet('Approve');
+    const { user, getRequestBodies } = await renderSheet('Approve');
     await user.paste(screen.getByLabelText('Fee'), '50000');
     await user.paste(getNoteField(), 'Late fine.');
     await pressButton('Approve for Rp50.000');
@@ -82,20 +93,20 @@ describe('Approve', () => {
 
 describe('Return', () => {
   test('requires an item and a note', async () => {
-    const { pressButton } = await openSheet('Return');
+    await renderSheet('Return');
     await pressButton('Return to resident');
     expect(await screen.findByText(/at least one item/)).toBeOnTheScreen();
     expect(screen.getByText('This is required.')).toBeOnTheScreen();
   });
 
   test('offers only the attachments of the application’s reason', async () => {
-    await openSheet('Return');
+    await renderSheet('Return');
     expect(screen.getByLabelText('Family card')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Police loss report')).toBeNull();
   });
 
   test('sends the chosen items and a common reason', async () => {
-    const { user, pressButton, getRequestBodies } = await openSheet('Return');
+    const { user, getRequestBodies } = await renderSheet('Return');
     for (const label of ['Family card', 'Place of birth', 'NIK', 'Blurred'])
       await user.press(screen.getByLabelText(label));
     await pressButton('Return to resident');
@@ -116,14 +127,14 @@ describe('Return', () => {
 
 describe('Reject', () => {
   test('requires a reason', async () => {
-    const { user, pressButton } = await openSheet('Reject');
+    const { user } = await renderSheet('Reject');
     await user.paste(getReasonField(), '  ');
     await pressButton('Reject application');
     expect(await screen.findByText('This is required.')).toBeOnTheScreen();
   });
 
   test('does not carry its reason to the next application', async () => {
-    const { pressButton } = await typeRejection();
+    await typeRejection();
     await pressButton('Reject application');
     await screen.findByText('KTP-27-00419');
     await pressButton('Reject');
@@ -133,13 +144,13 @@ describe('Reject', () => {
 
 describe('any decision', () => {
   test('returns to the queue when no application is left', async () => {
-    const { pressButton } = await typeRejection({ 'POST /queue/next': null });
+    await typeRejection({ 'POST /queue/next': null });
     await pressButton('Reject application');
     expect(await screen.findByText('All caught up')).toBeOnTheScreen();
   });
 
   test('offers Review next when the next application fails to load', async () => {
-    const { pressButton } = await typeRejection({
+    await typeRejection({
       'POST /queue/next': NETWORK_FAILURE,
     });
     await pressButton('Reject application');
@@ -153,7 +164,7 @@ describe('any decision', () => {
   });
 
   test('keeps its note when the request fails', async () => {
-    const { pressButton } = await typeRejection({
+    await typeRejection({
       [REJECT_ROUTE]: NETWORK_FAILURE,
     });
     await pressButton('Reject application');
@@ -162,14 +173,14 @@ describe('any decision', () => {
   });
 
   test('keeps its note when the sheet is closed', async () => {
-    const { pressButton } = await typeRejection();
+    await typeRejection();
     await pressButton('Close');
     await pressButton('Reject');
     expect(getReasonField()).toHaveDisplayValue('Other regency.');
   });
 
   test('asks before its note is discarded', async () => {
-    const { pressButton } = await typeRejection();
+    await typeRejection();
     await pressButton('Close');
     await pressButton('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -194,7 +205,7 @@ describe('a conflict', () => {
       'GET /applications/application-1':
         buildStaffApplication('AwaitingPayment'),
     });
-    await app.pressButton('Reject application');
+    await pressButton('Reject application');
     return app;
   }
 
@@ -207,7 +218,7 @@ describe('a conflict', () => {
   });
 
   test('leaves the note on screen for copying after the sheet closes', async () => {
-    const { pressButton } = await rejectAfterApproval();
+    await rejectAfterApproval();
     await pressButton('View application');
     expect(
       screen.getByLabelText('Copy Your note: Other regency.'),
@@ -215,7 +226,7 @@ describe('a conflict', () => {
   });
 
   test('withdraws the decision when a live update brings a new version', async () => {
-    const app = await openSheet('Approve');
+    const app = await renderSheet('Approve');
     await publishApplication(app, buildStaffApplication('Resubmitted'));
     await screen.findByText(/Its status is now “Resubmitted”/);
     expect(screen.queryByLabelText(/^Approve/)).toBeNull();
@@ -224,19 +235,31 @@ describe('a conflict', () => {
   test('names the new version once the officer has chosen to review it', async () => {
     const app = await typeRejection();
     await publishApplication(app, buildStaffApplication('Resubmitted'));
-    await app.pressButton('View application');
-    await app.pressButton('Review the new version');
-    await app.pressButton('Reject');
-    await app.pressButton('Reject application');
+    await pressButton('View application');
+    await pressButton('Review the new version');
+    await openDecisionSheet('Reject');
+    await pressButton('Reject application');
     await screen.findByText('KTP-27-00419');
     expect(app.getRequestBodies(REJECT_ROUTE)).toEqual([
       { expectedVersion: 4, rejectReason: 'Other regency.' },
     ]);
   });
 
+  test('is reported for a change that follows the officer’s own decision', async () => {
+    const app = await renderSheet('Return', {
+      'POST /queue/next': NETWORK_FAILURE,
+    });
+    for (const label of ['Family card', 'Blurred'])
+      await app.user.press(screen.getByLabelText(label));
+    await pressButton('Return to resident');
+    await screen.findByText('Review next');
+    await publishApplication(app, buildStaffApplication('Resubmitted'));
+    expect(await screen.findByText('Review the new version')).toBeOnTheScreen();
+  });
+
   test('is not reported for the live update of the officer’s own decision', async () => {
     const app = await typeRejection({ [REJECT_ROUTE]: PENDING_RESPONSE });
-    await app.pressButton('Reject application');
+    await pressButton('Reject application');
     await publishApplication(app, buildStaffApplication('Rejected'));
     await screen.findAllByText('Rejected');
     expect(screen.queryByText(/Its status is now/)).toBeNull();

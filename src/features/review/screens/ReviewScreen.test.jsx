@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { publishApplication } from '../../../../testkit/applications';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { advanceTime } from '../../../../testkit/renderApp';
 import {
   renderAsOfficer,
@@ -50,7 +51,7 @@ test('explains a flag with the values compared', async () => {
 });
 
 test('searches for the duplicate of a flagged application', async () => {
-  const { pressButton } = await renderInState('Submitted', {
+  await renderInState('Submitted', {
     autoCheck: buildAutoCheck({
       duplicateOpen: true,
       duplicateReference: 'KTP-27-00400',
@@ -68,7 +69,7 @@ test.each([
   [/^Copy Place of birth/, 'Sleman'],
   [/^Copy Reference number/, 'KTP-27-00418'],
 ])('%s copies %s', async (buttonName, expectedText) => {
-  const { pressButton } = await renderReview();
+  await renderReview();
   await pressButton(buttonName);
   expect(setStringAsync).toHaveBeenLastCalledWith(expectedText);
 });
@@ -114,7 +115,7 @@ test.each([
 );
 
 test('offers Mark printed once the fulfilment is chosen', async () => {
-  const { pressButton } = await renderInState('Paid', {
+  await renderInState('Paid', {
     fulfilment: 'pickup',
     allowedActions: ['printed'],
   });
@@ -144,7 +145,7 @@ describe('the lease', () => {
   });
 
   test('is released on leaving', async () => {
-    const { server, pressButton } = await renderReview();
+    const { server } = await renderReview();
     await pressButton('Back');
     await screen.findByText('All caught up');
     expect(server.getRequests(RELEASE_ROUTE)).toHaveLength(1);
