@@ -12,41 +12,52 @@ import {
   UnknownCodeResult,
   UsedCodeResult,
 } from './CodeResults';
-import { HandoverConfirmation } from './HandoverConfirmation';
+import { CollectedResult } from './CollectedResult';
+import { IdentityMatch } from './IdentityMatch';
 import { TypedCodeForm } from './TypedCodeForm';
 
-/** Every step of a handover, in one modal. `lookup` is the result of useCodeLookup. */
-export function HandoverSheet({ lookup }) {
+/** Every step of a handover, in one modal. `handover` is the result of useHandover. */
+export function HandoverSheet({ handover }) {
   const { t } = useTranslation();
   return (
     <SheetFrame
       label={t('common.tabs.Handover')}
-      onClose={lookup.resumeScanning}
+      onClose={handover.resumeScanning}
     >
-      <HandoverStep lookup={lookup} onClose={lookup.resumeScanning} />
+      <HandoverStep handover={handover} onClose={handover.resumeScanning} />
     </SheetFrame>
   );
 }
 
-function HandoverStep({ lookup, onClose }) {
+function HandoverStep({ handover, onClose }) {
   const { t } = useTranslation();
-  const { source, mutation, startTyping } = lookup;
-  const { data: application, error, variables: pickupCode } = mutation;
+  const { source, lookupMutation, collectMutation, startTyping } = handover;
+  const { data: application, variables: pickupCode } = lookupMutation;
+  const error = collectMutation.error ?? lookupMutation.error;
   const typeAction = { label: t('handover.typeInstead'), onPress: startTyping };
 
+  if (collectMutation.isSuccess)
+    return (
+      <CollectedResult
+        application={collectMutation.data}
+        wasScanned={source === 'camera'}
+        onClose={onClose}
+      />
+    );
+  if (error?.code === 'pickup_code_used')
+    return <UsedCodeResult error={error} onClose={onClose} />;
   if (application) {
     return (
-      <HandoverConfirmation
+      <IdentityMatch
         application={application}
-        pickupCode={pickupCode}
+        mutation={collectMutation}
+        onConfirm={handover.confirmHandover}
         onClose={onClose}
       />
     );
   }
-  if (error?.code === 'pickup_code_used')
-    return <UsedCodeResult error={error} onClose={onClose} />;
   if (source === 'keyboard')
-    return <TypedCodeForm mutation={mutation} onClose={onClose} />;
+    return <TypedCodeForm mutation={lookupMutation} onClose={onClose} />;
   if (source === 'foreignQrCode')
     return <ForeignCodeResult action={typeAction} onClose={onClose} />;
   if (error?.code === 'pickup_code_unknown')
@@ -60,7 +71,7 @@ function HandoverStep({ lookup, onClose }) {
             <OnlineButton
               icon="refresh"
               label={t('common.retry')}
-              onPress={() => mutation.mutate(pickupCode)}
+              onPress={() => lookupMutation.mutate(pickupCode)}
             />
             <Button
               variant="secondary"

@@ -8,19 +8,18 @@ const OUT_OF_VIEW_TIMEOUT_MS = 2000;
  * A code that is still in view after its handover would otherwise read as already used.
  */
 export function useScanDeduplication({ isPaused, onScan }) {
-  const lastScan = useRef(null);
+  // iOS reports every code in a frame, so the payloads of two codes alternate.
+  const scanTimesByPayload = useRef(new Map());
 
   return function handleScan(payload) {
     const now = Date.now();
-    const isRepeat =
-      lastScan.current?.payload === payload &&
-      (isPaused || now - lastScan.current.seenAt < OUT_OF_VIEW_TIMEOUT_MS);
+    const lastScanTime = scanTimesByPayload.current.get(payload);
+    const isFirstScan = lastScanTime === undefined;
+    if (isPaused && isFirstScan) return;
 
-    if (isRepeat) {
-      lastScan.current.seenAt = now;
-    } else if (!isPaused) {
-      lastScan.current = { payload, seenAt: now };
-      onScan(payload);
-    }
+    scanTimesByPayload.current.set(payload, now);
+    const isNewlyInView =
+      isFirstScan || now - lastScanTime >= OUT_OF_VIEW_TIMEOUT_MS;
+    if (isNewlyInView && !isPaused) onScan(payload);
   };
 }

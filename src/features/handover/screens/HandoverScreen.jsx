@@ -18,7 +18,7 @@ import {
 } from '../../../theme';
 import { HandoverSheet } from '../components/HandoverSheet';
 import { Scanner } from '../components/Scanner';
-import { useCodeLookup } from '../hooks/useCodeLookup';
+import { useHandover } from '../hooks/useHandover';
 
 export function HandoverScreen() {
   const { t } = useTranslation();
@@ -26,8 +26,7 @@ export function HandoverScreen() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const lookup = useCodeLookup();
-  const isSheetOpen = lookup.source !== null;
+  const handover = useHandover();
 
   return (
     <View style={styles.screen}>
@@ -37,8 +36,8 @@ export function HandoverScreen() {
           <DarkThemeProvider>
             <StatusBar style="light" />
             <Scanner
-              isPaused={isSheetOpen || !isOnline}
-              onScan={lookup.lookUpPayload}
+              isPaused={!handover.canScan || !isOnline}
+              onScan={handover.lookUpPayload}
             />
           </DarkThemeProvider>
         )}
@@ -55,11 +54,11 @@ export function HandoverScreen() {
             icon="keypad-outline"
             label={t('handover.typeCode')}
             disabled={!isOnline}
-            onPress={lookup.startTyping}
+            onPress={handover.startTyping}
           />
         </Column>
       </View>
-      {isSheetOpen && <HandoverSheet lookup={lookup} />}
+      {handover.source && <HandoverSheet handover={handover} />}
     </View>
   );
 }

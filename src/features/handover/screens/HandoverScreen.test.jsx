@@ -1,44 +1,22 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createFakeQrScanner } from '../../../../testkit/fakeAdapters';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPermission } from '../../../../testkit/fakeFileAdapters';
 import {
   buildProblem,
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { advanceTime, setOnline } from '../../../../testkit/renderApp';
-import { renderAsOfficer } from '../../../../testkit/renderAsOfficer';
+import {
+  COLLECT_ROUTE,
+  LOOKUP_ROUTE,
+  renderHandover,
+  scanPayload,
+  usedCodeProblem,
+} from '../../../../testkit/renderHandover';
 import { buildStaffApplication } from '../../../../testkit/staffFactories';
 
-const LOOKUP_ROUTE = 'POST /pickup-codes/lookup';
-const COLLECT_ROUTE = 'POST /applications/application-1/collect';
-
 const unknownCodeProblem = buildProblem(404, 'pickup_code_unknown');
-const usedCodeProblem = buildProblem(409, 'pickup_code_used', {
-  params: {
-    applicationId: 'application-1',
-    collectedAt: '2027-01-07T12:00:00Z',
-    officerName: 'Rina Wijaya',
-  },
-});
-
-function renderHandover(routes, permission) {
-  return renderAsOfficer({
-    route: ['Tabs', { screen: 'Handover' }],
-    adapters: { qrScanner: createFakeQrScanner(permission) },
-    routes: {
-      [LOOKUP_ROUTE]: buildStaffApplication('ReadyForPickup'),
-      [COLLECT_ROUTE]: ({ body: { collectedBy } }) =>
-        buildStaffApplication('Collected', { collectedBy }),
-      ...routes,
-    },
-  });
-}
-
-async function scanPayload(payload = 'LONTAR:PICKUP:7KQ4M9XD') {
-  const scanner = await screen.findByTestId('qr-scanner');
-  await act(async () => scanner.props.onScan(payload));
-}
 
 async function scanThirtyTimesInOneSecond() {
   for (let scanIndex = 0; scanIndex < 30; scanIndex += 1) {
@@ -47,7 +25,7 @@ async function scanThirtyTimesInOneSecond() {
   }
 }
 
-async function submitTypedCode({ user, pressButton }, text) {
+async function submitTypedCode({ user }, text) {
   await pressButton('Type the code');
   await user.paste(screen.getByLabelText('Pickup code'), text);
   await pressButton('Check code');
@@ -73,7 +51,7 @@ describe('a scan', () => {
   });
 
   test('opens the application of a used code', async () => {
-    const { pressButton } = await renderHandover({
+    await renderHandover({
       [LOOKUP_ROUTE]: usedCodeProblem,
     });
     await scanPayload();
@@ -89,7 +67,7 @@ describe('a scan', () => {
   });
 
   test('is retried after a network failure', async () => {
-    const { server, pressButton } = await renderHandover({
+    const { server } = await renderHandover({
       [LOOKUP_ROUTE]: NETWORK_FAILURE,
     });
     await scanPayload();
@@ -108,7 +86,7 @@ describe('a scan', () => {
   });
 
   test('ignores a code that stays in view after its handover', async () => {
-    const { server, pressButton } = await renderHandover();
+    const { server } = await renderHandover();
     await scanPayload();
     await advanceTime(10_000);
     await pressButton('Confirm handover');
@@ -119,8 +97,18 @@ describe('a scan', () => {
     expect(server.getRequests(LOOKUP_ROUTE)).toHaveLength(1);
   });
 
+  test('reads each of two codes that stay in view once', async () => {
+    const { server } = await renderHandover();
+    await scanPayload();
+    await pressButton('Scan another');
+    await scanPayload('https://example.com/menu');
+    await pressButton('Scan another');
+    await scanPayload();
+    expect(server.getRequests(LOOKUP_ROUTE)).toHaveLength(1);
+  });
+
   test('reads the same code again once it has left the view', async () => {
-    const { pressButton } = await renderHandover();
+    await renderHandover();
     await scanPayload();
     await pressButton('Scan another');
     await advanceTime(2000);
@@ -129,7 +117,7 @@ describe('a scan', () => {
   });
 
   test('reads a second code after a change of tab', async () => {
-    const { user, pressButton, getRequestBodies } = await renderHandover();
+    const { user, getRequestBodies } = await renderHandover();
     await scanPayload();
     await pressButton('Scan another');
     await user.press(screen.getByRole('tab', { name: 'Queue' }));
@@ -147,61 +135,6 @@ describe('a scan', () => {
     await setOnline(false);
     await scanPayload();
     expect(getRequestBodies(LOOKUP_ROUTE)).toEqual([]);
-  });
-});
-
-describe('the confirmation', () => {
-  test('consumes the code with one press', async () => {
-    const { pressButton, getRequestBodies } = await renderHandover();
-    await scanPayload();
-    await pressButton('Confirm handover');
-    expect(
-      await screen.findByText('Collected by Siti Rahma'),
-    ).toBeOnTheScreen();
-    expect(getRequestBodies(COLLECT_ROUTE)).toEqual([
-      { pickupCode: '7KQ4M9XD' },
-    ]);
-  });
-
-  test('records who collected on the resident’s behalf', async () => {
-    const { user, pressButton } = await renderHandover();
-    await scanPayload();
-    await user.press(await screen.findByLabelText(/Someone else/));
-    await user.paste(screen.getByLabelText('Collector’s name'), 'Joko Rahma');
-    await pressButton('Confirm handover');
-    expect(
-      await screen.findByText('Collected by Joko Rahma'),
-    ).toBeOnTheScreen();
-  });
-
-  test('needs no collector’s name once that option is cleared', async () => {
-    const { user, pressButton } = await renderHandover();
-    await scanPayload();
-    await user.press(await screen.findByLabelText(/Someone else/));
-    await pressButton('Confirm handover');
-    await screen.findByText('This is required.');
-    await user.press(screen.getByLabelText(/Someone else/));
-    await pressButton('Confirm handover');
-    expect(
-      await screen.findByText('Collected by Siti Rahma'),
-    ).toBeOnTheScreen();
-  });
-
-  test('reports a code that a colleague used after the scan', async () => {
-    const { pressButton } = await renderHandover({
-      [COLLECT_ROUTE]: usedCodeProblem,
-    });
-    await scanPayload();
-    await pressButton('Confirm handover');
-    expect(await screen.findByText('Code already used')).toBeOnTheScreen();
-  });
-
-  test('is disabled offline', async () => {
-    await renderHandover();
-    await scanPayload();
-    const button = await screen.findByLabelText('Confirm handover');
-    await setOnline(false);
-    expect(button).toBeDisabled();
   });
 });
 
@@ -236,26 +169,26 @@ describe('the camera', () => {
   });
 
   test('turns on its torch', async () => {
-    const { pressButton } = await renderHandover();
+    await renderHandover();
     await pressButton('Turn on the light');
     expect(screen.getByTestId('qr-scanner')).toHaveProp('isTorchOn', true);
   });
 
   test('starts once a denied permission is granted', async () => {
-    const { pressButton } = await renderHandover({}, buildPermission('denied'));
+    await renderHandover({}, buildPermission('denied'));
     await pressButton('Allow camera');
     expect(await screen.findByTestId('qr-scanner')).toBeOnTheScreen();
   });
 
   test('links to the device settings when it cannot ask again', async () => {
     const permission = buildPermission('denied', { canAskAgain: false });
-    const { adapters, pressButton } = await renderHandover({}, permission);
+    const { adapters } = await renderHandover({}, permission);
     await pressButton('Open settings');
     expect(adapters.openSettings).toHaveBeenCalled();
   });
 
   test('restarts after a mount error', async () => {
-    const { pressButton } = await renderHandover();
+    await renderHandover();
     fireEvent(await screen.findByTestId('qr-scanner'), 'mountError');
     await pressButton('Retry');
     expect(screen.getByTestId('qr-scanner')).toBeOnTheScreen();
