@@ -21,6 +21,8 @@ export function ConfirmSheet({
   const ConfirmButton = mutation ? OnlineButton : Button;
 
   function closeSheet() {
+    // The sheet shows the request's failure, so it stays open until the request settles.
+    if (mutation?.isPending) return;
     if (mutation?.isError) mutation.reset();
     onClose();
   }
@@ -37,6 +39,7 @@ export function ConfirmSheet({
       <Button
         variant={isDestructive ? 'primary' : 'secondary'}
         label={cancelLabel ?? t('common.cancel')}
+        disabled={mutation?.isPending}
         onPress={closeSheet}
       />
     </>

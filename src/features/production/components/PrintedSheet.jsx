@@ -21,7 +21,9 @@ export function PrintedSheet({ item, onClose }) {
     onSuccess: application => {
       playSuccessHaptic();
       // The resident can change the fulfilment until this request, so the response names it.
-      showToast(t(`production.printed.${application.fulfilment}.done`));
+      showToast(
+        t(`production.printed.${application.fulfilment}.done`, { reference }),
+      );
       onClose();
     },
   });

@@ -51,7 +51,7 @@ export function TrackingForm({ application, action, onDone }) {
       header={<ApplicationHeader application={application} />}
       footer={footer}
     >
-      <RecipientSection application={application} />
+      {action === 'dispatch' && <RecipientSection application={application} />}
       <SectionLabel>{t('production.tracking.title')}</SectionLabel>
       <TrackingFields form={form} />
       {action === 'tracking' && (

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { buildProblem, NETWORK_FAILURE } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import { renderAsOfficer } from '../../../../testkit/renderAsOfficer';
 import { buildStaffApplication } from '../../../../testkit/staffFactories';
@@ -40,7 +41,7 @@ test('shows the address and the phone number', async () => {
 });
 
 test('calls the applicant', async () => {
-  const { pressButton } = await renderDelivery('Dispatched');
+  await renderDelivery('Dispatched');
   await pressButton('Call the applicant');
   expect(openURL).toHaveBeenCalledWith('tel:+6281200000001');
 });
@@ -55,13 +56,13 @@ test('offers Retry when the application fails to load', async () => {
 });
 
 test('requires a courier and a tracking number', async () => {
-  const { pressButton } = await renderDelivery('Printed');
+  await renderDelivery('Printed');
   await pressButton('Mark dispatched');
   expect(await screen.findAllByText('This is required.')).toHaveLength(2);
 });
 
 test('dispatches with trimmed values', async () => {
-  const { pressButton, getRequestBodies } = await fillDispatchForm();
+  const { getRequestBodies } = await fillDispatchForm();
   await pressButton('Mark dispatched');
   await screen.findByText('Mark delivered');
   expect(getRequestBodies(DISPATCH_ROUTE)).toEqual([
@@ -70,7 +71,7 @@ test('dispatches with trimmed values', async () => {
 });
 
 test('keeps the values when the dispatch fails', async () => {
-  const { pressButton } = await fillDispatchForm({
+  await fillDispatchForm({
     [DISPATCH_ROUTE]: NETWORK_FAILURE,
   });
   await pressButton('Mark dispatched');
@@ -79,14 +80,13 @@ test('keeps the values when the dispatch fails', async () => {
 });
 
 test('asks before typed values are discarded', async () => {
-  const { pressButton } = await fillDispatchForm();
+  await fillDispatchForm();
   await pressButton('Back');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('corrects the tracking number while Dispatched', async () => {
-  const { user, pressButton, getRequestBodies } =
-    await renderDelivery('Dispatched');
+  const { user, getRequestBodies } = await renderDelivery('Dispatched');
   await pressButton('Correct the details');
   await user.paste(screen.getByLabelText('Tracking number'), 'P999');
   await pressButton('Save correction');
@@ -97,14 +97,14 @@ test('corrects the tracking number while Dispatched', async () => {
 });
 
 test('asks before marking Delivered', async () => {
-  const { server, pressButton } = await renderDelivery('Dispatched');
+  const { server } = await renderDelivery('Dispatched');
   await pressButton('Mark delivered');
   expect(screen.getByText('Mark as delivered?')).toBeOnTheScreen();
   expect(server.getRequests(DELIVER_ROUTE)).toHaveLength(0);
 });
 
 test('closes the delivery once it is confirmed', async () => {
-  const { pressButton } = await renderDelivery('Dispatched');
+  await renderDelivery('Dispatched');
   await pressButton('Mark delivered');
   await pressButton('Yes, it’s delivered');
   expect(await screen.findByText('Delivery complete')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { queryKeys } from '../../../api/queryKeys';
@@ -8,11 +9,16 @@ import { listQueue } from '../api/queueApi';
 /** `counts` cover the whole office, so they keep their values while another segment or filter loads. */
 export function useQueue(segment, filters) {
   const api = useApi();
+  const isFocused = useIsFocused();
   const query = useInfiniteQuery({
     ...pagedQueryOptions,
     queryKey: [...queryKeys.queue, segment, filters],
     queryFn: ({ pageParam }) =>
       listQueue(api, { segment, ...filters, cursor: pageParam }),
+    // Each change in the office refetches every loaded page, so a covered list waits until it is shown.
+    enabled: isFocused,
+    // The cached rows and counts of another segment would be out of date within seconds.
+    gcTime: 0,
   });
 
   const loadedCounts = query.data?.pages[0].counts;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { queryKeys } from '../../../api/queryKeys';
@@ -11,6 +12,7 @@ const DEBOUNCE_DELAY_MS = 300;
 /** Searches for `text` once typing pauses. `hasTerm` is false while it is too short. */
 export function useSearch(text) {
   const api = useApi();
+  const isFocused = useIsFocused();
   const [term, setTerm] = useState(text.trim());
   useEffect(() => {
     const timer = setTimeout(() => setTerm(text.trim()), DEBOUNCE_DELAY_MS);
@@ -23,7 +25,7 @@ export function useSearch(text) {
     queryKey: [...queryKeys.queue, 'search', term],
     queryFn: ({ pageParam }) =>
       searchApplications(api, { term, cursor: pageParam ?? undefined }),
-    enabled: hasTerm,
+    enabled: hasTerm && isFocused,
     gcTime: 0,
   });
   return { query, hasTerm };

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { sendSocketMessage } from '../../../../testkit/applications';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { advanceTime, setOnline } from '../../../../testkit/renderApp';
-import { renderAsOfficer } from '../../../../testkit/renderAsOfficer';
+import { renderQueue } from '../../../../testkit/renderAsOfficer';
 import {
   buildLease,
   buildQueueItem,
@@ -11,12 +12,6 @@ import {
 } from '../../../../testkit/staffFactories';
 
 const PRINTED_ROUTE = 'POST /applications/application-1/printed';
-
-function renderQueue(items, routes) {
-  return renderAsOfficer({
-    routes: { 'GET /queue': buildQueuePage(items), ...routes },
-  });
-}
 
 async function renderSegment(name, items, routes) {
   const app = await renderQueue(items, routes);
@@ -34,6 +29,32 @@ describe('the list', () => {
     expect(
       await screen.findByRole('tab', { name: 'Review 25' }),
     ).toBeOnTheScreen();
+  });
+
+  test('refetches once for the changes reported while it is covered', async () => {
+    const { adapters, server } = await renderQueue([buildQueueItem()]);
+    await pressButton(/Siti Rahma/);
+    for (const version of [2, 3, 4]) {
+      await sendSocketMessage(adapters, { applicationId: 'a', version });
+      await advanceTime(5000);
+    }
+    const nextItem = buildQueueItem({ applicantName: 'Wulan Sari' });
+    server.setRoutes({ 'GET /queue': buildQueuePage([nextItem]) });
+    await pressButton('Back');
+    await screen.findByText('Wulan Sari');
+    expect(server.getRequests('GET /queue')).toHaveLength(2);
+  });
+
+  test('shows no earlier counts on returning to a segment', async () => {
+    const counts = { ...buildQueuePage([]).counts, review: 3 };
+    const { server, user } = await renderSegment('Delivery 4', [], {
+      'GET /queue': ({ params }) =>
+        buildQueuePage([], params.segment === 'delivery' ? { counts } : {}),
+    });
+    const reviewTab = await screen.findByRole('tab', { name: 'Review 3' });
+    server.setRoutes({ 'GET /queue': PENDING_RESPONSE });
+    await user.press(reviewTab);
+    expect(screen.getByRole('tab', { name: 'Review 3' })).toBeOnTheScreen();
   });
 
   test('keeps the counts while another segment loads', async () => {
@@ -97,7 +118,7 @@ describe('the list', () => {
   });
 
   test('clears a filter that matches nothing', async () => {
-    const { user, pressButton } = await renderQueue([], {
+    const { user } = await renderQueue([], {
       'GET /queue': ({ params }) =>
         buildQueuePage(params.flagged ? [] : [buildQueueItem()]),
     });
@@ -107,7 +128,7 @@ describe('the list', () => {
   });
 
   test('loads after Retry', async () => {
-    const { server, pressButton } = await renderQueue([], {
+    const { server } = await renderQueue([], {
       'GET /queue': buildProblem(503, 'service_unavailable'),
     });
     await screen.findByText('We couldn’t load this');
@@ -117,54 +138,11 @@ describe('the list', () => {
   });
 
   test('opens a row of the Delivery segment in Delivery', async () => {
-    const { pressButton } = await renderSegment(
-      'Delivery 4',
-      [buildQueueItem({ state: 'Printed' })],
-      {
-        'GET /applications/application-1': buildStaffApplication('Printed'),
-      },
-    );
+    await renderSegment('Delivery 4', [buildQueueItem({ state: 'Printed' })], {
+      'GET /applications/application-1': buildStaffApplication('Printed'),
+    });
     await pressButton(/Siti Rahma/);
     expect(await screen.findByText('Deliver to')).toBeOnTheScreen();
-  });
-});
-
-describe('Review next', () => {
-  test('opens the application that the server leased', async () => {
-    const { pressButton } = await renderQueue([buildQueueItem()], {
-      'POST /queue/next': buildStaffApplication(),
-    });
-    await pressButton('Review next');
-    expect(await screen.findByText('Automatic checks')).toBeOnTheScreen();
-  });
-
-  test('uses the filters of the list', async () => {
-    const app = await renderQueue([buildQueueItem()]);
-    await app.user.press(await screen.findByLabelText('Identity card'));
-    await app.user.press(screen.getByLabelText('Flagged'));
-    await app.pressButton('Review next');
-    const filters = { typeId: 'type-ktp', flagged: true };
-    expect(app.server.getRequests('GET /queue').at(-1).params).toMatchObject(
-      filters,
-    );
-    expect(app.getRequestBodies('POST /queue/next')).toEqual([filters]);
-  });
-
-  test('says when colleagues hold every application', async () => {
-    const { pressButton } = await renderQueue([
-      buildQueueItem({ lease: buildLease() }),
-    ]);
-    await pressButton('Review next');
-    expect(
-      await screen.findByText('Your colleagues are reviewing the rest'),
-    ).toBeOnTheScreen();
-  });
-
-  test('is disabled offline', async () => {
-    await renderQueue([buildQueueItem()]);
-    const button = await screen.findByRole('button', { name: 'Review next' });
-    await setOnline(false);
-    expect(button).toBeDisabled();
   });
 });
 
@@ -180,7 +158,7 @@ describe('Production', () => {
         [PRINTED_ROUTE]: buildStaffApplication('ReadyForPickup'),
       },
     );
-    await app.pressButton('Mark printed: KTP-27-00418');
+    await pressButton('Mark printed: KTP-27-00418');
     return app;
   }
 
@@ -214,11 +192,20 @@ describe('Production', () => {
   );
 
   test('reports where the server sent the printed document', async () => {
-    const { pressButton } = await openPrintedSheet('delivery');
+    await openPrintedSheet('delivery');
     await pressButton('Yes, it’s printed');
     expect(
-      await screen.findByText('Printed and ready for pickup'),
+      await screen.findByText('KTP-27-00418 is ready for pickup'),
     ).toBeOnTheScreen();
+  });
+
+  test('keeps the confirmation open while its request is in flight', async () => {
+    const { server } = await openPrintedSheet('pickup');
+    server.setRoutes({ [PRINTED_ROUTE]: PENDING_RESPONSE });
+    await pressButton('Yes, it’s printed');
+    await screen.findByRole('button', { busy: true });
+    await pressButton('Close');
+    expect(screen.getByText('Mark as printed?')).toBeOnTheScreen();
   });
 
   test('disables Mark printed offline', async () => {

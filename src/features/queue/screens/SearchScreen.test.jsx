@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { sendSocketMessage } from '../../../../testkit/applications';
 import { buildProblem } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { advanceTime, setOnline } from '../../../../testkit/renderApp';
 import { renderAsOfficer } from '../../../../testkit/renderAsOfficer';
 import { buildQueueItem } from '../../../../testkit/staffFactories';
@@ -33,9 +35,17 @@ test('sends no request for fewer than three characters', async () => {
 });
 
 test('opens a result in Review', async () => {
-  const { pressButton } = await typeTerm('siti');
+  await typeTerm('siti');
   await pressButton(/KTP-27-00418/);
   expect(await screen.findByText('Automatic checks')).toBeOnTheScreen();
+});
+
+test('does not repeat the search while a result is open', async () => {
+  const { adapters, server } = await typeTerm('siti');
+  await pressButton(/KTP-27-00418/);
+  await sendSocketMessage(adapters, { applicationId: 'a', version: 2 });
+  await advanceTime(5000);
+  expect(server.getRequests(SEARCH_ROUTE)).toHaveLength(1);
 });
 
 test('labels the result of a deleted account', async () => {
@@ -62,7 +72,7 @@ test('shows the offline state instead of results', async () => {
 });
 
 test('clears the term', async () => {
-  const { pressButton } = await typeTerm('si');
+  await typeTerm('si');
   await pressButton('Clear search');
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
 });
