@@ -29,7 +29,6 @@ export async function renderAsOfficer({
   });
   return {
     ...app,
-    pressButton,
     getRequestBodies: route =>
       app.server.getRequests(route).map(request => request.body),
   };

@@ -1,8 +1,12 @@
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { createApplicationInState } from '../support/applications';
-import { openReview } from '../support/officer';
-import { captureInEachVariant } from '../support/screenshots';
+import { failRequests, holdRequests } from '../support/network';
+import { APPLICATION_ROUTE, openReview } from '../support/officer';
+import {
+  captureInEachVariant,
+  captureInLightVariant,
+} from '../support/screenshots';
 
 captureInEachVariant('delivery', async ({ page, capture, t, isSmall }) => {
   const resident = await createResident(
@@ -34,4 +38,24 @@ captureInEachVariant('delivery', async ({ page, capture, t, isSmall }) => {
   await getButton(page, t('production.delivered.confirm')).click();
   await getVisibleText(page, t('production.delivered.doneTitle')).waitFor();
   await capture('production/delivered');
+});
+
+captureInLightVariant('delivery states', async ({ page, capture, t }) => {
+  const restoreRequests = await failRequests(page, APPLICATION_ROUTE);
+  const releaseRequests = await holdRequests(page, APPLICATION_ROUTE);
+  await openApp(page, await createStaffMember());
+  await page.getByRole('tab', { name: t('queue.segments.delivery') }).click();
+  await getVisibleText(page, t('queue.chips.toDispatch')).first().click();
+  await capture('production/loading');
+
+  releaseRequests();
+  await getButton(page, t('common.retry')).waitFor();
+  await capture('production/error');
+
+  await restoreRequests();
+  await getButton(page, t('common.retry')).click();
+  await getButton(page, t('production.dispatch.action')).waitFor();
+  await page.context().setOffline(true);
+  await getVisibleText(page, t('common.needsConnection')).waitFor();
+  await capture('production/offline');
 });

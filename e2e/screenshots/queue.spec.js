@@ -63,6 +63,23 @@ captureInLightVariant('queue search states', async ({ page, capture, t }) => {
   await page.getByRole('searchbox').fill('KTP-99-00000');
   await getVisibleText(page, t('queue.search.emptyTitle')).waitFor();
   await capture('queue/search-empty');
+
+  await failRequests(page, 'POST /queue/search');
+  const releaseRequests = await holdRequests(page, 'POST /queue/search');
+  await page.getByRole('searchbox').fill('Siti');
+  await getVisibleText(page, t('queue.search.emptyTitle')).waitFor({
+    state: 'hidden',
+  });
+  await capture('queue/search-loading');
+
+  releaseRequests();
+  await getButton(page, t('common.retry')).waitFor();
+  await capture('queue/search-error');
+
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('Siti Rahma');
+  await getVisibleText(page, t('common.offlineTitle')).waitFor();
+  await capture('queue/search-offline');
 });
 
 captureInLightVariant('queue states', async ({ page, capture, t }) => {

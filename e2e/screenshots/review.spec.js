@@ -6,14 +6,13 @@ import {
   uploadAttachment,
 } from '../support/applications';
 import { failRequests, holdRequests } from '../support/network';
-import { openReview, searchQueue } from '../support/officer';
+import { APPLICATION_ROUTE, openReview, searchQueue } from '../support/officer';
 import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
 
 const LONG_NAME = 'Raden Mas Dimas Aditya Wicaksono Prawirodiningrat';
-const APPLICATION_ROUTE = /^GET \/applications\/[^/]+$/;
 
 async function openAsOfficer(page, application) {
   await openApp(page, await createStaffMember());
