@@ -35,6 +35,10 @@ export function buildRefund(overrides) {
   };
 }
 
+export function buildOfficeStatus(overrides) {
+  return { staffCount: 2, villageCount: 3, refundDueCount: 0, ...overrides };
+}
+
 export const administrator = buildStaffMember({
   uid: 'admin-1',
   identifier: 'ratna@example.com',
@@ -48,6 +52,7 @@ export function renderAsAdministrator({ routes, ...options } = {}) {
     profile: buildStaffProfile(administrator),
     route: ['Tabs', { screen: 'Settings' }],
     routes: {
+      'GET /office/status': buildOfficeStatus(),
       'GET /staff': { items: [buildStaffMember(), administrator] },
       'GET /refunds': { items: [] },
       ...routes,

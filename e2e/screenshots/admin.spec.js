@@ -49,6 +49,10 @@ captureInEachVariant('unconfigured office', async ({ page, capture, t }) => {
     ...office,
     address: '',
   }));
+  await rewriteResponses(page, 'GET /office/status', status => ({
+    ...status,
+    staffCount: 1,
+  }));
   await rewriteResponses(page, 'GET /staff', ({ items }) => ({
     items: items.filter(({ role }) => role === 'admin').slice(0, 1),
   }));

@@ -66,6 +66,19 @@ paths:
               schema: { $ref: '#/components/schemas/Office' }
         default: { $ref: '#/components/responses/Error' }
 
+  /office/status:
+    get:
+      operationId: getOfficeStatus
+      summary: Get the setup progress and the number of refunds due.
+      x-roles: [admin]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OfficeStatus' }
+        default: { $ref: '#/components/responses/Error' }
+
   /regions:
     get:
       operationId: listRegions
@@ -1450,6 +1463,16 @@ components:
           items: { $ref: '#/components/schemas/SignInMethod' }
         paymentsEnabled: { type: boolean }
         privacyNoticeVersion: { type: string }
+
+    OfficeStatus:
+      type: object
+      required: [staffCount, villageCount, refundDueCount]
+      properties:
+        staffCount:
+          type: integer
+          description: Officers and administrators, deactivated ones included.
+        villageCount: { type: integer }
+        refundDueCount: { type: integer }
 
     Village:
       type: object

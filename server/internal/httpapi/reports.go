@@ -6,6 +6,12 @@ import (
 	"lontar/server/api"
 )
 
+// GetOfficeStatus handles GET /office/status.
+func (h *Handlers) GetOfficeStatus(ctx context.Context, _ api.GetOfficeStatusRequestObject) (api.GetOfficeStatusResponseObject, error) {
+	status, err := h.Reports.GetOfficeStatus(ctx)
+	return api.GetOfficeStatus200JSONResponse(status), err
+}
+
 // GetOfficeReport handles GET /reports/office.
 func (h *Handlers) GetOfficeReport(ctx context.Context, request api.GetOfficeReportRequestObject) (api.GetOfficeReportResponseObject, error) {
 	report, err := h.Reports.GetOfficeReport(ctx, request.Params.Period)

@@ -83,6 +83,7 @@ var accessTable = map[string]struct {
 	"GET /staff":                 {statuses{401, 403, 403, 403, 200}, withoutInput},
 	"POST /staff":                {statuses{401, 403, 403, 403, 201}, withBody(staffInput)},
 	"PATCH /staff/{uid}":         {statuses{401, 403, 403, 403, 200}, withStaffMember},
+	"GET /office/status":         {statuses{401, 403, 403, 403, 200}, withoutInput},
 	"GET /reports/office":        {statuses{401, 403, 403, 403, 200}, withReportPeriod},
 	"GET /reports/office/export": {statuses{401, 403, 403, 403, 200}, withReportPeriod},
 	"GET /refunds":               {statuses{401, 403, 403, 403, 200}, withoutInput},

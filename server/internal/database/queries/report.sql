@@ -51,3 +51,9 @@ FROM payments
 WHERE status = 'paid'
     AND coalesce(paid_at, created_at) >= @starts_at::timestamptz
     AND coalesce(paid_at, created_at) < @ends_at::timestamptz;
+
+-- name: GetOfficeStatus :one
+SELECT
+    (SELECT count(*) FROM users WHERE role <> 'resident')::integer AS staff_count,
+    (SELECT count(*) FROM villages)::integer AS village_count,
+    (SELECT count(*) FROM payments WHERE status = 'refund_due')::integer AS refund_due_count;

@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { getPagedItems } from '../../../api/queryOptions';
 import { Card, ListRow, SectionLabel } from '../../../components';
-import { useRefunds } from '../../report/hooks/useRefunds';
+import { useOfficeStatus } from '../../report/hooks/useOfficeStatus';
 
 export function AdministrationSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const refundsQuery = useRefunds('due');
-  const dueCount = getPagedItems(refundsQuery).length;
-  const dueCountText = refundsQuery.hasNextPage ? `${dueCount}+` : dueCount;
+  const dueCount = useOfficeStatus().data?.refundDueCount;
 
   return (
     <>
@@ -41,7 +38,7 @@ export function AdministrationSection() {
           onPress={() => navigation.navigate('Refunds')}
           {...(dueCount > 0 && {
             tone: 'warning',
-            subtitle: t('admin.refundsDue', { dueCountText }),
+            subtitle: t('admin.refundsDue', { dueCount }),
           })}
         />
       </Card>

@@ -4,6 +4,7 @@ import { queryKeys } from '../../../api/queryKeys';
 import { useApi } from '../../../runtime/RuntimeContext';
 import { signOut } from '../../../store/authThunks';
 import { selectUid } from '../../../store/slices/authSlice';
+import { reportKeys } from '../../report/api/reportKeys';
 import {
   createStaffMember,
   listStaff,
@@ -26,6 +27,7 @@ export function useCreateStaffMember({ onSuccess, onError }) {
     mutationFn: input => createStaffMember(api, input),
     onSuccess: member => {
       queryClient.invalidateQueries({ queryKey: staffKey });
+      queryClient.invalidateQueries({ queryKey: reportKeys.officeStatus });
       onSuccess(member);
     },
     onError,

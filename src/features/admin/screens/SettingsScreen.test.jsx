@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import {
-  administrator,
-  buildRefund,
+  buildOfficeStatus,
+  buildStaffMember,
   renderAsAdministrator,
 } from '../../../../testkit/administration';
 import { buildOffice, buildStaffProfile } from '../../../../testkit/factories';
-import { pressButton } from '../../../../testkit/interactions';
+import { fillInput, pressButton } from '../../../../testkit/interactions';
 import { advanceTime } from '../../../../testkit/renderApp';
 
 const newOfficeRoutes = {
   'GET /office': buildOffice({ address: '' }),
-  'GET /staff': { items: [administrator] },
+  'GET /office/status': buildOfficeStatus({ staffCount: 1 }),
 };
 
 test('shows the role and the office', async () => {
@@ -27,7 +27,7 @@ test('hides the administration rows from an officer', async () => {
 
 test('counts the refunds due', async () => {
   await renderAsAdministrator({
-    routes: { 'GET /refunds': { items: [buildRefund()] } },
+    routes: { 'GET /office/status': buildOfficeStatus({ refundDueCount: 1 }) },
   });
   expect(await screen.findByText('1 due')).toBeOnTheScreen();
 });
@@ -47,7 +47,9 @@ test.each([
 });
 
 test('refers to the operator while no region is imported', async () => {
-  await renderAsAdministrator({ routes: { 'GET /regions': { items: [] } } });
+  await renderAsAdministrator({
+    routes: { 'GET /office/status': buildOfficeStatus({ villageCount: 0 }) },
+  });
   expect(await screen.findByText(/Ask your IT operator/)).toBeOnTheScreen();
 });
 
@@ -55,4 +57,28 @@ test('has no setup checklist once every step is done', async () => {
   await renderAsAdministrator();
   await advanceTime(1000);
   expect(screen.queryByText('Get ready to open')).toBeNull();
+});
+
+test('completes the staff step once an officer is added', async () => {
+  const { server } = await renderAsAdministrator({ routes: newOfficeRoutes });
+  await pressButton(/Add your first officer/);
+  await fillInput('Full name', 'Budi Santoso');
+  await fillInput(/Email/, 'budi@example.com');
+  server.setRoutes({
+    'POST /staff': buildStaffMember(),
+    'GET /office/status': buildOfficeStatus(),
+  });
+  await pressButton('Create account');
+  expect(await screen.findByText('2 of 3 done')).toBeOnTheScreen();
+});
+
+test.each([
+  ['GET /office/status', 1],
+  ['GET /staff', 0],
+  ['GET /regions', 0],
+  ['GET /refunds', 0],
+])('sends %s %i times', async (route, expectedCount) => {
+  const { server } = await renderAsAdministrator();
+  await screen.findByText('Administration');
+  expect(server.getRequests(route)).toHaveLength(expectedCount);
 });

@@ -10,6 +10,14 @@ export function getOfficeReport(api, period) {
   return api.get('/reports/office', { period });
 }
 
+/**
+ * @param {ApiClient} api
+ * @returns {Promise<Schemas['OfficeStatus']>}
+ */
+export function getOfficeStatus(api) {
+  return api.get('/office/status');
+}
+
 /** @param {Schemas['ReportPeriod']} period */
 export function getExportPath(period) {
   return `/reports/office/export?period=${period}`;

@@ -1,4 +1,5 @@
 export const reportKeys = {
   officeReports: ['officeReports'],
+  officeStatus: ['officeStatus'],
   refunds: ['refunds'],
 };

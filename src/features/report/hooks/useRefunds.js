@@ -28,8 +28,8 @@ export function useMarkRefunded(paymentId, { onSuccess }) {
     onSuccess,
     // A refusal also refetches, because another administrator may have recorded the refund.
     onSettled: () => {
-      queryClient.invalidateQueries({ queryKey: reportKeys.refunds });
-      queryClient.invalidateQueries({ queryKey: reportKeys.officeReports });
+      for (const queryKey of Object.values(reportKeys))
+        queryClient.invalidateQueries({ queryKey });
     },
   });
 }

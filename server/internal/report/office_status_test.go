@@ -1,0 +1,44 @@
+package report_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"lontar/server/api"
+	"lontar/server/testkit/apitest"
+)
+
+func TestStatusCountsStaffAndNoResident(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	admin := server.NewUser(api.RoleAdmin)
+	server.NewUser(api.RoleOfficer)
+	server.NewUser(api.RoleResident)
+
+	assert.Equal(t, 2, getStatus(admin).StaffCount)
+}
+
+func TestStatusCountsImportedVillages(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	_, err := server.Catalog.ImportRegions(t.Context(), strings.NewReader(
+		"district_code,district_name,village_code,village_name,postal_code\n34.04.07,Depok,34.04.07.2001,Caturtunggal,55281"))
+	require.NoError(t, err)
+
+	assert.Equal(t, 1, getStatus(server.NewUser(api.RoleAdmin)).VillageCount)
+}
+
+func TestStatusCountsRefundsDue(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createRefundDue(t, server)
+
+	assert.Equal(t, 1, getStatus(server.NewUser(api.RoleAdmin)).RefundDueCount)
+}
+
+func getStatus(admin *apitest.Client) api.OfficeStatus {
+	return apitest.Decode[api.OfficeStatus](admin.Get("/office/status"))
+}
