@@ -1,11 +1,9 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
 import { invalidateApplicationLists } from '../features/applications/utils/applicationCache';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { QUERY_CACHE_ITEM } from '../store/userStorage';
-import { queryKeys } from './queryKeys';
+import { createPersistOptions } from './queryPersistence';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
@@ -17,18 +15,9 @@ const MAX_RETRY_COUNT = 2;
 export function QueryProvider({ uid, children }) {
   const { userStorage } = useRuntime();
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => ({
-    persister: createAsyncStoragePersister({
-      storage: uid && userStorage.openStorage(uid),
-      key: QUERY_CACHE_ITEM,
-    }),
-    maxAge: Infinity,
-    dehydrateOptions: {
-      shouldDehydrateQuery: query =>
-        isResidentCache(queryClient) && isPersistedQuery(query),
-      shouldDehydrateMutation: () => false,
-    },
-  }));
+  const [persistOptions] = useState(() =>
+    createPersistOptions(queryClient, uid && userStorage.openStorage(uid)),
+  );
 
   return (
     <PersistQueryClientProvider
@@ -59,14 +48,4 @@ function createQueryClient() {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-}
-
-// Staff cannot act offline, so their phones store no response.
-function isResidentCache(queryClient) {
-  return queryClient.getQueryData(queryKeys.profile)?.role === 'resident';
-}
-
-// The default predicate drops a query whose latest refetch failed, which is when its data matters most.
-function isPersistedQuery(query) {
-  return Boolean(query.meta?.isPersisted) && query.state.data !== undefined;
 }

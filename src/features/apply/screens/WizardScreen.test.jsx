@@ -73,6 +73,24 @@ test('opens the application when another device submits the draft', async () => 
   );
 });
 
+test('shows an edit offline when the process ended just after syncing it', async () => {
+  const { adapters, runtime, user } = await renderWizardStep(
+    'Form',
+    buildDraft(),
+  );
+  await user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
+  await setOnline(false);
+  await setOnline(true);
+  await screen.findByText('Draft saved');
+
+  runtime.userStorage.closeStorage('resident-1');
+  screen.unmount();
+  await setOnline(false);
+  await renderWizardStep('Form', undefined, { adapters });
+
+  expect(screen.getByLabelText('Place of birth')).toHaveDisplayValue('Bantul');
+});
+
 test('syncs a draft with three photos that was made offline before a restart', async () => {
   const kinds = ['familyCard', 'birthCertificate', 'applicantPhoto'];
   const app = await renderWithDraftBackend({

@@ -1,3 +1,5 @@
+import { saveQueryCache } from '../../../api/queryPersistence';
+import { selectUid } from '../../../store/slices/authSlice';
 import { selectClockOffset } from '../../../store/slices/clockSlice';
 import {
   confirmDeletion,
@@ -45,9 +47,11 @@ export const discardLocalChanges = id => dispatch => {
 /** Sends a local draft, if there is one. Rejects with the ApiError of a failed request. */
 export const sendDraft =
   (id, queryClient) =>
-  async (dispatch, getState, { api }) => {
+  async (dispatch, getState, { api, userStorage }) => {
     const draft = selectLocalDraft(getState(), id);
     if (!draft) return;
+    // Another user can be signed in by the time that the response arrives.
+    const storage = userStorage.openStorage(selectUid(getState()));
     const { documentType, reason, formData, updatedAt } = draft;
     const patch = { reason, formData, updatedAt };
     try {
@@ -55,6 +59,8 @@ export const sendDraft =
         ? await createDraft(api, { id, typeId: documentType.id, ...patch })
         : await updateDraft(api, id, patch);
       storeSyncedDraft(queryClient, application);
+      // Otherwise a restart could show an older copy, and its next edit would overwrite this one.
+      await saveQueryCache(queryClient, storage);
       dispatch(confirmLocalDraft({ id, updatedAt }));
     } catch (error) {
       const { code, params } = error;
