@@ -3,6 +3,7 @@ import { createDeviceStateListener } from './deviceState';
 import { authSlice } from './slices/authSlice';
 import { clockSlice } from './slices/clockSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
+import { storageSlice } from './slices/storageSlice';
 import { uploadActivitySlice } from './slices/uploadActivitySlice';
 import { createUserStateListener, userReducers } from './userState';
 
@@ -13,6 +14,7 @@ export function createStore(services) {
       auth: authSlice.reducer,
       clock: clockSlice.reducer,
       preferences: preferencesSlice.reducer,
+      storage: storageSlice.reducer,
       uploadActivity: uploadActivitySlice.reducer,
       ...userReducers,
     },

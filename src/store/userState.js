@@ -1,5 +1,6 @@
 import { createAction, createListenerMiddleware } from '@reduxjs/toolkit';
 import { selectUid, setSignedOut } from './slices/authSlice';
+import { recordWriteResult } from './slices/storageSlice';
 import { userSlices } from './userSlices';
 
 const restoreSlice = createAction('userState/restoreSlice');
@@ -26,10 +27,15 @@ export function createUserStateListener(userStorage) {
       predicate: (_action, state, previousState) =>
         selectUid(state) !== null &&
         state[slice.name] !== previousState[slice.name],
-      effect: async (_action, { getState }) => {
+      effect: async (_action, { dispatch, getState }) => {
         const state = getState();
         const storage = userStorage.openStorage(selectUid(state));
-        await storage.setItem(itemName, JSON.stringify(state[slice.name]));
+        try {
+          await storage.setItem(itemName, JSON.stringify(state[slice.name]));
+          dispatch(recordWriteResult({ itemName, hasFailed: false }));
+        } catch {
+          dispatch(recordWriteResult({ itemName, hasFailed: true }));
+        }
       },
     });
   });

@@ -21,6 +21,7 @@ import {
 } from '../utils/returnedItems';
 import { findResubmitBlocker } from '../utils/submitRules';
 import { DocumentFields } from './DocumentFields';
+import { StorageFailureNotice } from './StorageFailureNotice';
 import { SubmitFooter } from './SubmitFooter';
 
 /** The items that the officer flagged in a Returned `application`, and nothing else. */
@@ -50,6 +51,7 @@ export function CorrectionForm({ application, onResubmitted }) {
         })}
         subtitle={t('apply.fix.subtitle')}
       />
+      <StorageFailureNotice />
       <OfficerNote event={findReturnEvent(application)} />
       {slots.map(({ definition, isReplaced }) => (
         <AttachmentSlot

@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { FooterHint } from '../../../components';
-import { useIsDraftSynced } from '../hooks/useIsDraftSynced';
+import { useSaveStatus } from '../hooks/useSaveStatus';
+
+const iconsByStatus = {
+  saved: 'cloud-done-outline',
+  savedOnPhone: 'checkmark-done',
+  notSaved: 'alert-circle-outline',
+};
 
 export function SaveStatus({ applicationId }) {
   const { t } = useTranslation();
-  return useIsDraftSynced(applicationId) ? (
-    <FooterHint icon="cloud-done-outline">{t('apply.wizard.saved')}</FooterHint>
-  ) : (
-    <FooterHint icon="checkmark-done">
-      {t('apply.wizard.savedOnPhone')}
+  const status = useSaveStatus(applicationId);
+  return (
+    <FooterHint icon={iconsByStatus[status]}>
+      {t(`apply.wizard.${status}`)}
     </FooterHint>
   );
 }

@@ -8,9 +8,11 @@ import {
 } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { useDraftRefusal } from '../hooks/useDraftRefusal';
+import { useSaveStatus } from '../hooks/useSaveStatus';
 import { useWizardDraft } from '../hooks/useWizardDraft';
 import { isDraftSaved, WIZARD_STEPS } from '../utils/wizardSteps';
 import { RefusalCard } from './RefusalCard';
+import { StorageFailureNotice } from './StorageFailureNotice';
 
 /** The frame that the four steps share. */
 export function WizardStep({ title, subtitle, footer, children }) {
@@ -19,9 +21,12 @@ export function WizardStep({ title, subtitle, footer, children }) {
   const route = useRoute();
   const draft = useWizardDraft();
   const refusal = useDraftRefusal(draft);
+  const saveStatus = useSaveStatus(draft.id);
 
   function closeWizard() {
-    if (isDraftSaved(draft)) showToast(t('apply.wizard.saved'));
+    if (isDraftSaved(draft) && saveStatus !== 'notSaved') {
+      showToast(t('apply.wizard.saved'));
+    }
     navigation.getParent().goBack();
   }
 
@@ -36,6 +41,7 @@ export function WizardStep({ title, subtitle, footer, children }) {
   return (
     <Screen header={header} footer={footer}>
       <ScreenTitle title={title} subtitle={subtitle} />
+      <StorageFailureNotice />
       {refusal && <RefusalCard refusal={refusal} />}
       {children}
     </Screen>

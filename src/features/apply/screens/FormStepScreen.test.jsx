@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import {
   buildChildDocumentType,
@@ -41,6 +42,29 @@ test('says that an offline edit is saved on the phone', async () => {
   await user.paste(getBirthPlaceInput(), 'Bantul');
   expect(screen.getByText('Offline – changes will sync')).toBeOnTheScreen();
   expect(screen.getByText('Draft saved on this phone')).toBeOnTheScreen();
+});
+
+describe('when the phone cannot store an edit', () => {
+  async function editWithFailingStorage() {
+    const app = await renderForm();
+    await setOnline(false);
+    await waitForAutosave();
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk is full'));
+    await app.user.paste(getBirthPlaceInput(), 'Bantul');
+    return app;
+  }
+
+  test('says that the edit is not saved', async () => {
+    await editWithFailingStorage();
+    expect(screen.getByText(/can’t save your changes/)).toBeOnTheScreen();
+    expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
+  });
+
+  test('removes the warning once a later edit is stored', async () => {
+    const { user } = await editWithFailingStorage();
+    await user.paste(getBirthPlaceInput(), 'Klaten');
+    expect(screen.queryByText(/can’t save your changes/)).toBeNull();
+  });
 });
 
 test('shows an edit from another device without sending it back', async () => {
