@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { excludeUploadsFromBackup } from './src/adapters/excludeUploadsFromBackup';
 import { nativeAdapters } from './src/adapters/nativeAdapters';
 import { PdfViewer } from './src/adapters/PdfViewer';
 import { requireHttpsUrl } from './src/api/requireHttpsUrl';
@@ -10,4 +11,5 @@ const runtime = createRuntime({
   adapters: { ...nativeAdapters, PdfViewer },
 });
 
+excludeUploadsFromBackup();
 registerRootComponent(() => <App runtime={runtime} />);

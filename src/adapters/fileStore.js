@@ -1,7 +1,9 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { deleteIfExists } from './deleteIfExists';
 
-const getUserDirectory = uid => new Directory(Paths.document, 'uploads', uid);
+export const getUploadDirectory = () =>
+  new Directory(Paths.document, 'uploads');
+const getUserDirectory = uid => new Directory(getUploadDirectory(), uid);
 const getStoredFile = (uid, fileName) =>
   new File(getUserDirectory(uid), fileName);
 
