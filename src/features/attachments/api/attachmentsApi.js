@@ -3,6 +3,16 @@ import { ApiError } from '../../../api/ApiError';
 /** @typedef {import('../../../api/client').ApiClient} ApiClient */
 /** @typedef {import('../../../api/schema').components['schemas']} Schemas */
 
+// An interrupted body (400, 408), an expired URL (403), or an attachment that a delayed request
+// voided (404) or completed (409). If the application itself is at fault, createAttachment says so.
+const RETRYABLE_UPLOAD_STATUSES = [400, 403, 404, 408, 409];
+
+class RetryableUploadError extends ApiError {
+  get isTransient() {
+    return true;
+  }
+}
+
 /**
  * @param {ApiClient} api
  * @param {Schemas['AttachmentInput'] & { applicationId: string }} file
@@ -32,8 +42,11 @@ export async function uploadAttachment(fileStore, fileUri, request) {
     .catch(() => {
       throw new ApiError();
     });
-  if (status !== 200) throw new ApiError({ status, data: parseProblem(body) });
-  return JSON.parse(body);
+  if (status === 200) return JSON.parse(body);
+  const response = { status, data: parseProblem(body) };
+  throw RETRYABLE_UPLOAD_STATUSES.includes(status)
+    ? new RetryableUploadError(response)
+    : new ApiError(response);
 }
 
 // A proxy in front of the server reports its own errors as HTML.

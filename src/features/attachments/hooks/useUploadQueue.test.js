@@ -130,6 +130,9 @@ test('waits for the Retry-After of a rate limit', async () => {
 
 test.each([
   ['an expired URL', buildUploadResponse({ code: 'signed_url_expired' }, 403)],
+  ['an interrupted body', buildUploadResponse({ code: 'bad_request' }, 400)],
+  ['a voided attachment', buildUploadResponse({ code: 'not_found' }, 404)],
+  ['a proxy timeout', { status: 408, body: '' }],
   ['a proxy error page', { status: 502, body: '<html>Bad Gateway</html>' }],
 ])('retries with a new URL after %s', async (_description, response) => {
   const { attachPhoto, fileStore } = await renderAppWithDraft();
@@ -154,6 +157,19 @@ test('does not upload twice after a lost response', async () => {
   await advanceTime(1000);
 
   expect(fileStore.uploadFile).toHaveBeenCalledTimes(1);
+  expect(fileStore.listFiles('resident-1')).toEqual([]);
+});
+
+test('completes an upload that the HTTP client sent twice', async () => {
+  const { attachPhoto, fileStore, server } = await renderAppWithDraft();
+  fileStore.uploadFile.mockResolvedValue(
+    buildUploadResponse({ code: 'upload_completed' }, 409),
+  );
+  await attachPhoto();
+  server.setRoutes({ 'GET /applications/application-1': buildDraft() });
+
+  await advanceTime(1000);
+
   expect(fileStore.listFiles('resident-1')).toEqual([]);
 });
 

@@ -50,7 +50,7 @@ export const sendUpload =
   };
 
 const recordFailure = (upload, error) => async (dispatch, getState) => {
-  if (REFUSAL_CODES.includes(error.code)) {
+  if (!error.isTransient && REFUSAL_CODES.includes(error.code)) {
     const { applicationId, kind } = upload;
     dispatch(refuseFile({ applicationId, kind }, error.code));
     await dispatch(removeUpload(upload));
@@ -70,8 +70,7 @@ const recordFailure = (upload, error) => async (dispatch, getState) => {
 
 /** Returns null when only the user can resolve `error`, as with a full storage quota. */
 function getRetryTime(error, failureCount) {
-  const canRetry = error.isTransient || error.code === 'signed_url_expired';
-  if (!canRetry) return null;
+  if (!error.isTransient) return null;
   return (
     Date.now() +
     Math.max(getBackoffDelay(failureCount), error.retryAfterSeconds * 1000)
