@@ -125,6 +125,18 @@ test('is disabled until an upload finishes', async () => {
   expect(screen.getByText('Not uploaded yet: Family card')).toBeOnTheScreen();
 });
 
+test('is reachable but disabled after a failed upload', async () => {
+  const { adapters, pressButton } = await renderWizardStep(
+    'Attachments',
+    buildDraft({ attachments: [] }),
+  );
+  adapters.fileStore.uploadFile.mockRejectedValue(new Error('timeout'));
+  await pressButton(/^Gallery/);
+  await pressButton('Continue');
+  expect(getSubmitButton()).toBeDisabled();
+  expect(screen.getByText(/A document hasn’t uploaded/)).toBeOnTheScreen();
+});
+
 test('is disabled for a deactivated type and says why', async () => {
   await renderSummary({ documentType: buildDocumentType({ active: false }) });
   expect(getSubmitButton()).toBeDisabled();

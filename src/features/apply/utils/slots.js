@@ -17,9 +17,9 @@ export function listSlots({ documentType, reason }, statusesByKind = {}) {
   ];
 }
 
-/** A queued file fills its slot, so that a slow upload does not hold the resident on the step. */
+/** A queued file fills its slot, so that a slow or retrying upload does not hold the resident on the step. */
 export function isSlotFilled({ status }) {
-  return status !== undefined && status !== 'failed';
+  return status !== undefined;
 }
 
 export function isSlotMissing(slot) {
@@ -27,6 +27,6 @@ export function isSlotMissing(slot) {
 }
 
 /** True when the slot has a file that the server lacks. Submitting would leave that file out. */
-export function isSlotUnsent({ status }) {
-  return status !== undefined && status !== 'uploaded';
+export function isSlotUnsent(slot) {
+  return isSlotFilled(slot) && slot.status !== 'uploaded';
 }

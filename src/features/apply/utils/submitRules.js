@@ -11,14 +11,17 @@ export function findSubmitBlocker({ draft, slots, refusal }) {
   if (refusal) return 'refused';
   if (listInvalidFields(draft).length > 0) return 'formIncomplete';
   if (slots.some(isSlotMissing)) return 'attachmentsMissing';
-  if (slots.some(isSlotUnsent)) return 'uploadsPending';
-  return null;
+  return findUploadBlocker(slots);
 }
 
 /** `returnedSlots` come from listReturnedSlots. */
 export function findResubmitBlocker(returnedSlots) {
   const needsReplacement = slot => !slot.isReplaced && !isSlotUnsent(slot);
   if (returnedSlots.some(needsReplacement)) return 'replacementsMissing';
-  if (returnedSlots.some(isSlotUnsent)) return 'uploadsPending';
-  return null;
+  return findUploadBlocker(returnedSlots);
+}
+
+function findUploadBlocker(slots) {
+  if (slots.some(slot => slot.status === 'failed')) return 'uploadFailed';
+  return slots.some(isSlotUnsent) ? 'uploadsPending' : null;
 }
