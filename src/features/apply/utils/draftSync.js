@@ -28,9 +28,12 @@ export function createDraftSync({ dispatch, getState }, queryClient) {
 
   function scheduleSync(delayMs = 0) {
     clearTimeout(timer);
-    if (isRunning) {
-      timer = setTimeout(() => enqueueOperation(sendChanges), delayMs);
-    }
+    if (isRunning) timer = setTimeout(runSync, delayMs);
+  }
+
+  function runSync() {
+    clearTimeout(timer);
+    enqueueOperation(sendChanges);
   }
 
   // Deletions go first, because one can make room for a draft over the limit.
@@ -64,8 +67,9 @@ export function createDraftSync({ dispatch, getState }, queryClient) {
     startSync() {
       isRunning = true;
       scheduleSync();
-      const unsubscribeOnline = onlineManager.subscribe(() => scheduleSync());
-      const unsubscribeFocus = focusManager.subscribe(() => scheduleSync());
+      const unsubscribeOnline = onlineManager.subscribe(runSync);
+      // Android fires no timer while the app is in the background.
+      const unsubscribeFocus = focusManager.subscribe(runSync);
       return () => {
         isRunning = false;
         clearTimeout(timer);

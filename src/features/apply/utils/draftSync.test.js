@@ -1,11 +1,19 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+} from '@tanstack/react-query';
 import { buildDraft } from '../../../../testkit/draftFactories';
 import {
   createDraftBackend,
   DRAFT_ID,
   DRAFT_PATH,
 } from '../../../../testkit/fakeDraftBackend';
-import { buildProblem, NETWORK_FAILURE } from '../../../../testkit/fakeServer';
+import {
+  buildProblem,
+  createDeferredResponse,
+  NETWORK_FAILURE,
+} from '../../../../testkit/fakeServer';
 import { createTestRuntime } from '../../../../testkit/renderApp';
 import { getApplicationKey } from '../../../api/queryKeys';
 import { recordServerTime } from '../../../store/slices/clockSlice';
@@ -21,7 +29,10 @@ const serverDraft = buildDraft();
 const newDraft = buildDraft({ isLocalOnly: true, updatedAt: undefined });
 
 let stopSync;
-afterEach(() => stopSync());
+afterEach(() => {
+  stopSync();
+  focusManager.setFocused(true);
+});
 
 async function startTestSync(application, routes) {
   const backend = createDraftBackend(application);
@@ -49,10 +60,8 @@ const runSync = () => jest.advanceTimersByTimeAsync(1000);
 
 /** Applies each request to `route` at once, and holds its response until the returned function is called. */
 function holdResponses({ backend, server }, route) {
-  let releaseResponses;
-  const released = new Promise(resolve => {
-    releaseResponses = resolve;
-  });
+  const { response: released, resolveResponse: releaseResponses } =
+    createDeferredResponse();
   server.setRoutes({
     [route]: request => {
       const response = backend.routes[route](request);
@@ -127,23 +136,35 @@ describe('sending', () => {
 
   test('ignores the result of a fetch that began before the edit', async () => {
     const context = await startTestSync(serverDraft);
-    let finishStaleFetch;
-    const staleFetch = new Promise(resolve => {
-      finishStaleFetch = () => resolve(serverDraft);
-    });
+    const staleFetch = createDeferredResponse();
     context.queryClient.prefetchQuery({
       queryKey: getApplicationKey(DRAFT_ID),
       queryFn: jest
         .fn(() => context.backend.application)
-        .mockReturnValueOnce(staleFetch),
+        .mockReturnValueOnce(staleFetch.response),
     });
     context.editBirthPlace('Bantul');
     await runSync();
 
-    finishStaleFetch();
+    staleFetch.resolveResponse(serverDraft);
     await runSync();
 
     expect(context.getCachedDraft().formData.birthPlace).toBe('Bantul');
+  });
+
+  test('sends an edit on leaving the foreground, without a timer', async () => {
+    const { server, editBirthPlace } = await startTestSync(serverDraft);
+    const request = new Promise(resolve => {
+      server.setRoutes({
+        [PATCH_ROUTE]: ({ body }) => {
+          resolve(body);
+          return serverDraft;
+        },
+      });
+    });
+    editBirthPlace('Bantul');
+    focusManager.setFocused(false);
+    expect(await request).toMatchObject({ formData: { birthPlace: 'Bantul' } });
   });
 
   test('sends nothing after it is stopped', async () => {
