@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { NoticeCard } from '../../../components';
 import { IconListItem } from './IconListItem';
 
-const iconsByKind = { forms: 'create-outline', uploads: 'images-outline' };
+const iconsByKind = {
+  forms: 'create-outline',
+  uploads: 'images-outline',
+  deletions: 'trash-outline',
+};
 
 export function UnsyncedWorkCard({ unsyncedWork }) {
   const { t } = useTranslation();

@@ -1,5 +1,8 @@
 import { useSelector } from 'react-redux';
-import { selectUnsyncedFormCount } from '../../../store/slices/draftsSlice';
+import {
+  selectDeletedIds,
+  selectUnsyncedFormCount,
+} from '../../../store/slices/draftsSlice';
 import { selectUnsentUploadCount } from '../../../store/slices/uploadsSlice';
 
 /** Counts what exists only on this phone. A `kind` with nothing unsynced has no entry. */
@@ -7,5 +10,6 @@ export function useUnsyncedWork() {
   return [
     { kind: 'forms', count: useSelector(selectUnsyncedFormCount) },
     { kind: 'uploads', count: useSelector(selectUnsentUploadCount) },
+    { kind: 'deletions', count: useSelector(selectDeletedIds).length },
   ].filter(({ count }) => count > 0);
 }

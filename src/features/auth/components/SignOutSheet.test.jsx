@@ -3,6 +3,7 @@ import { buildDraft } from '../../../../testkit/draftFactories';
 import { buildCredentials, buildProfile } from '../../../../testkit/factories';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
+  renderWithDraftBackend,
   renderWizardStep,
   waitForAutosave,
 } from '../../../../testkit/renderWizard';
@@ -41,6 +42,21 @@ test('lists the unsynced work that signing out deletes', async () => {
   await renderWithUnsyncedWork();
   expect(screen.getByText('Changes to 1 application')).toBeOnTheScreen();
   expect(screen.getByText('1 document waiting to upload')).toBeOnTheScreen();
+});
+
+test('lists a deletion that the server has not received', async () => {
+  const app = await renderWithDraftBackend({
+    application: storedDraft,
+    route: ['Drafts'],
+  });
+  await app.pressButton('Delete draft: Identity card');
+  await setOnline(false);
+  await app.pressButton('Delete draft');
+  await app.openRoute('Tabs', { screen: 'Profile' });
+
+  await app.pressButton('Sign out');
+
+  expect(screen.getByText('Deletion of 1 draft')).toBeOnTheScreen();
 });
 
 test('withdraws the warning once the work is synced', async () => {
