@@ -64,6 +64,16 @@ describe('an empty slot', () => {
     expect(adapters.convertPhoto).not.toHaveBeenCalled();
   });
 
+  test('opens one picker for a double tap', async () => {
+    const { adapters, pressButton } = await renderEmptySlot();
+    adapters.filePicker.pickPdf.mockReturnValue(PENDING_RESPONSE);
+
+    await pressButton('PDF: Family card');
+    await pressButton('PDF: Family card');
+
+    expect(adapters.filePicker.pickPdf).toHaveBeenCalledTimes(1);
+  });
+
   test('stays empty when the server refuses the bytes', async () => {
     const { adapters, pressButton } = await renderEmptySlot();
     adapters.fileStore.uploadFile.mockResolvedValue(

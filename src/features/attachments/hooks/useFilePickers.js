@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAdapters } from '../../../runtime/RuntimeContext';
 import { attachFromPicker } from '../utils/pickerThunks';
@@ -6,8 +7,19 @@ import { attachFromPicker } from '../utils/pickerThunks';
 export function useFilePickers(slot) {
   const dispatch = useDispatch();
   const { filePicker } = useAdapters();
+  const isPickerOpen = useRef(false);
+
+  async function openPicker(pickFile) {
+    // A second tap can arrive before the picker appears, and the document picker throws on it.
+    if (isPickerOpen.current) return { isCancelled: true };
+    isPickerOpen.current = true;
+    const result = await dispatch(attachFromPicker(slot, pickFile));
+    isPickerOpen.current = false;
+    return result;
+  }
+
   return {
-    pickPhoto: () => dispatch(attachFromPicker(slot, filePicker.pickPhoto)),
-    pickPdf: () => dispatch(attachFromPicker(slot, filePicker.pickPdf)),
+    pickPhoto: () => openPicker(filePicker.pickPhoto),
+    pickPdf: () => openPicker(filePicker.pickPdf),
   };
 }

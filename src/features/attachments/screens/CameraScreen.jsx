@@ -11,9 +11,15 @@ import { usePhotoCapture } from '../hooks/usePhotoCapture';
 
 export function CameraScreen({ navigation, route }) {
   const { slot, label, hint } = route.params;
+
+  // A photo from cloud storage can arrive after the resident has closed this screen.
+  function closeCamera() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <MediaFrame title={label}>
-      <CameraContent slot={slot} hint={hint} onDone={navigation.goBack} />
+      <CameraContent slot={slot} hint={hint} onDone={closeCamera} />
     </MediaFrame>
   );
 }

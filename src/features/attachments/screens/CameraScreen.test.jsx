@@ -2,8 +2,10 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildPermission,
+  buildPickedPhoto,
   createFakeFileAdapters,
 } from '../../../../testkit/fakeFileAdapters';
+import { createDeferredResponse } from '../../../../testkit/fakeServer';
 import {
   FAMILY_CARD_SLOT,
   renderAppWithDraft,
@@ -137,6 +139,19 @@ test('stays open when the gallery is cancelled', async () => {
   await pressButton('Choose from gallery');
 
   expect(navigation.getCurrentRoute().name).toBe('Camera');
+});
+
+test('closes no other screen when a gallery photo arrives late', async () => {
+  const { adapters, navigation, pressButton } = await renderCamera();
+  const { response, resolveResponse } = createDeferredResponse();
+  adapters.filePicker.pickPhoto.mockReturnValue(response);
+  await pressButton('Choose from gallery');
+  await pressButton('Close');
+  await act(async () => navigation.navigate('Drafts'));
+
+  await act(async () => resolveResponse(buildPickedPhoto()));
+
+  expect(navigation.getCurrentRoute().name).toBe('Drafts');
 });
 
 test('asks again after a first denial', async () => {
