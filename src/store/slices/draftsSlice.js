@@ -43,6 +43,9 @@ export const draftsSlice = createSlice({
       state.profileCorrections[id] ??= {};
       state.profileCorrections[id][name] = value;
     },
+    removeProfileCorrections(state, { payload: id }) {
+      delete state.profileCorrections[id];
+    },
   },
   selectors: {
     selectLocalDrafts: state => state.localDrafts,
@@ -52,6 +55,7 @@ export const draftsSlice = createSlice({
       Boolean(state.localDrafts[id]?.isLocalOnly),
     selectDeletedIds: state => state.deletedIds,
     selectProfileCorrections: (state, id) => state.profileCorrections[id],
+    selectCorrectedIds: state => Object.keys(state.profileCorrections),
     selectUnsyncedFormCount: state =>
       Object.keys({ ...state.localDrafts, ...state.profileCorrections }).length,
   },
@@ -65,6 +69,7 @@ export const {
   enqueueDeletion,
   confirmDeletion,
   saveProfileCorrection,
+  removeProfileCorrections,
 } = draftsSlice.actions;
 export const {
   selectLocalDrafts,
@@ -72,5 +77,6 @@ export const {
   selectIsDraftLocalOnly,
   selectDeletedIds,
   selectProfileCorrections,
+  selectCorrectedIds,
   selectUnsyncedFormCount,
 } = draftsSlice.selectors;

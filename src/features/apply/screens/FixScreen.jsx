@@ -19,7 +19,8 @@ export function FixScreen({ navigation, route }) {
 
   function confirmResubmission() {
     showToast(t('apply.fix.resubmitted'));
-    openDetail();
+    // If the resident has left during a slow request, popTo would replace their current screen.
+    if (navigation.isFocused()) openDetail();
   }
 
   if (query.data?.allowedActions.includes('resubmit')) {

@@ -1,14 +1,21 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildReturnedApplication } from '../../../../testkit/draftFactories';
 import {
   buildApplicant,
   buildApplication,
   buildProfile,
 } from '../../../../testkit/factories';
-import { DRAFT_ID } from '../../../../testkit/fakeDraftBackend';
-import { NETWORK_FAILURE } from '../../../../testkit/fakeServer';
+import { DRAFT_ID, DRAFT_PATH } from '../../../../testkit/fakeDraftBackend';
+import {
+  createDeferredResponse,
+  NETWORK_FAILURE,
+} from '../../../../testkit/fakeServer';
 import { setOnline } from '../../../../testkit/renderApp';
-import { renderWithDraftBackend } from '../../../../testkit/renderWizard';
+import {
+  changeOnAnotherDevice,
+  renderWithDraftBackend,
+} from '../../../../testkit/renderWizard';
+import { selectUnsyncedFormCount } from '../../../store/slices/draftsSlice';
 
 const FIX_ROUTE = ['Fix', { applicationId: DRAFT_ID }];
 
@@ -49,6 +56,34 @@ test('resubmits a corrected field and opens the application', async () => {
     formData: { birthPlace: 'Bantul' },
   });
   expect(app.navigation.getCurrentRoute().name).toBe('ApplicationDetail');
+});
+
+test('stays on Home when the resident left before the response arrived', async () => {
+  const { response, resolveResponse } = createDeferredResponse();
+  const { navigation, pressButton } = await renderFix(['field:birthPlace'], {
+    [`POST ${DRAFT_PATH}/resubmit`]: response,
+  });
+  await pressButton('Resubmit');
+  await pressButton('Back');
+
+  await act(async () =>
+    resolveResponse(buildApplication({ state: 'Resubmitted' })),
+  );
+
+  expect(await screen.findByText('Corrections sent')).toBeOnTheScreen();
+  expect(navigation.getCurrentRoute().name).toBe('Home');
+});
+
+test('drops a profile correction when the application is cancelled', async () => {
+  const app = await renderFix(['profile:fullName']);
+  const getUnsyncedCount = () =>
+    selectUnsyncedFormCount(app.runtime.store.getState());
+  await app.user.paste(screen.getByLabelText('Full name'), 'Siti Rahmawati');
+  expect(getUnsyncedCount()).toBe(1);
+
+  await changeOnAnotherDevice(app, buildApplication({ state: 'Cancelled' }));
+
+  await waitFor(() => expect(getUnsyncedCount()).toBe(0));
 });
 
 test('saves a corrected profile field with the rest of the profile', async () => {
