@@ -37,6 +37,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmark', testDir: 'e2e/benchmark' },
   ],
   webServer: [
     {
