@@ -6,6 +6,7 @@ import {
 } from '../testkit/applications';
 import { buildApplication } from '../testkit/factories';
 import { PENDING_RESPONSE } from '../testkit/fakeServer';
+import { pressButton } from '../testkit/interactions';
 import { advanceTime, renderApp } from '../testkit/renderApp';
 import { renderReview } from '../testkit/renderAsOfficer';
 import { QUERY_CACHE_ITEM } from './store/userStorage';
@@ -41,6 +42,28 @@ test.each([LIST_ROUTE, DETAIL_ROUTE, 'GET /notifications'])(
 
     await sendSocketMessage(adapters, { ready: true });
     await advanceTime(CACHE_WRITE_DELAY_MS);
+
+    expect(server.getRequests(route)).toHaveLength(1);
+  },
+);
+
+test.each(['GET /me', 'GET /office'])(
+  'does not repeat %s to show a later screen',
+  async route => {
+    const { server } = await renderHome();
+    await advanceTime(60_000);
+
+    await pressButton(/KTP-27-00418/);
+    await screen.findByText('What you submitted');
+
+    expect(server.getRequests(route)).toHaveLength(1);
+  },
+);
+
+test.each(['GET /me', 'GET /office'])(
+  'refreshes %s after a restart',
+  async route => {
+    const { server } = await restartApp({ routes: submittedRoutes });
 
     expect(server.getRequests(route)).toHaveLength(1);
   },

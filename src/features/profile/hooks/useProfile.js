@@ -1,6 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '../../../api/queryKeys';
-import { persistedQueryOptions } from '../../../api/queryOptions';
+import {
+  persistedQueryOptions,
+  sharedQueryOptions,
+} from '../../../api/queryOptions';
 import { useApi } from '../../../runtime/RuntimeContext';
 import { getProfile } from '../api/profileApi';
 
@@ -8,6 +11,7 @@ export function useProfile() {
   const api = useApi();
   return useQuery({
     ...persistedQueryOptions,
+    ...sharedQueryOptions,
     queryKey: queryKeys.profile,
     queryFn: () => getProfile(api),
   });
