@@ -6,4 +6,10 @@ export {
   ThemeProvider,
   useTheme,
 } from './ThemeProvider';
-export { fontAssets, fonts, textVariants } from './typography';
+export {
+  FIXED_TEXT_MAX_FONT_SCALE,
+  fontAssets,
+  fonts,
+  getMaxFontScale,
+  textVariants,
+} from './typography';

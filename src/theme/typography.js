@@ -51,3 +51,13 @@ export const textVariants = {
     textTransform: 'uppercase',
   },
 };
+
+// Large text grows less than body text, as the system's own headings do, so that its words still fit a line.
+const maxFontScales = { display: 1.15, title: 1.3, heading: 1.5 };
+
+export function getMaxFontScale(variant) {
+  return maxFontScales[variant] ?? 2;
+}
+
+/** For text in a fixed header or footer, which must leave room for the content between them. */
+export const FIXED_TEXT_MAX_FONT_SCALE = 1.25;

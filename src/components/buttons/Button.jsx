@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { ActivityIndicator } from 'react-native';
 import {
   createThemedStyles,
+  FIXED_TEXT_MAX_FONT_SCALE,
   radius,
   sizes,
   spacing,
@@ -69,6 +70,7 @@ export function Button({
         variant={isCompact ? 'bodyStrong' : 'subheading'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={FIXED_TEXT_MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Column } from '../layout/Column';
 import { Text } from '../text/Text';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+
+// Below this window width, divided by the font scale, a value beside the title would split its words.
+const MIN_WIDTH_FOR_INLINE_VALUE = 300;
 
 /** A row inside a Card. With `onPress` it is a button and ends in a chevron, unless `trailing` is given. */
 export function ListRow({
@@ -17,6 +20,8 @@ export function ListRow({
   trailing,
   ...props
 }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isValueInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_VALUE;
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
@@ -33,8 +38,11 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value !== undefined && !isValueInline && (
+          <Text color="textSecondary">{value}</Text>
+        )}
       </Column>
-      {value !== undefined && (
+      {value !== undefined && isValueInline && (
         <Text color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>
@@ -53,6 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
   },
   value: { maxWidth: '38%' },
 });

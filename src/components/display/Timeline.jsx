@@ -44,11 +44,17 @@ function TimelineStep({ step, isLast }) {
         )}
       </Column>
       <Column fill gap="xs" style={!isLast && styles.spaced}>
-        <Row gap="sm" style={styles.titleRow}>
+        <Row
+          wrap
+          gap="sm"
+          rowGap="none"
+          justify="space-between"
+          style={styles.titleRow}
+        >
           <Text
-            fill
             variant="bodyStrong"
             color={status === 'upcoming' ? 'textSecondary' : 'text'}
+            style={styles.title}
           >
             {title}
           </Text>
@@ -91,7 +97,8 @@ const useStyles = createThemedStyles(colors => ({
     marginVertical: 3,
     backgroundColor: colors.border,
   },
-  titleRow: { minHeight: MARKER_SIZE },
+  titleRow: { alignContent: 'center', minHeight: MARKER_SIZE },
+  title: { flexShrink: 1 },
   spaced: { paddingBottom: spacing.lg },
   note: {
     padding: spacing.md,

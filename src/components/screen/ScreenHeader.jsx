@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { FIXED_TEXT_MAX_FONT_SCALE } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
@@ -27,7 +28,12 @@ export function ScreenHeader({
       )}
       <Column fill gap="none">
         {title ? (
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={FIXED_TEXT_MAX_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : null}

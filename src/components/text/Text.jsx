@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { textVariants, useTheme } from '../../theme';
+import { getMaxFontScale, textVariants, useTheme } from '../../theme';
 
 /** `variant` names an entry of textVariants and `color` a theme colour. `fill` takes the row's free width. */
 export function Text({
@@ -13,7 +13,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         textVariants[variant],
         { color: colors[color], textAlign: align },

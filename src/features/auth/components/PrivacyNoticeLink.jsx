@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FooterHint, Row, TextButton } from '../../../components';
 import { spacing } from '../../../theme';
 
@@ -10,7 +10,9 @@ export function PrivacyNoticeLink() {
   const navigation = useNavigation();
   return (
     <Row wrap gap="sm" rowGap="none" justify="center" style={styles.row}>
-      <FooterHint icon="lock-closed">{t('auth.encrypted')}</FooterHint>
+      <View style={styles.hint}>
+        <FooterHint icon="lock-closed">{t('auth.encrypted')}</FooterHint>
+      </View>
       <TextButton
         variant="captionStrong"
         label={t('auth.notice.link')}
@@ -20,4 +22,7 @@ export function PrivacyNoticeLink() {
   );
 }
 
-const styles = StyleSheet.create({ row: { marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({
+  row: { marginVertical: -spacing.sm },
+  hint: { paddingVertical: spacing.sm },
+});

@@ -18,13 +18,13 @@ import { localizeText } from '../../../i18n';
 import { radius, spacing } from '../../../theme';
 import { PreferenceSheet } from '../../preferences/components/PreferenceSheet';
 
-// Below this window height the illustration would push the form off the screen.
+// Below this window height, divided by the font scale, the illustration would push the form off the screen.
 const MIN_HEIGHT_FOR_ILLUSTRATION = 740;
 
 export function SignInHero({ office }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const isFocused = useIsFocused();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
 
@@ -47,7 +47,7 @@ export function SignInHero({ office }) {
             onPress={() => setIsChoosingLanguage(true)}
           />
         </Row>
-        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+        {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && (
           <Row gap="none" justify="center">
             <DocumentIllustration
               code="KK"

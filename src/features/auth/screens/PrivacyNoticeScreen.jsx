@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
   Card,
-  Column,
   FooterHint,
   IconTile,
   ListRow,
@@ -35,18 +34,14 @@ export function PrivacyNoticeScreen() {
         subtitle={t('auth.notice.subtitle')}
       />
       {Object.entries(iconsBySection).map(([section, icon]) => (
-        <Card key={section}>
-          <Row align="flex-start">
+        <Card key={section} gap="sm">
+          <Row>
             <IconTile icon={icon} />
-            <Column fill gap="xs">
-              <Text role="heading" variant="subheading">
-                {t(`auth.notice.${section}.title`)}
-              </Text>
-              <Text color="textSecondary">
-                {t(`auth.notice.${section}.body`)}
-              </Text>
-            </Column>
+            <Text fill role="heading" variant="subheading">
+              {t(`auth.notice.${section}.title`)}
+            </Text>
           </Row>
+          <Text color="textSecondary">{t(`auth.notice.${section}.body`)}</Text>
         </Card>
       ))}
       {office && (

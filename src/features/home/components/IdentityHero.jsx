@@ -54,6 +54,7 @@ function NikRow({ nik }) {
       <HeroField
         label={t('home.identity.nik')}
         variant="heading"
+        maxFontSizeMultiplier={1.1}
         style={styles.nik}
       >
         {isRevealed ? formatInGroups(nik) : maskNik(nik)}
