@@ -1,5 +1,5 @@
 import { buildProfile } from './factories';
-import { fillFields } from './formActions';
+import { fillInputs } from './interactions';
 import { renderApp } from './renderApp';
 
 export const NIK_LABEL = 'National ID number (NIK)';
@@ -24,8 +24,8 @@ export function renderProfileSetup({
   });
 }
 
-export function fillIdentityStep(user, overridesByLabel) {
-  return fillFields(user, {
+export function fillIdentityStep(overridesByLabel) {
+  return fillInputs({
     'Full name': 'Siti Rahma',
     [NIK_LABEL]: '3404075203909001',
     'Family card number': '3404070101159001',

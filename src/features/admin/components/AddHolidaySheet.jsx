@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { DateField, FormField, Sheet, showToast } from '../../../components';
+import { upsertItem } from '../../../utils/upsertItem';
 import { requiredRules } from '../../../utils/validation';
 import { useUpdateOffice } from '../hooks/useUpdateOffice';
 import { getHolidayDateRules } from '../utils/officeRules';
-import { upsertItem } from '../utils/upsertItem';
 import { SaveFooter } from './SaveFooter';
 
 export function AddHolidaySheet({ form, holidays, onClose }) {

@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '../../../api/queryKeys';
 import { useApi } from '../../../runtime/RuntimeContext';
+import { upsertItem } from '../../../utils/upsertItem';
 import { createDocumentType, updateDocumentType } from '../api/adminApi';
 import { buildTypeInput } from '../utils/typeValues';
-import { upsertItem } from '../utils/upsertItem';
 
 /** A mutation that takes the editor's values. Without a `typeId` it creates a type. */
 export function useSaveDocumentType(typeId, { onSuccess, onError }) {

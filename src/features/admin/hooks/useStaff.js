@@ -4,13 +4,13 @@ import { queryKeys } from '../../../api/queryKeys';
 import { useApi } from '../../../runtime/RuntimeContext';
 import { signOut } from '../../../store/authThunks';
 import { selectUid } from '../../../store/slices/authSlice';
+import { upsertItem } from '../../../utils/upsertItem';
 import { reportKeys } from '../../report/api/reportKeys';
 import {
   createStaffMember,
   listStaff,
   updateStaffMember,
 } from '../api/adminApi';
-import { upsertItem } from '../utils/upsertItem';
 
 const staffKey = ['staff'];
 

@@ -11,7 +11,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/formActions';
+import { pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 
 const SAVE_ROUTE = 'POST /applications/application-1/fulfilment';
@@ -42,7 +42,7 @@ async function chooseOption(user, name) {
 }
 
 async function continueAndGetBody({ user, server }) {
-  await pressButton(user, 'Continue');
+  await pressButton('Continue');
   await screen.findByText(/^(Pickup|Delivery) chosen$/);
   return server.getRequests(SAVE_ROUTE)[0].body;
 }
@@ -94,9 +94,9 @@ test.each([
 ])('selects %s once it is added', async (_name, addresses) => {
   const app = await renderFulfilment({ addresses });
   await chooseOption(app.user, /Deliver to me/);
-  await pressButton(app.user, 'Add an address');
-  await pressButton(app.user, 'Use my home address');
-  await pressButton(app.user, 'Save address');
+  await pressButton('Add an address');
+  await pressButton('Use my home address');
+  await pressButton('Save address');
   expect(await continueAndGetBody(app)).toMatchObject({
     addressId: 'address-new',
   });
@@ -106,8 +106,8 @@ test('keeps the chosen address when adding another is abandoned', async () => {
   const { user } = await renderFulfilment({ addresses: twoAddresses });
   await chooseOption(user, /Deliver to me/);
   await chooseOption(user, /Work/);
-  await pressButton(user, 'Add an address');
-  await pressButton(user, 'Back');
+  await pressButton('Add an address');
+  await pressButton('Back');
   expect(await screen.findByRole('radio', { name: /Work/ })).toBeChecked();
 });
 
@@ -132,7 +132,7 @@ test('keeps the choice when saving fails', async () => {
     routes: { [SAVE_ROUTE]: NETWORK_FAILURE },
   });
   await chooseOption(user, /Pick up/);
-  await pressButton(user, 'Continue');
+  await pressButton('Continue');
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /Pick up/ })).toBeChecked();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/formActions';
+import { pressButton } from '../../../../testkit/interactions';
 import { renderApp, setOnline } from '../../../../testkit/renderApp';
 
 function buildEntry(overrides) {
@@ -61,8 +61,8 @@ test('loads the next page at the end of the list', async () => {
 });
 
 test('opens the application of an entry', async () => {
-  const { user, navigation } = await renderAccessLog({ items: [buildEntry()] });
-  await pressButton(user, 'Budi Santoso');
+  const { navigation } = await renderAccessLog({ items: [buildEntry()] });
+  await pressButton('Budi Santoso');
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'ApplicationDetail',
     params: { applicationId: 'application-1' },
@@ -91,8 +91,8 @@ test('offers Retry when loading fails', async () => {
 });
 
 test('shows the offline state', async () => {
-  const { user } = await renderApp({ route: ['Tabs', { screen: 'Profile' }] });
+  await renderApp({ route: ['Tabs', { screen: 'Profile' }] });
   await setOnline(false);
-  await pressButton(user, 'Who viewed my data');
+  await pressButton('Who viewed my data');
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/formActions';
+import { pressButton } from '../../../../testkit/interactions';
 import { renderApp, setOnline } from '../../../../testkit/renderApp';
 
 const BLOCKERS_ROUTE = 'GET /me/deletion-blockers';
@@ -60,8 +60,8 @@ describe('blockers', () => {
   });
 
   test('link to their application', async () => {
-    const { user, navigation } = await renderDeletion(buildBlockerRoutes());
-    await pressButton(user, /KTP-27-00418/);
+    const { navigation } = await renderDeletion(buildBlockerRoutes());
+    await pressButton(/KTP-27-00418/);
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'ApplicationDetail',
       params: { applicationId: 'application-1' },
@@ -78,24 +78,24 @@ describe('blockers', () => {
   });
 
   test('are refetched when the server refuses the deletion', async () => {
-    const { user, server } = await renderConfirmation({
+    const { server } = await renderConfirmation({
       'DELETE /me': buildProblem(409, 'account_deletion_blocked'),
     });
     server.setRoutes(buildBlockerRoutes());
-    await pressButton(user, 'Delete permanently');
+    await pressButton('Delete permanently');
     expect(await screen.findByText(/KTP-27-00418/)).toBeOnTheScreen();
   });
 });
 
 test('sends nothing when the confirmation is declined', async () => {
-  const { user, server } = await renderConfirmation();
-  await pressButton(user, 'Keep my account');
+  const { server } = await renderConfirmation();
+  await pressButton('Keep my account');
   expect(server.getRequests('DELETE /me')).toEqual([]);
 });
 
 test('signs out after the deletion', async () => {
-  const { user, runtime } = await renderConfirmation();
-  await pressButton(user, 'Delete permanently');
+  const { runtime } = await renderConfirmation();
+  await pressButton('Delete permanently');
   expect(await screen.findByText('Your account is deleted')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
   expect(runtime.credentialStore.getCredentials()).toBeNull();
@@ -111,11 +111,11 @@ test.each([
     },
   ],
 ])('removes the stored data when %s', async (_name, routes) => {
-  const { user, runtime } = await renderConfirmation(routes);
+  const { runtime } = await renderConfirmation(routes);
   await runtime.userStorage
     .openStorage('resident-1')
     .setItem('drafts.v1', '{}');
-  await pressButton(user, 'Delete permanently');
+  await pressButton('Delete permanently');
   await waitFor(async () =>
     expect(await AsyncStorage.getAllKeys()).not.toContainEqual(
       expect.stringContaining('resident-1'),
@@ -124,10 +124,10 @@ test.each([
 });
 
 test('stays signed in when the server is unreachable', async () => {
-  const { user, runtime } = await renderConfirmation({
+  const { runtime } = await renderConfirmation({
     'DELETE /me': NETWORK_FAILURE,
   });
-  await pressButton(user, 'Delete permanently');
+  await pressButton('Delete permanently');
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(runtime.credentialStore.getCredentials()).not.toBeNull();
 });

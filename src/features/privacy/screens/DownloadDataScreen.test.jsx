@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { PENDING_RESPONSE } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/formActions';
+import { pressButton } from '../../../../testkit/interactions';
 import { renderApp, setOnline } from '../../../../testkit/renderApp';
 import { ApiError } from '../../../api/ApiError';
 
@@ -12,8 +12,8 @@ async function renderDownload() {
 }
 
 test('downloads the export with the access token', async () => {
-  const { user, downloadAndShare } = await renderDownload();
-  await pressButton(user, BUTTON_NAME);
+  const { downloadAndShare } = await renderDownload();
+  await pressButton(BUTTON_NAME);
   expect(await screen.findByText('Download finished')).toBeOnTheScreen();
   expect(downloadAndShare).toHaveBeenCalledWith({
     url: 'https://lontar.example/me/export',
@@ -23,18 +23,18 @@ test('downloads the export with the access token', async () => {
 });
 
 test('shows a busy button during the download', async () => {
-  const { user, downloadAndShare } = await renderDownload();
+  const { downloadAndShare } = await renderDownload();
   downloadAndShare.mockReturnValue(PENDING_RESPONSE);
-  await pressButton(user, BUTTON_NAME);
+  await pressButton(BUTTON_NAME);
   expect(
     await screen.findByRole('button', { name: BUTTON_NAME, busy: true }),
   ).toBeDisabled();
 });
 
 test('reports a failed download', async () => {
-  const { user, downloadAndShare } = await renderDownload();
+  const { downloadAndShare } = await renderDownload();
   downloadAndShare.mockRejectedValue(new ApiError());
-  await pressButton(user, BUTTON_NAME);
+  await pressButton(BUTTON_NAME);
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
 });
 

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../../runtime/RuntimeContext';
+import { upsertItem } from '../../../utils/upsertItem';
 import { createAddress, updateAddress } from '../api/addressesApi';
 import { addressesKey } from './useAddresses';
 
@@ -14,7 +15,7 @@ export function useSaveAddress(addressId, { onSuccess, onError }) {
         : createAddress(api, input),
     onSuccess: savedAddress => {
       queryClient.setQueryData(addressesKey, addresses =>
-        upsertAddress(addresses, savedAddress),
+        upsertItem(addresses, savedAddress, 'id'),
       );
       onSuccess();
     },
@@ -24,11 +25,4 @@ export function useSaveAddress(addressId, { onSuccess, onError }) {
       queryClient.invalidateQueries({ queryKey: addressesKey });
     },
   });
-}
-
-function upsertAddress(addresses, savedAddress) {
-  const isSaved = address => address.id === savedAddress.id;
-  return addresses.some(isSaved)
-    ? addresses.map(address => (isSaved(address) ? savedAddress : address))
-    : [...addresses, savedAddress];
 }

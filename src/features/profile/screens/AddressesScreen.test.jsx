@@ -6,7 +6,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
-import { fillFields, pressButton } from '../../../../testkit/formActions';
+import { fillInputs, pressButton } from '../../../../testkit/interactions';
 import { renderApp, setOnline } from '../../../../testkit/renderApp';
 
 const HOME_ADDRESS_TEXT = 'Jl. Melati 12, Caturtunggal, Depok 55281';
@@ -33,11 +33,11 @@ describe('list', () => {
   });
 
   test('loads after Retry', async () => {
-    const { user, server } = await renderAddresses([], {
+    const { server } = await renderAddresses([], {
       'GET /me/addresses': buildProblem(503, 'service_unavailable'),
     });
     server.setRoutes(createAddressRoutes([]));
-    await pressButton(user, 'Retry');
+    await pressButton('Retry');
     expect(await screen.findByText('No addresses yet')).toBeOnTheScreen();
   });
 
@@ -57,14 +57,14 @@ describe('list', () => {
 describe('editor', () => {
   async function renderPrefilledEditor(routes) {
     const app = await renderAddresses([], routes);
-    await pressButton(app.user, 'Add an address');
-    await pressButton(app.user, 'Use my home address');
+    await pressButton('Add an address');
+    await pressButton('Use my home address');
     return app;
   }
 
   test('adds the home address and shows it in the list', async () => {
-    const { user, server } = await renderPrefilledEditor();
-    await pressButton(user, 'Save address');
+    const { server } = await renderPrefilledEditor();
+    await pressButton('Save address');
     expect(await screen.findByText(HOME_ADDRESS_TEXT)).toBeOnTheScreen();
     expect(server.getRequests('POST /me/addresses')[0].body).toEqual(
       buildAddressInput(),
@@ -72,10 +72,10 @@ describe('editor', () => {
   });
 
   test('replaces an edited address in the list', async () => {
-    const { user } = await renderAddresses([buildAddress()]);
-    await pressButton(user, 'Edit Home');
-    await fillFields(user, { 'Street address': 'Jl. Kenanga 7' });
-    await pressButton(user, 'Save address');
+    await renderAddresses([buildAddress()]);
+    await pressButton('Edit Home');
+    await fillInputs({ 'Street address': 'Jl. Kenanga 7' });
+    await pressButton('Save address');
     expect(
       await screen.findByText(/^Jl. Kenanga 7, Caturtunggal/),
     ).toBeOnTheScreen();
@@ -85,9 +85,9 @@ describe('editor', () => {
   test.each(['5528', '552811'])(
     'refuses the postal code %s',
     async postalCode => {
-      const { user, server } = await renderPrefilledEditor();
-      await fillFields(user, { 'Postal code': postalCode });
-      await pressButton(user, 'Save address');
+      const { server } = await renderPrefilledEditor();
+      await fillInputs({ 'Postal code': postalCode });
+      await pressButton('Save address');
       expect(
         await screen.findByText('Enter the 5-digit postal code.'),
       ).toBeOnTheScreen();
@@ -96,23 +96,23 @@ describe('editor', () => {
   );
 
   test('removes spaces from a postal code', async () => {
-    const { user } = await renderPrefilledEditor();
-    await fillFields(user, { 'Postal code': ' 40 135' });
+    await renderPrefilledEditor();
+    await fillInputs({ 'Postal code': ' 40 135' });
     expect(screen.getByLabelText('Postal code')).toHaveDisplayValue('40135');
   });
 
   test('keeps the values when saving fails', async () => {
-    const { user } = await renderPrefilledEditor({
+    await renderPrefilledEditor({
       'POST /me/addresses': NETWORK_FAILURE,
     });
-    await pressButton(user, 'Save address');
+    await pressButton('Save address');
     expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Recipient')).toHaveDisplayValue('Siti Rahma');
   });
 
   test('asks before discarding the values', async () => {
-    const { user } = await renderPrefilledEditor();
-    await pressButton(user, 'Back');
+    await renderPrefilledEditor();
+    await pressButton('Back');
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
@@ -126,36 +126,36 @@ describe('editor', () => {
 describe('deletion', () => {
   async function renderConfirmation(routes) {
     const app = await renderAddresses([buildAddress()], routes);
-    await pressButton(app.user, 'Delete Home');
+    await pressButton('Delete Home');
     return app;
   }
 
   test('removes the address after confirmation', async () => {
-    const { user, server } = await renderConfirmation();
-    await pressButton(user, 'Delete address');
+    const { server } = await renderConfirmation();
+    await pressButton('Delete address');
     expect(await screen.findByText('No addresses yet')).toBeOnTheScreen();
     expect(server.getRequests(DELETE_ROUTE)).toHaveLength(1);
   });
 
   test('sends nothing after Cancel', async () => {
-    const { user, server } = await renderConfirmation();
-    await pressButton(user, 'Cancel');
+    const { server } = await renderConfirmation();
+    await pressButton('Cancel');
     expect(server.getRequests(DELETE_ROUTE)).toEqual([]);
   });
 
   test('removes an address that the server has already deleted', async () => {
-    const { user } = await renderConfirmation({
+    await renderConfirmation({
       [DELETE_ROUTE]: buildProblem(404, 'not_found'),
     });
-    await pressButton(user, 'Delete address');
+    await pressButton('Delete address');
     expect(await screen.findByText('No addresses yet')).toBeOnTheScreen();
   });
 
   test('shows a failure in the sheet', async () => {
-    const { user } = await renderConfirmation({
+    await renderConfirmation({
       [DELETE_ROUTE]: NETWORK_FAILURE,
     });
-    await pressButton(user, 'Delete address');
+    await pressButton('Delete address');
     expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   });
 });

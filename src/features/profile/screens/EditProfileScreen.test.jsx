@@ -4,7 +4,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
-import { fillFields, pressButton } from '../../../../testkit/formActions';
+import { fillInputs, pressButton } from '../../../../testkit/interactions';
 import { NIK_LABEL } from '../../../../testkit/profileSetup';
 import { renderApp, setOnline } from '../../../../testkit/renderApp';
 
@@ -22,9 +22,9 @@ async function renderEditor({
 }
 
 async function saveFields(valuesByLabel, options) {
-  const { user, server } = await renderEditor(options);
-  await fillFields(user, valuesByLabel);
-  await pressButton(user, 'Save profile');
+  const { server } = await renderEditor(options);
+  await fillInputs(valuesByLabel);
+  await pressButton('Save profile');
   return server.getRequests('PUT /me');
 }
 
@@ -83,15 +83,15 @@ test('keeps the typed text when saving fails', async () => {
 });
 
 test('asks before discarding changes', async () => {
-  const { user } = await renderEditor();
-  await fillFields(user, { 'Full name': 'Siti Rahmawati' });
-  await pressButton(user, 'Back');
+  await renderEditor();
+  await fillInputs({ 'Full name': 'Siti Rahmawati' });
+  await pressButton('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('leaves at once when nothing changed', async () => {
-  const { user } = await renderEditor();
-  await pressButton(user, 'Back');
+  await renderEditor();
+  await pressButton('Back');
   expect(screen.queryByLabelText('Full name')).toBeNull();
 });
 

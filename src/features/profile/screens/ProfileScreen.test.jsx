@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildApplicationRoutes } from '../../../../testkit/applications';
 import { buildDraft } from '../../../../testkit/draftFactories';
 import { buildAddress } from '../../../../testkit/factories';
-import { pressButton } from '../../../../testkit/formActions';
+import { pressButton } from '../../../../testkit/interactions';
 import { renderApp } from '../../../../testkit/renderApp';
 
 const renderProfile = routes =>
@@ -41,13 +41,13 @@ test.each([
   ['Privacy notice', 'PrivacyNotice'],
   ['Delete account', 'DeleteAccount'],
 ])('%s opens the route %s', async (buttonName, expectedRouteName) => {
-  const { user, navigation } = await renderProfile();
-  await pressButton(user, buttonName);
+  const { navigation } = await renderProfile();
+  await pressButton(buttonName);
   expect(navigation.getCurrentRoute().name).toBe(expectedRouteName);
 });
 
 test('asks before signing out', async () => {
-  const { user } = await renderProfile();
-  await pressButton(user, 'Sign out');
+  await renderProfile();
+  await pressButton('Sign out');
   expect(screen.getByText('Sign out of Lontar?')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillFields, pressButton } from '../../../../testkit/formActions';
+import { fillInputs, pressButton } from '../../../../testkit/interactions';
 import {
   fillIdentityStep,
   NIK_LABEL,
@@ -23,16 +23,16 @@ test('groups and counts digits as they are typed', async () => {
 });
 
 test('removes spaces, dots and hyphens from a pasted number', async () => {
-  const { user } = await renderProfileSetup();
-  await fillFields(user, { [NIK_LABEL]: ' 34.04.07-520390 9001 ' });
+  await renderProfileSetup();
+  await fillInputs({ [NIK_LABEL]: ' 34.04.07-520390 9001 ' });
   expect(screen.getByLabelText(NIK_LABEL)).toHaveDisplayValue(
     '3404 0752 0390 9001',
   );
 });
 
 test('keeps a 17th digit and reports it at once', async () => {
-  const { user } = await renderProfileSetup();
-  await fillFields(user, { [NIK_LABEL]: '34040701019090011' });
+  await renderProfileSetup();
+  await fillInputs({ [NIK_LABEL]: '34040701019090011' });
   expect(screen.getByLabelText(NIK_LABEL)).toHaveDisplayValue(
     '3404 0701 0190 9001 1',
   );
@@ -42,9 +42,9 @@ test('keeps a 17th digit and reports it at once', async () => {
 test.each([NIK_LABEL, 'Family card number'])(
   'stays on the step when %s has 15 digits',
   async label => {
-    const { user } = await renderProfileSetup();
-    await fillIdentityStep(user, { [label]: '340407010190900' });
-    await pressButton(user, 'Continue');
+    await renderProfileSetup();
+    await fillIdentityStep({ [label]: '340407010190900' });
+    await pressButton('Continue');
     expect(
       await screen.findByText('Enter all 16 digits. One is missing.'),
     ).toBeOnTheScreen();
@@ -54,44 +54,44 @@ test.each([NIK_LABEL, 'Family card number'])(
 
 test('clears the error once the missing digit is typed', async () => {
   const { user } = await renderProfileSetup();
-  await fillIdentityStep(user, { [NIK_LABEL]: '340407520390900' });
-  await pressButton(user, 'Continue');
+  await fillIdentityStep({ [NIK_LABEL]: '340407520390900' });
+  await pressButton('Continue');
   await screen.findByText(/One is missing/);
   await user.type(screen.getByLabelText(NIK_LABEL), '1');
   expect(screen.queryByText(/One is missing/)).toBeNull();
 });
 
 test('refuses a name of spaces only', async () => {
-  const { user } = await renderProfileSetup();
-  await fillIdentityStep(user, { 'Full name': '   ' });
-  await pressButton(user, 'Continue');
+  await renderProfileSetup();
+  await fillIdentityStep({ 'Full name': '   ' });
+  await pressButton('Continue');
   expect(await screen.findByText('This is required.')).toBeOnTheScreen();
 });
 
 test('shows no hint when the NIK encodes the birth date', async () => {
-  const { user } = await renderProfileSetup();
-  await fillIdentityStep(user);
+  await renderProfileSetup();
+  await fillIdentityStep();
   expect(screen.queryByText(MISMATCH_HINT)).toBeNull();
 });
 
 test('hints at a birth date that differs from the NIK, and continues', async () => {
-  const { user } = await renderProfileSetup();
-  await fillIdentityStep(user, { 'Date of birth': '1990-03-21' });
+  await renderProfileSetup();
+  await fillIdentityStep({ 'Date of birth': '1990-03-21' });
   expect(screen.getByText(MISMATCH_HINT)).toBeOnTheScreen();
-  await pressButton(user, 'Continue');
+  await pressButton('Continue');
   expect(await screen.findByText('Where do you live?')).toBeOnTheScreen();
 });
 
 test('opens the privacy notice', async () => {
-  const { user } = await renderProfileSetup();
-  await pressButton(user, 'Privacy notice');
+  await renderProfileSetup();
+  await pressButton('Privacy notice');
   expect(await screen.findByText('What we collect')).toBeOnTheScreen();
 });
 
 test.each(['Back', 'Close'])('%s offers to sign out', async buttonName => {
-  const { user } = await renderProfileSetup();
-  await pressButton(user, buttonName);
-  await pressButton(user, 'Sign out');
+  await renderProfileSetup();
+  await pressButton(buttonName);
+  await pressButton('Sign out');
   expect(
     await screen.findByRole('button', { name: 'Send code' }),
   ).toBeOnTheScreen();

@@ -10,10 +10,10 @@ import {
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
 import {
-  fillFields,
+  fillInputs,
   pressButton,
   selectOption,
-} from '../../../../testkit/formActions';
+} from '../../../../testkit/interactions';
 import {
   fillIdentityStep,
   renderProfileSetup,
@@ -27,22 +27,22 @@ const chooseDelivery = (user, name) =>
 
 async function renderStep(options) {
   const app = await renderProfileSetup(options);
-  await fillIdentityStep(app.user);
-  await pressButton(app.user, 'Continue');
+  await fillIdentityStep();
+  await pressButton('Continue');
   await screen.findByText('Where do you live?');
   return app;
 }
 
 async function renderFilledStep(routes) {
   const app = await renderStep({ routes });
-  await selectOption(app.user, 'District', 'Depok');
-  await selectOption(app.user, 'Village', 'Caturtunggal');
-  await fillFields(app.user, { Address: 'Jl. Melati 12' });
+  await selectOption('District', 'Depok');
+  await selectOption('Village', 'Caturtunggal');
+  await fillInputs({ Address: 'Jl. Melati 12' });
   return app;
 }
 
-async function saveAndGetBody({ user, server }) {
-  await pressButton(user, 'Save profile');
+async function saveAndGetBody({ server }) {
+  await pressButton('Save profile');
   await screen.findByText('No applications yet');
   return server.getRequests('PUT /me').at(-1).body;
 }
@@ -68,9 +68,9 @@ test.each([
 test('keeps the values of both steps after Back and Continue', async () => {
   const app = await renderFilledStep();
   await chooseDelivery(app.user, /Same as my home/);
-  await fillFields(app.user, { 'Postal code': '55299' });
-  await pressButton(app.user, 'Back');
-  await pressButton(app.user, 'Continue');
+  await fillInputs({ 'Postal code': '55299' });
+  await pressButton('Back');
+  await pressButton('Continue');
   expect(await saveAndGetBody(app)).toEqual({
     ...buildApplicant({ phone: '0812 0000 0001' }),
     deliveryAddress: buildAddressInput({ postalCode: '55299' }),
@@ -88,7 +88,7 @@ describe('delivery address', () => {
   test('may be outside the regency', async () => {
     const app = await renderFilledStep();
     await chooseDelivery(app.user, /Another address/);
-    await fillFields(app.user, {
+    await fillInputs({
       'Address name': 'Kos',
       Recipient: 'Siti',
       'Street address': 'Jl. Cisitu 5',
@@ -110,7 +110,7 @@ describe('delivery address', () => {
   test('can be skipped after its fields showed errors', async () => {
     const app = await renderFilledStep();
     await chooseDelivery(app.user, /Another address/);
-    await pressButton(app.user, 'Save profile');
+    await pressButton('Save profile');
     await screen.findByText('Enter the 5-digit postal code.');
     await chooseDelivery(app.user, /Not now/);
     expect(await saveAndGetBody(app)).not.toHaveProperty('deliveryAddress');
@@ -119,9 +119,9 @@ describe('delivery address', () => {
 
 describe('regions', () => {
   test('another district needs a new village', async () => {
-    const { user, server } = await renderFilledStep();
-    await selectOption(user, 'District', 'Gamping');
-    await pressButton(user, 'Save profile');
+    const { server } = await renderFilledStep();
+    await selectOption('District', 'Gamping');
+    await pressButton('Save profile');
     expect(
       await screen.findByText('Choose one from the list.'),
     ).toBeOnTheScreen();
@@ -130,7 +130,7 @@ describe('regions', () => {
 
   test('choosing the same district keeps the village', async () => {
     const app = await renderFilledStep();
-    await selectOption(app.user, 'District', 'Depok');
+    await selectOption('District', 'Depok');
     expect(await saveAndGetBody(app)).toMatchObject({
       village: 'Caturtunggal',
     });
@@ -169,37 +169,35 @@ describe('failed save', () => {
   });
 
   test('shows a refused phone number beside its field', async () => {
-    const { user } = await renderFilledStep(buildRefusal({ phone: 'invalid' }));
-    await pressButton(user, 'Save profile');
+    await renderFilledStep(buildRefusal({ phone: 'invalid' }));
+    await pressButton('Save profile');
     expect(
       await screen.findByHintText(/doesn’t look right/),
     ).toHaveAccessibleName('Phone number');
   });
 
   test('returns to the first step when one of its fields is refused', async () => {
-    const { user } = await renderFilledStep(
-      buildRefusal({ fullName: 'invalid' }),
-    );
-    await pressButton(user, 'Save profile');
+    await renderFilledStep(buildRefusal({ fullName: 'invalid' }));
+    await pressButton('Save profile');
     expect(
       await screen.findByHintText(/doesn’t look right/),
     ).toHaveAccessibleName('Full name');
   });
 
   test('saves again after a refused field of the first step is corrected', async () => {
-    const { user, server } = await renderFilledStep(
+    const { server } = await renderFilledStep(
       buildRefusal({ fullName: 'invalid' }),
     );
-    await pressButton(user, 'Save profile');
-    await fillFields(user, { 'Full name': 'Siti' });
-    await pressButton(user, 'Continue');
-    await pressButton(user, 'Save profile');
+    await pressButton('Save profile');
+    await fillInputs({ 'Full name': 'Siti' });
+    await pressButton('Continue');
+    await pressButton('Save profile');
     expect(server.getRequests('PUT /me')[1].body.fullName).toBe('Siti');
   });
 
   test('keeps the values when the server is unreachable', async () => {
-    const { user } = await renderFilledStep({ 'PUT /me': NETWORK_FAILURE });
-    await pressButton(user, 'Save profile');
+    await renderFilledStep({ 'PUT /me': NETWORK_FAILURE });
+    await pressButton('Save profile');
     expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Address')).toHaveDisplayValue(
       'Jl. Melati 12',
