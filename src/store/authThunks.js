@@ -25,7 +25,7 @@ export const restoreApp =
     await dispatch(
       credentials
         ? completeSignIn(credentials.uid)
-        : setSignedOut({ hasExpired: false }),
+        : setSignedOut({ signOutReason: null }),
     );
   };
 
@@ -40,10 +40,10 @@ export const signInWithCode =
 
 /** Shows the sign-in screen and deletes everything that the phone holds for `uid`. */
 export const removeUserFromDevice =
-  ({ uid, hasExpired }) =>
+  ({ uid, signOutReason = null }) =>
   async (dispatch, _getState, { adapters, credentialStore, userStorage }) => {
     await credentialStore.clearCredentials();
-    dispatch(setSignedOut({ hasExpired }));
+    dispatch(setSignedOut({ signOutReason }));
     await userStorage.deleteStorage(uid);
     await adapters.fileStore.deleteUserFiles(uid);
     await adapters.downloads.deleteDownloads();
@@ -57,9 +57,7 @@ export const signOut =
     if (!credentials) return;
     // Signing out must work offline; a token that is not revoked is deleted here and expires.
     revokeTokens(api, credentials.refreshToken).catch(() => {});
-    await dispatch(
-      removeUserFromDevice({ uid: credentials.uid, hasExpired: false }),
-    );
+    await dispatch(removeUserFromDevice({ uid: credentials.uid }));
   };
 
 /** Signs out after the server refused the refresh token. The user's drafts stay for their next sign-in. */
@@ -70,7 +68,7 @@ export const expireSignIn =
     const storage = userStorage.openStorage(uid);
     userStorage.closeStorage(uid);
     await credentialStore.clearCredentials();
-    dispatch(setSignedOut({ hasExpired: true }));
+    dispatch(setSignedOut({ signOutReason: 'expired' }));
     await storage.removeItem(QUERY_CACHE_ITEM);
     await adapters.downloads.deleteDownloads();
   };

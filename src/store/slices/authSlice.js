@@ -2,26 +2,27 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const authSlice = createSlice({
   name: 'auth',
-  initialState: { isRestored: false, uid: null, hasExpired: false },
+  initialState: { isRestored: false, uid: null, signOutReason: null },
   reducers: {
     setSignedIn: (_state, { payload: uid }) => ({
       isRestored: true,
       uid,
-      hasExpired: false,
+      signOutReason: null,
     }),
-    setSignedOut: (_state, { payload: { hasExpired } }) => ({
+    /** `signOutReason` is 'expired' or 'deletionUnconfirmed', or null when the sign-out needs no explanation. */
+    setSignedOut: (_state, { payload: { signOutReason } }) => ({
       isRestored: true,
       uid: null,
-      hasExpired,
+      signOutReason,
     }),
   },
   selectors: {
     selectIsRestored: state => state.isRestored,
     selectUid: state => state.uid,
-    selectHasExpired: state => state.hasExpired,
+    selectSignOutReason: state => state.signOutReason,
   },
 });
 
 export const { setSignedIn, setSignedOut } = authSlice.actions;
-export const { selectIsRestored, selectUid, selectHasExpired } =
+export const { selectIsRestored, selectUid, selectSignOutReason } =
   authSlice.selectors;

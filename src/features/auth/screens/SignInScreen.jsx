@@ -9,7 +9,7 @@ import {
   Screen,
   SegmentedControl,
 } from '../../../components';
-import { selectHasExpired } from '../../../store/slices/authSlice';
+import { selectSignOutReason } from '../../../store/slices/authSlice';
 import { spacing } from '../../../theme';
 import { useOffice } from '../../catalog/hooks/useOffice';
 import { PrivacyNoticeLink } from '../components/PrivacyNoticeLink';
@@ -30,7 +30,7 @@ const inputPropsByMethod = {
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const office = useOffice().data;
-  const hasExpired = useSelector(selectHasExpired);
+  const signOutReason = useSelector(selectSignOutReason);
   const signIn = useSignInForm({
     office,
     onCodeSent: params => navigation.navigate('CodeEntry', params),
@@ -58,7 +58,9 @@ export function SignInScreen({ navigation }) {
     <Screen isFullBleed footer={footer}>
       <SignInHero office={office} />
       <Column style={styles.form}>
-        {hasExpired && <Notice message={t('auth.expired')} />}
+        {signOutReason && (
+          <Notice message={t(`auth.signOutReasons.${signOutReason}`)} />
+        )}
         {methods.length > 1 && (
           <SegmentedControl
             options={methods.map(value => ({

@@ -19,15 +19,17 @@ export function useDeleteAccount() {
   return useMutation({
     mutationFn: () => deleteAccount(api),
     onSuccess: async () => {
-      await dispatch(removeUserFromDevice({ uid, hasExpired: false }));
+      await dispatch(removeUserFromDevice({ uid }));
       showToast(t('privacy.deletion.done'));
     },
     onError: async error => {
       if (error.code === 'account_deletion_blocked')
         queryClient.invalidateQueries({ queryKey: deletionBlockersKey });
-      // A retry after a lost response gets 401, and the forced sign-out alone would keep the drafts.
+      // An expired sign-in and a retry after a lost response both get 401, so the account may still exist.
       if (error.status === 401)
-        await dispatch(removeUserFromDevice({ uid, hasExpired: true }));
+        await dispatch(
+          removeUserFromDevice({ uid, signOutReason: 'deletionUnconfirmed' }),
+        );
     },
   });
 }

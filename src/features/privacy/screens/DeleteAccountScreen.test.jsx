@@ -9,6 +9,10 @@ import { pressButton } from '../../../../testkit/interactions';
 import { renderApp, setOnline } from '../../../../testkit/renderApp';
 
 const BLOCKERS_ROUTE = 'GET /me/deletion-blockers';
+const unauthorizedRoutes = {
+  'DELETE /me': buildProblem(401, 'unauthorized'),
+  'POST /auth/refresh': buildProblem(401, 'unauthorized'),
+};
 
 const findDeleteButton = state =>
   screen.findByRole('button', { name: 'Delete my account', ...state });
@@ -103,13 +107,7 @@ test('signs out after the deletion', async () => {
 
 test.each([
   ['the deletion succeeds', {}],
-  [
-    'the account is already deleted',
-    {
-      'DELETE /me': buildProblem(401, 'unauthorized'),
-      'POST /auth/refresh': buildProblem(401, 'unauthorized'),
-    },
-  ],
+  ['the server answers 401', unauthorizedRoutes],
 ])('removes the stored data when %s', async (_name, routes) => {
   const { runtime } = await renderConfirmation(routes);
   await runtime.userStorage
@@ -121,6 +119,15 @@ test.each([
       expect.stringContaining('resident-1'),
     ),
   );
+});
+
+test('reports the deletion as unconfirmed when the server answers 401', async () => {
+  await renderConfirmation(unauthorizedRoutes);
+  await pressButton('Delete permanently');
+  expect(
+    await screen.findByText(/before we could confirm the deletion/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Your account is deleted')).toBeNull();
 });
 
 test('stays signed in when the server is unreachable', async () => {
