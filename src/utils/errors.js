@@ -11,8 +11,11 @@ export function getErrorMessage(error) {
   });
 }
 
-export function getFieldErrorMessage(fieldErrorCode) {
-  return i18n.t([`errors.fields.${fieldErrorCode}`, 'errors.fields.invalid']);
+/** A translation keyed `<fieldErrorCode>_<fieldName>` takes precedence over the code's generic one. */
+export function getFieldErrorMessage(fieldErrorCode, fieldName) {
+  return i18n.t([`errors.fields.${fieldErrorCode}`, 'errors.fields.invalid'], {
+    context: fieldName,
+  });
 }
 
 /**
@@ -27,7 +30,7 @@ export function applyFieldErrors(form, error, messagesByCode = {}) {
   fieldErrors.forEach(([name, code], index) => {
     form.setError(
       name,
-      { message: messagesByCode[code] ?? getFieldErrorMessage(code) },
+      { message: messagesByCode[code] ?? getFieldErrorMessage(code, name) },
       { shouldFocus: index === 0 },
     );
   });

@@ -53,7 +53,7 @@ describe('details', () => {
     await fillInput('Email', 'dukcapil');
     await pressButton('Save');
     expect(
-      await screen.findByHintText(/doesn’t look right/),
+      await screen.findByHintText(/Enter an email address/),
     ).toHaveDisplayValue('dukcapil');
   });
 

@@ -172,7 +172,7 @@ describe('failed save', () => {
     await renderFilledStep(buildRefusal({ phone: 'invalid' }));
     await pressButton('Save profile');
     expect(
-      await screen.findByHintText(/doesn’t look right/),
+      await screen.findByHintText(/Enter a full phone number/),
     ).toHaveAccessibleName('Phone number');
   });
 
