@@ -13,7 +13,9 @@ export function useUpdateProfile({ onSuccess, onError } = {}) {
   return useMutation({
     mutationFn: changes =>
       updateProfile(api, { ...getProfileValues(profile), ...changes }),
-    onSuccess: savedProfile => {
+    onSuccess: async savedProfile => {
+      // A slow refetch that began before the save would restore the old profile and reopen setup.
+      await queryClient.cancelQueries({ queryKey: queryKeys.profile });
       queryClient.setQueryData(queryKeys.profile, savedProfile);
       onSuccess?.();
     },

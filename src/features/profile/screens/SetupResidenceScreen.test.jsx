@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildAddressInput,
   buildApplicant,
   buildDistricts,
+  buildProfile,
 } from '../../../../testkit/factories';
 import {
   buildProblem,
+  createDeferredResponse,
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
@@ -18,7 +20,7 @@ import {
   fillIdentityStep,
   renderProfileSetup,
 } from '../../../../testkit/profileSetup';
-import { setOnline } from '../../../../testkit/renderApp';
+import { advanceTime, setOnline } from '../../../../testkit/renderApp';
 
 const getSaveButton = () =>
   screen.getByRole('button', { name: 'Save profile' });
@@ -75,6 +77,23 @@ test('keeps the values of both steps after Back and Continue', async () => {
     ...buildApplicant({ phone: '0812 0000 0001' }),
     deliveryAddress: buildAddressInput({ postalCode: '55299' }),
   });
+});
+
+test('stays on Home when a refetch from before the save arrives late', async () => {
+  const app = await renderFilledStep();
+  const { response, resolveResponse } = createDeferredResponse();
+  app.server.setRoutes({ 'GET /me': response });
+  await setOnline(false);
+  await advanceTime(60_000);
+  await setOnline(true);
+  await saveAndGetBody(app);
+
+  await act(async () =>
+    resolveResponse(buildProfile({ profileComplete: false })),
+  );
+  await advanceTime(1000);
+
+  expect(screen.getByText('No applications yet')).toBeOnTheScreen();
 });
 
 describe('delivery address', () => {
