@@ -51,7 +51,7 @@ export function DatePicker({
 
   function openPicker() {
     Keyboard.dismiss();
-    const initialDate = value ? parseValue(value) : new Date();
+    const initialDate = parseValue(value || format(new Date(), pattern));
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({
         ...pickerOptions,

@@ -32,6 +32,14 @@ test('allows a birth date in 1955', async () => {
   expect(minimumDate.getTime()).toBeLessThan(new Date(1955, 3, 12).getTime());
 });
 
+test.each(['', '1955-04-12'])(
+  'opens at local noon for the value %p',
+  async value => {
+    const pickerProps = await openPicker({ value });
+    expect(pickerProps.value.getHours()).toBe(12);
+  },
+);
+
 test.each([0, 23])(
   'reports the local calendar date picked at hour %d',
   async hour => {
