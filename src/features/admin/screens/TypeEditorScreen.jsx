@@ -39,6 +39,7 @@ export function TypeEditorScreen({ navigation }) {
           <IconButton
             icon="eye-outline"
             label={t('admin.preview.title')}
+            disabled={mutation.isPending}
             onPress={() => navigation.navigate('TypePreview')}
           />
         }
@@ -60,15 +61,21 @@ export function TypeEditorScreen({ navigation }) {
       footer={<SaveFooter mutation={mutation} onPress={saveType} />}
     >
       <SectionIntro section={section} />
-      {/* The inputs stay mounted, because react-hook-form validates only mounted inputs. */}
-      <Column style={section !== 'details' && styles.hidden}>
-        <TypeDetailsSection />
+      <Column style={mutation.isPending && styles.inert}>
+        {/* The inputs stay mounted, because react-hook-form validates only mounted inputs. */}
+        <Column style={section !== 'details' && styles.hidden}>
+          <TypeDetailsSection />
+        </Column>
+        {section === 'attachments' && <TypeAttachmentsSection />}
+        {section === 'form' && <TypeFormSection />}
       </Column>
-      {section === 'attachments' && <TypeAttachmentsSection />}
-      {section === 'form' && <TypeFormSection />}
       <DiscardGuard hasChanges={hasChanges} isSaved={mutation.isSuccess} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  // A finished save closes the top screen, so no other may open over the editor meanwhile.
+  inert: { pointerEvents: 'none' },
+});

@@ -1,10 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   renderTypeEditor,
   UPDATE_TYPE_ROUTE,
 } from '../../../../testkit/administration';
 import { buildOffice } from '../../../../testkit/factories';
-import { buildProblem, NETWORK_FAILURE } from '../../../../testkit/fakeServer';
+import {
+  buildProblem,
+  NETWORK_FAILURE,
+  PENDING_RESPONSE,
+} from '../../../../testkit/fakeServer';
 import {
   fillInput,
   pressButton,
@@ -98,6 +102,28 @@ test('asks before leaving with a removed field unsaved', async () => {
   await pressButton('Remove');
   await pressButton('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test.each(['Preview', /Place of birth/])(
+  'does not open %s while saving',
+  async buttonName => {
+    const { navigation } = await renderTypeEditor({
+      section: 'Form',
+      routes: { [UPDATE_TYPE_ROUTE]: PENDING_RESPONSE },
+    });
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Save', busy: true });
+    await pressButton(buttonName);
+    expect(navigation.getCurrentRoute().name).toBe('TypeEditor');
+  },
+);
+
+test('keeps the edits after the system back action closes a nested screen', async () => {
+  const { navigation, saveType } = await renderTypeEditor();
+  await fillInput('Fee', '10000');
+  await pressButton('Preview');
+  await act(async () => navigation.goBack());
+  expect((await saveType()).fee).toBe(10000);
 });
 
 test('disables Save offline', async () => {
