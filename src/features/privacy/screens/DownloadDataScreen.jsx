@@ -7,7 +7,6 @@ import {
   ScreenHeader,
   ScreenTitle,
   SectionLabel,
-  showToast,
 } from '../../../components';
 import { useDownload } from '../../../hooks/useDownload';
 import { getToday } from '../../../utils/dates';
@@ -19,10 +18,10 @@ export function DownloadDataScreen() {
   const download = useDownload();
 
   function downloadArchive() {
-    download.mutate(
-      { path: ACCOUNT_EXPORT_PATH, fileName: `lontar-data-${getToday()}.zip` },
-      { onSuccess: () => showToast(t('privacy.download.done')) },
-    );
+    download.mutate({
+      path: ACCOUNT_EXPORT_PATH,
+      fileName: `lontar-data-${getToday()}.zip`,
+    });
   }
 
   const footer = (
