@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Button, Column, Screen, ScreenTitle } from '../../../components';
 import { PrivacyNoticeLink } from '../../auth/components/PrivacyNoticeLink';
 import { ProfileFields } from '../components/ProfileFields';
@@ -15,14 +15,11 @@ export function SetupIdentityScreen({ navigation, form }) {
   });
 
   const footer = (
-    <>
-      <Button
-        label={t('common.continue')}
-        trailingIcon="arrow-forward"
-        onPress={openNextStep}
-      />
-      <PrivacyNoticeLink />
-    </>
+    <Button
+      label={t('common.continue')}
+      trailingIcon="arrow-forward"
+      onPress={openNextStep}
+    />
   );
   return (
     <Screen header={<SetupHeader step={1} />} footer={footer}>
@@ -33,6 +30,12 @@ export function SetupIdentityScreen({ navigation, form }) {
         />
         <ProfileFields form={form} names={IDENTITY_FIELDS} />
       </Column>
+      {/* The footer stays above the keyboard, where the link would leave a small phone no room for the field. */}
+      <Column style={styles.privacyLink}>
+        <PrivacyNoticeLink />
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ privacyLink: { marginTop: 'auto' } });
