@@ -11,7 +11,12 @@ import { TypeEditorNavigator } from './TypeEditorNavigator';
 
 export const administrationScreens = (
   <Stack.Group>
-    <Stack.Screen name="OfficeReport" component={OfficeReportScreen} />
+    {/* From iOS 26 the back swipe starts anywhere, so it would take over a drag across the chart. */}
+    <Stack.Screen
+      name="OfficeReport"
+      component={OfficeReportScreen}
+      options={{ fullScreenGestureEnabled: false }}
+    />
     <Stack.Screen name="Refunds" component={RefundsScreen} />
     <Stack.Screen name="DocumentTypes" component={DocumentTypesScreen} />
     <Stack.Screen name="DocumentType" component={TypeEditorNavigator} />

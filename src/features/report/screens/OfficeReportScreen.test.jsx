@@ -55,6 +55,11 @@ test('describes the chart to screen readers', async () => {
   ).toBeOnTheScreen();
 });
 
+test('limits the back swipe to the screen edge', async () => {
+  const { navigation } = await renderReport();
+  expect(navigation.getCurrentOptions().fullScreenGestureEnabled).toBe(false);
+});
+
 test('shows the counts of a touched bucket', async () => {
   await renderReport();
   const plot = await screen.findByTestId('bar-plot');

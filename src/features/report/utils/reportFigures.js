@@ -5,7 +5,10 @@ const MISSING_FIGURE = '–';
 /** 1,234.5 in English and 1.234,5 in Indonesian. The API omits a figure that the period has no data for. */
 export function formatFigure(value) {
   if (value === undefined) return MISSING_FIGURE;
-  return value.toLocaleString(i18n.language, { maximumFractionDigits: 1 });
+  // i18next caches its Intl.NumberFormat; toLocaleString builds a native one for every figure.
+  return i18n.format(value, 'number', i18n.language, {
+    maximumFractionDigits: 1,
+  });
 }
 
 /** `share` is from 0 to 1. Only 1 itself reads 100%. */
