@@ -8,6 +8,7 @@ export const NIK_LABEL = 'National ID number (NIK)';
 export function renderProfileSetup({
   identifier = '+6281200000001',
   routes,
+  adapters,
 } = {}) {
   const { uid, role, language, createdAt } = buildProfile();
   return renderApp({
@@ -20,6 +21,7 @@ export function renderProfileSetup({
       fullName: '',
       profileComplete: false,
     },
+    adapters,
     routes: { 'PUT /me': buildProfile(), ...routes },
   });
 }

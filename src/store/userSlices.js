@@ -1,4 +1,5 @@
 import { draftsSlice } from './slices/draftsSlice';
+import { profileSetupSlice } from './slices/profileSetupSlice';
 import { uploadsSlice } from './slices/uploadsSlice';
 
 /**
@@ -7,5 +8,6 @@ import { uploadsSlice } from './slices/uploadsSlice';
  */
 export const userSlices = [
   { slice: draftsSlice, itemName: 'drafts.v1' },
+  { slice: profileSetupSlice, itemName: 'profileSetup.v1' },
   { slice: uploadsSlice, itemName: 'uploads.v1' },
 ];

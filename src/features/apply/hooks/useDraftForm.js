@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { useFormSubscription } from '../../../hooks/useFormSubscription';
 import { useDraftSync } from './useDraftSync';
-import { useFormSubscription } from './useFormSubscription';
 
 /** A form that saves each change to `draft`, and shows the changes that another device makes. */
 export function useDraftForm(draft) {

@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
+import { useFormSubscription } from '../../../hooks/useFormSubscription';
 import {
   saveProfileCorrection,
   selectProfileCorrections,
@@ -8,7 +9,6 @@ import { applyFieldErrors } from '../../../utils/errors';
 import { useProfile } from '../../profile/hooks/useProfile';
 import { useUpdateProfile } from '../../profile/hooks/useUpdateProfile';
 import { getProfileValues } from '../../profile/utils/profileValues';
-import { useFormSubscription } from './useFormSubscription';
 
 /** The server takes only a valid profile, so half-typed `changes` wait on the phone until `update` runs. */
 export function useProfileCorrections(applicationId) {

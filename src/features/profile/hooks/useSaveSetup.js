@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { showToast } from '../../../components';
+import { clearSetupValues } from '../../../store/slices/profileSetupSlice';
 import { applyFieldErrors } from '../../../utils/errors';
 import { playSuccessHaptic } from '../../../utils/haptics';
 import { buildSetupInput } from '../utils/buildSetupInput';
@@ -11,6 +13,7 @@ import { useUpdateProfile } from './useUpdateProfile';
 export function useSaveSetup({ identityForm, residenceForm }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
 
   function showFieldErrors(error) {
     applyFieldErrors(residenceForm, error);
@@ -22,6 +25,7 @@ export function useSaveSetup({ identityForm, residenceForm }) {
 
   const update = useUpdateProfile({
     onSuccess: () => {
+      dispatch(clearSetupValues());
       playSuccessHaptic();
       showToast(t('profile.saved'));
     },

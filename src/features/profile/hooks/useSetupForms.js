@@ -1,5 +1,10 @@
-import { useEffect } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
+import { useStore } from 'react-redux';
+import { useFormSubscription } from '../../../hooks/useFormSubscription';
+import {
+  saveSetupValues,
+  selectSetupValues,
+} from '../../../store/slices/profileSetupSlice';
 import { findPostalCode, getAddressValues } from '../utils/addressValues';
 import {
   getProfileValues,
@@ -13,29 +18,38 @@ import { useRegions } from './useRegions';
 export function useSetupForms() {
   const profile = useProfile().data;
   const districts = useRegions().data;
-  const identityForm = useForm({
-    defaultValues: getProfileValues(profile, IDENTITY_FIELDS),
-  });
-  const residenceForm = useForm({
-    defaultValues: {
-      ...getProfileValues(profile, RESIDENCE_FIELDS),
-      deliveryOption: 'none',
-      homePostalCode: '',
-      deliveryAddress: getAddressValues(),
-    },
+  const identityForm = useStepForm(
+    'identity',
+    getProfileValues(profile, IDENTITY_FIELDS),
+  );
+  const residenceForm = useStepForm('residence', {
+    ...getProfileValues(profile, RESIDENCE_FIELDS),
+    deliveryOption: 'none',
+    homePostalCode: '',
+    deliveryAddress: getAddressValues(),
   });
 
-  const { control, setValue } = residenceForm;
-  const [district, village] = useWatch({
-    control,
-    name: ['district', 'village'],
-  });
-  const postalCode = findPostalCode(districts, { district, village });
-  useEffect(() => {
-    setValue('homePostalCode', postalCode, {
+  useFormSubscription(residenceForm, ({ name, type, values }) => {
+    if (name !== 'village' || type !== 'change') return;
+    const postalCode = findPostalCode(districts, values);
+    residenceForm.setValue('homePostalCode', postalCode, {
       shouldValidate: postalCode !== '',
     });
-  }, [postalCode, setValue]);
+  });
 
   return { identityForm, residenceForm };
+}
+
+// The values are stored, because Android may end the process while the resident reads their family card in another app.
+function useStepForm(step, initialValues) {
+  const store = useStore();
+  const form = useForm({
+    defaultValues: selectSetupValues(store.getState(), step) ?? initialValues,
+  });
+  useFormSubscription(form, () => {
+    // The store freezes what it receives, and react-hook-form mutates its values.
+    const values = structuredClone(form.getValues());
+    store.dispatch(saveSetupValues({ step, values }));
+  });
+  return form;
 }

@@ -79,6 +79,27 @@ test('keeps the values of both steps after Back and Continue', async () => {
   });
 });
 
+test('keeps the values of both steps after a restart', async () => {
+  const { user, adapters } = await renderFilledStep();
+  await chooseDelivery(user, /Same as my home/);
+  await fillInputs({ 'Postal code': '55299' });
+  await screen.unmountAsync();
+
+  const restartedApp = await renderProfileSetup({ adapters });
+  await pressButton('Continue');
+
+  expect(await saveAndGetBody(restartedApp)).toEqual({
+    ...buildApplicant({ phone: '0812 0000 0001' }),
+    deliveryAddress: buildAddressInput({ postalCode: '55299' }),
+  });
+});
+
+test('drops the stored values once the profile is saved', async () => {
+  const app = await renderFilledStep();
+  await saveAndGetBody(app);
+  expect(app.runtime.store.getState().profileSetup).toEqual({});
+});
+
 test('stays on Home when a refetch from before the save arrives late', async () => {
   const app = await renderFilledStep();
   const { response, resolveResponse } = createDeferredResponse();
