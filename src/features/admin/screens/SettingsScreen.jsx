@@ -10,12 +10,12 @@ import { StaffHeroCard } from '../components/StaffHeroCard';
 
 export function SettingsScreen() {
   const queryClient = useQueryClient();
-  const { role } = useProfile().data;
+  const profile = useProfile().data;
   return (
     <Screen onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
-      <AccountHeader />
-      <StaffHeroCard role={role} />
-      {role === 'admin' && (
+      <AccountHeader account={profile} />
+      <StaffHeroCard role={profile.role} />
+      {profile.role === 'admin' && (
         <>
           <SetupChecklist />
           <AdministrationSection />

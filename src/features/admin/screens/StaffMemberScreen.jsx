@@ -1,20 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Avatar,
   Card,
   Chip,
-  Column,
   DetailRow,
   Notice,
   OnlineButton,
   Row,
   Screen,
   ScreenHeader,
-  Text,
 } from '../../../components';
 import { formatLongDate } from '../../../utils/dates';
 import { formatIdentifier } from '../../../utils/format';
+import { AccountHeader } from '../../profile/components/AccountHeader';
 import { RoleField } from '../components/RoleField';
 import { StaffChangeSheet } from '../components/StaffChangeSheet';
 import { useStaff } from '../hooks/useStaff';
@@ -43,18 +41,17 @@ export function StaffMemberScreen({ route }) {
       header={<ScreenHeader title={t('admin.staff.account')} />}
       footer={footer}
     >
-      <Row>
-        <Avatar isLarge name={member.fullName} />
-        <Column fill gap="xs" align="flex-start">
-          <Text role="heading" variant="title">
-            {member.fullName}
-          </Text>
-          <Chip
-            tone={member.active ? 'success' : 'neutral'}
-            label={t(member.active ? 'admin.active' : 'admin.deactivated')}
-          />
-        </Column>
-      </Row>
+      <AccountHeader
+        account={member}
+        subtitle={
+          <Row>
+            <Chip
+              tone={member.active ? 'success' : 'neutral'}
+              label={t(member.active ? 'admin.active' : 'admin.deactivated')}
+            />
+          </Row>
+        }
+      />
       <Card>
         <DetailRow
           label={t('admin.staff.signsInWith')}

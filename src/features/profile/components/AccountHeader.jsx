@@ -1,28 +1,32 @@
 import { useWindowDimensions } from 'react-native';
 import { Avatar, Column, Row, Text } from '../../../components';
 import { formatIdentifier } from '../../../utils/format';
-import { useProfile } from '../hooks/useProfile';
 
 const MIN_SINGLE_ROW_WIDTH = 360;
 const MAX_LARGE_NAME_LENGTH = 16;
 
-/** On a narrow screen or with large text, the name moves under the avatar so that no word breaks. */
-export function AccountHeader({ trailing }) {
-  const { fullName, identifier } = useProfile().data;
+/**
+ * The name of `account` above `subtitle`, which defaults to its identifier.
+ * On a narrow screen or with large text, the name moves under the avatar so that no word breaks.
+ */
+export function AccountHeader({ account, subtitle, trailing }) {
+  const { fullName, identifier } = account;
   const { width, fontScale } = useWindowDimensions();
   const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
 
   const accountName = (
-    <Column fill={isSingleRow} gap="none">
+    <Column fill={isSingleRow} gap="xs">
       <Text
         role="heading"
         variant={fullName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
       >
         {fullName}
       </Text>
-      <Text color="textSecondary" numberOfLines={1}>
-        {formatIdentifier(identifier)}
-      </Text>
+      {subtitle ?? (
+        <Text color="textSecondary" numberOfLines={1}>
+          {formatIdentifier(identifier)}
+        </Text>
+      )}
     </Column>
   );
   return (

@@ -28,7 +28,7 @@ export function ProfileScreen({ navigation }) {
   return (
     <Screen onRefresh={refetchAccount}>
       <Column gap="lg">
-        <AccountHeader trailing={editButton} />
+        <AccountHeader account={profileQuery.data} trailing={editButton} />
         <Card gap="xs">
           <ListRow
             icon="location-outline"
