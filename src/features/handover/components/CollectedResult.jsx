@@ -10,7 +10,6 @@ import {
   useAnnouncement,
 } from '../../../components';
 import { localizeText } from '../../../i18n';
-import { joinWithDots } from '../../../utils/format';
 
 export function CollectedResult({ application, wasScanned, onClose }) {
   const { t } = useTranslation();
@@ -42,7 +41,10 @@ export function CollectedResult({ application, wasScanned, onClose }) {
             })}
           </Text>
           <Text color="textSecondary" align="center">
-            {joinWithDots(reference, localizeText(documentType.name))}
+            {localizeText(documentType.name)}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="center">
+            {reference}
           </Text>
         </Column>
       </Card>

@@ -55,7 +55,13 @@ export function TrackingForm({ application, action, onDone }) {
       <SectionLabel>{t('production.tracking.title')}</SectionLabel>
       <TrackingFields form={form} />
       {action === 'tracking' && (
-        <TextButton label={t('production.tracking.discard')} onPress={onDone} />
+        <>
+          <TextButton
+            label={t('production.tracking.discard')}
+            onPress={onDone}
+          />
+          <RecipientSection application={application} />
+        </>
       )}
       <DiscardGuard hasChanges={form.formState.isDirty} />
     </Screen>
