@@ -9,6 +9,7 @@ export function createPersistOptions(queryClient, storage) {
     persister: createAsyncStoragePersister({ storage, key: QUERY_CACHE_ITEM }),
     maxAge: Infinity,
     dehydrateOptions: {
+      // Staff cannot act offline, so their phones store no response.
       shouldDehydrateQuery: query =>
         isResidentCache(queryClient) && isPersistedQuery(query),
       shouldDehydrateMutation: () => false,
@@ -24,8 +25,7 @@ export function saveQueryCache(queryClient, storage) {
   });
 }
 
-// Staff cannot act offline, so their phones store no response.
-function isResidentCache(queryClient) {
+export function isResidentCache(queryClient) {
   return queryClient.getQueryData(queryKeys.profile)?.role === 'resident';
 }
 

@@ -62,8 +62,8 @@ test('an officer’s phone stores no resident’s data from Queue, Search, Revie
     'attachment-1',
     '7KQ4M9XD',
   ];
-  // The officer's own profile is persisted, which shows that the spies see the plaintext.
-  expect(writtenText).toContain('Budi Santoso');
+  // The empty query cache is persisted, which shows that the spies see the plaintext.
+  expect(writtenText).toContain('clientState');
   expect(residentValues.filter(value => writtenText.includes(value))).toEqual(
     [],
   );

@@ -1,4 +1,5 @@
 import { getApplicationKey, queryKeys } from '../../../api/queryKeys';
+import { isResidentCache } from '../../../api/queryPersistence';
 
 const listKeys = [
   queryKeys.applicationLists,
@@ -18,6 +19,10 @@ export function invalidateApplication(queryClient, applicationId) {
 
 /** Caches an application that a mutation returned and refreshes the lists that show it. */
 export function storeApplication(queryClient, application) {
-  queryClient.setQueryData(getApplicationKey(application.id), application);
+  const queryKey = getApplicationKey(application.id);
+  queryClient.setQueryData(queryKey, application);
+  // Staff hold an application only while it is on screen.
+  if (!isResidentCache(queryClient))
+    queryClient.removeQueries({ queryKey, type: 'inactive' });
   invalidateApplicationLists(queryClient);
 }

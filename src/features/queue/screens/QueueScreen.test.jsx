@@ -199,6 +199,16 @@ describe('Production', () => {
     ).toBeOnTheScreen();
   });
 
+  test('keeps no copy of an application that was printed from its row', async () => {
+    const { server } = await openPrintedSheet('pickup');
+    await pressButton('Yes, it’s printed');
+    await screen.findByText('KTP-27-00418 is ready for pickup');
+    server.setRoutes({ 'GET /applications/application-1': PENDING_RESPONSE });
+    await pressButton(/Siti Rahma/);
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    expect(screen.queryByText('History')).toBeNull();
+  });
+
   test('keeps the confirmation open while its request is in flight', async () => {
     const { server } = await openPrintedSheet('pickup');
     server.setRoutes({ [PRINTED_ROUTE]: PENDING_RESPONSE });
