@@ -23,7 +23,7 @@ import (
 
 // newSettings names a database that does not exist yet, and drops it when the test ends.
 func newSettings(t *testing.T) devSettings {
-	existingDatabaseURL := testdb.CreateEmptyDatabase(t)
+	existingDatabaseURL := testdb.AcquireDatabase(t)
 	conn, err := pgx.Connect(t.Context(), existingDatabaseURL)
 	require.NoError(t, err)
 	databaseName := "lontar_dev_test_" + rand.Text()
@@ -33,7 +33,7 @@ func newSettings(t *testing.T) devSettings {
 	})
 	databaseURL, err := url.Parse(existingDatabaseURL)
 	require.NoError(t, err)
-	databaseURL.Path = databaseName
+	databaseURL.Path = "/" + databaseName
 	return devSettings{DatabaseURL: databaseURL.String(), DataDirectory: t.TempDir()}
 }
 

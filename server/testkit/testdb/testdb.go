@@ -1,84 +1,97 @@
-// Package testdb gives each test its own migrated PostgreSQL database.
+// Package testdb gives each test exclusive use of a PostgreSQL database. Creating and dropping one
+// costs more than a typical test, so the databases, named lontar_test_N, are emptied and reused.
 package testdb
 
 import (
-	"cmp"
 	"context"
-	"database/sql"
 	"net/url"
 	"os"
 	"strconv"
 	"testing"
 
-	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/peterldowns/pgtestdb"
-	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"lontar/server/internal/database"
-	"lontar/server/migrations"
 )
 
-const (
-	defaultDatabaseURL = "postgres:///postgres"
-	// Parallel tests must together stay below PostgreSQL's default limit of 100 connections.
-	poolSizeParameter = "&pool_max_conns=4"
-)
+// Parallel tests must together stay below PostgreSQL's default limit of 100 connections.
+const poolSizeParameter = "&pool_max_conns=4"
 
-// Open returns a pool on a new database that is dropped when the test passes.
+// Open returns a pool on the result of AcquireDatabase.
 func Open(t testing.TB) *database.DB {
 	t.Helper()
-	db, err := database.Open(t.Context(), CreateDatabase(t))
+	db, err := database.Open(t.Context(), AcquireDatabase(t)+poolSizeParameter)
 	require.NoError(t, err)
 	t.Cleanup(db.Pool.Close)
 	return db
 }
 
-// CreateDatabase clones the migrated template database and returns the clone's URL.
-func CreateDatabase(t testing.TB) string {
+// AcquireDatabase returns the URL of a migrated database that has no rows.
+func AcquireDatabase(t testing.TB) string {
 	t.Helper()
-	return pgtestdb.Custom(t, loadConfig(t), migrator{}).URL() + poolSizeParameter
+	lease := acquireLease(t)
+	isReset, err := resetDatabase(t.Context(), lease.getURL())
+	require.NoError(t, err, "reset database %s", lease.databaseName)
+	if !isReset {
+		lease.recreateDatabase(t)
+		require.NoError(t, migrateDatabase(t.Context(), lease.getURL()))
+	}
+	return lease.getURL()
 }
 
-// CreateEmptyDatabase returns the URL of a new database without any migration.
+// CreateEmptyDatabase returns the URL of a database without any migration.
 func CreateEmptyDatabase(t testing.TB) string {
 	t.Helper()
-	return pgtestdb.Custom(t, loadConfig(t), pgtestdb.NoopMigrator{}).URL()
+	lease := acquireLease(t)
+	lease.recreateDatabase(t)
+	return lease.getURL()
 }
 
-func loadConfig(t testing.TB) pgtestdb.Config {
+// lease reserves a database name across processes. Its advisory lock ends with conn, even after a crash.
+type lease struct {
+	conn         *pgx.Conn
+	databaseName string
+}
+
+func acquireLease(t testing.TB) lease {
 	t.Helper()
-	config, err := pgconn.ParseConfig(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
+	config, err := pgx.ParseConfig(os.Getenv("DATABASE_URL"))
 	require.NoError(t, err, "parse DATABASE_URL")
-	conn, err := pgconn.ConnectConfig(t.Context(), config)
+	// An advisory lock belongs to one database, so every process must connect to the same one.
+	config.Database = "postgres"
+	conn, err := pgx.ConnectConfig(t.Context(), config)
 	require.NoError(t, err, "PostgreSQL is unreachable; start it or set DATABASE_URL")
-	require.NoError(t, conn.Close(t.Context()))
+	t.Cleanup(func() { conn.Close(context.Background()) })
 
-	// pgtestdb does not escape URL parts, so a socket path and the password go in the query string.
-	options := url.Values{"host": {config.Host}, "password": {config.Password}}
-	return pgtestdb.Config{
-		DriverName:                "pgx",
-		Host:                      "localhost",
-		Port:                      strconv.Itoa(int(config.Port)),
-		User:                      config.User,
-		Database:                  config.Database,
-		Options:                   options.Encode(),
-		TestRole:                  &pgtestdb.Role{Username: config.User},
-		ForceTerminateConnections: true,
+	for index := 0; ; index++ {
+		databaseName := "lontar_test_" + strconv.Itoa(index)
+		var isLocked bool
+		require.NoError(t, conn.QueryRow(t.Context(), "SELECT pg_try_advisory_lock(hashtext($1))", databaseName).Scan(&isLocked))
+		if isLocked {
+			return lease{conn: conn, databaseName: databaseName}
+		}
 	}
 }
 
-type migrator struct{}
-
-func (migrator) Hash() (string, error) {
-	return common.HashDirs(migrations.Files, "*.sql", ".")
+func (l lease) getURL() string {
+	config := l.conn.Config()
+	parameters := url.Values{
+		"host":     {config.Host},
+		"port":     {strconv.Itoa(int(config.Port))},
+		"user":     {config.User},
+		"password": {config.Password},
+	}
+	return "postgres:///" + l.databaseName + "?" + parameters.Encode()
 }
 
-func (migrator) Migrate(ctx context.Context, _ *sql.DB, config pgtestdb.Config) error {
-	db, err := database.Open(ctx, config.URL())
-	if err != nil {
-		return err
-	}
-	defer db.Pool.Close()
-	return db.Migrate(ctx)
+func (l lease) recreateDatabase(t testing.TB) {
+	t.Helper()
+	_, err := l.conn.Exec(t.Context(), "DROP DATABASE IF EXISTS "+l.databaseName+" WITH (FORCE)")
+	require.NoError(t, err)
+	_, err = l.conn.Exec(t.Context(), "CREATE DATABASE "+l.databaseName)
+	require.NoError(t, err)
+	// No test stops PostgreSQL, so no commit needs to wait for the disk.
+	_, err = l.conn.Exec(t.Context(), "ALTER DATABASE "+l.databaseName+" SET synchronous_commit = off")
+	require.NoError(t, err)
 }
