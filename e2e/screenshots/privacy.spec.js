@@ -67,8 +67,13 @@ captureInLightVariant('access log states', async ({ page, capture, t }) => {
   await getButton(page, 'Retry').waitFor();
   await capture('privacy/access-log-error');
 
-  await stopFailing();
+  await page.context().setOffline(true);
   await getButton(page, 'Retry').click();
+  await getVisibleText(page, t('common.offlineTitle')).waitFor();
+  await capture('privacy/access-log-offline');
+
+  await stopFailing();
+  await page.context().setOffline(false);
   await getVisibleText(page, t('privacy.accessLog.emptyTitle')).waitFor();
   await capture('privacy/access-log-empty');
 });
@@ -96,5 +101,27 @@ captureInLightVariant(
     await page.context().setOffline(true);
     await getVisibleText(page, t('common.needsConnection')).waitFor();
     await capture('privacy/download-offline');
+
+    await getButton(page, 'Back').click();
+    await capture('privacy/delete-offline');
   },
 );
+
+captureInLightVariant('unconfirmed deletion', async ({ page, capture, t }) => {
+  await openProfileItem(
+    page,
+    await createResident(),
+    t('privacy.deletion.title'),
+  );
+  await failRequests(page, /^(DELETE \/me|POST \/auth\/refresh)$/, {
+    status: 401,
+    code: 'unauthorized',
+  });
+  await getButton(page, t('privacy.deletion.action')).click();
+  await getButton(page, t('privacy.deletion.confirm')).click();
+  await getVisibleText(
+    page,
+    t('auth.signOutReasons.deletionUnconfirmed'),
+  ).waitFor();
+  await capture('privacy/delete-unconfirmed');
+});

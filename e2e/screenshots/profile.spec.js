@@ -55,8 +55,13 @@ captureInLightVariant('address list states', async ({ page, capture, t }) => {
   await getButton(page, 'Retry').waitFor();
   await capture('profile/addresses-error');
 
-  await stopFailing();
+  await page.context().setOffline(true);
   await getButton(page, 'Retry').click();
+  await getVisibleText(page, t('common.offlineTitle')).waitFor();
+  await capture('profile/addresses-offline');
+
+  await stopFailing();
+  await page.context().setOffline(false);
   await getVisibleText(page, t('profile.addresses.emptyTitle')).waitFor();
   await capture('profile/addresses-empty');
 });

@@ -55,22 +55,34 @@ captureInEachVariant(
   },
 );
 
-captureInLightVariant('profile setup failures', async ({ page, capture }) => {
-  const releaseRegions = await holdRequests(page, 'GET /regions');
-  await openResidenceStep(page);
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-  await capture('profile/setup-loading');
+captureInLightVariant(
+  'profile setup failures',
+  async ({ page, capture, t }) => {
+    const releaseRegions = await holdRequests(page, 'GET /regions');
+    await openResidenceStep(page);
+    await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    await capture('profile/setup-loading');
 
-  releaseRegions();
-  await fillResidenceStep(page);
-  await failRequests(page, 'PUT /me');
-  await getButton(page, 'Save profile').click();
-  await page.getByRole('alert').waitFor();
-  await capture('profile/setup-error');
+    releaseRegions();
+    await fillResidenceStep(page, { phone: '0812' });
+    await getButton(page, 'Save profile').click();
+    await getVisibleText(page, t('errors.fields.invalid_phone')).waitFor();
+    await capture('profile/setup-phone-error');
 
-  await getButton(page, 'Close').click();
-  await capture('profile/setup-sign-out-sheet');
-});
+    await fillResidenceStep(page);
+    await failRequests(page, 'PUT /me');
+    await getButton(page, 'Save profile').click();
+    await getVisibleText(page, t('errors.codes.service_unavailable')).waitFor();
+    await capture('profile/setup-error');
+
+    await page.context().setOffline(true);
+    await getVisibleText(page, t('common.needsConnection')).waitFor();
+    await capture('profile/setup-offline');
+
+    await getButton(page, 'Close').click();
+    await capture('profile/setup-sign-out-sheet');
+  },
+);
 
 captureInLightVariant(
   'profile setup without regions',
