@@ -74,3 +74,9 @@ test('uploads with PUT and reports the bytes sent', async () => {
   );
   expect(onProgress).toHaveBeenCalledWith(3);
 });
+
+test('uploads in a foreground session, which times out on iOS', async () => {
+  const upload = jest.spyOn(File.prototype, 'upload').mockResolvedValue({});
+  await fileStore.uploadFile(createTemporaryFile().uri, {});
+  expect(upload.mock.lastCall[1].sessionType).toBe('foreground');
+});
