@@ -1,4 +1,4 @@
-import { QueryContent, Screen } from '../components';
+import { Column, QueryContent, Screen } from '../components';
 import { useLiveUpdates } from '../features/applications/hooks/useLiveUpdates';
 import { SignOutButton } from '../features/auth/components/SignOutButton';
 import { useLanguageSync } from '../features/preferences/hooks/useLanguageSync';
@@ -17,7 +17,9 @@ export function SignedInNavigator() {
     const isBlocked = profileQuery.isError || profileQuery.isPaused;
     return (
       <Screen footer={isBlocked && <SignOutButton />}>
-        <QueryContent query={profileQuery} />
+        <Column fill justify={isBlocked ? 'center' : 'flex-start'}>
+          <QueryContent query={profileQuery} />
+        </Column>
       </Screen>
     );
   }
