@@ -51,5 +51,5 @@ export function useLiveUpdates() {
       clearTimeout(listRefetchTimer);
       unsubscribe();
     };
-  }, [adapters, api, queryClient, isOnline, isForeground]);
+  }, [adapters, api, queryClient, isOnline, isForeground, startTime]);
 }
