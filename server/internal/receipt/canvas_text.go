@@ -5,6 +5,8 @@ import (
 	"unicode"
 
 	"golang.org/x/text/unicode/norm"
+
+	"lontar/server/internal/normalize"
 )
 
 const chipPadding = 9.0
@@ -74,5 +76,5 @@ func normalizeText(text string) string {
 		}
 		return character
 	}, text)
-	return norm.NFC.String(strings.Join(strings.Fields(visibleText), " "))
+	return norm.NFC.String(normalize.CollapseWhitespace(visibleText))
 }

@@ -54,9 +54,8 @@ func (d document) drawOfficeSection() {
 
 // listAttachmentLabels returns the label of each uploaded attachment, in the order of the type.
 func (d document) listAttachmentLabels() []string {
-	documentType := d.application.DocumentType
 	var attachmentLabels []string
-	for _, definition := range catalog.ListAttachments(documentType) {
+	for _, definition := range catalog.ListAttachments(d.application.DocumentType) {
 		isUploaded := slices.ContainsFunc(d.application.Attachments, func(attachment api.Attachment) bool {
 			return attachment.Kind == definition.Kind && attachment.Status == api.AttachmentStatusUploaded
 		})
