@@ -40,7 +40,7 @@ func newDeployment(t *testing.T) *deployment {
 	smtpConfig, emails := smtptest.StartServer(t, mail.TLSModeNone)
 	certificatePath, keyPath := writeCertificateFiles(t)
 	environ := []string{
-		"DATABASE_URL=" + testdb.AcquireDatabase(t),
+		"DATABASE_URL=" + testdb.AcquireDatabase(t) + testdb.PoolSizeParameter,
 		"ENCRYPTION_KEYS=1:" + encodeKey("a"),
 		"HTTP_ADDR=127.0.0.1:0",
 		"TLS_CERT_FILE=" + certificatePath,

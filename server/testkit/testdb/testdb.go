@@ -4,10 +4,13 @@ package testdb
 
 import (
 	"context"
+	"math"
 	"net/url"
 	"os"
 	"strconv"
+	"sync"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
@@ -15,13 +18,22 @@ import (
 	"lontar/server/internal/database"
 )
 
-// Parallel tests must together stay below PostgreSQL's default limit of 100 connections.
-const poolSizeParameter = "&pool_max_conns=4"
+// PoolSizeParameter, appended to a database URL, gives the pool a size that suits parallel tests.
+const PoolSizeParameter = "&pool_max_conns=4"
+
+const (
+	// maxLeaseCount keeps any number of parallel tests below PostgreSQL's default of 100 connections.
+	maxLeaseCount      = 10
+	leaseRetryInterval = 500 * time.Millisecond
+)
+
+// leaseHolders has each test of this process that acquired a lease.
+var leaseHolders sync.Map
 
 // Open returns a pool on the result of AcquireDatabase.
 func Open(t testing.TB) *database.DB {
 	t.Helper()
-	db, err := database.Open(t.Context(), AcquireDatabase(t)+poolSizeParameter)
+	db, err := database.Open(t.Context(), AcquireDatabase(t)+PoolSizeParameter)
 	require.NoError(t, err)
 	t.Cleanup(db.Pool.Close)
 	return db
@@ -60,18 +72,36 @@ func acquireLease(t testing.TB) lease {
 	require.NoError(t, err, "parse DATABASE_URL")
 	// An advisory lock belongs to one database, so every process must connect to the same one.
 	config.Database = "postgres"
-	conn, err := pgx.ConnectConfig(t.Context(), config)
-	require.NoError(t, err, "PostgreSQL is unreachable; start it or set DATABASE_URL")
-	t.Cleanup(func() { conn.Close(context.Background()) })
 
-	for index := 0; ; index++ {
-		databaseName := "lontar_test_" + strconv.Itoa(index)
-		var isLocked bool
-		require.NoError(t, conn.QueryRow(t.Context(), "SELECT pg_try_advisory_lock(hashtext($1))", databaseName).Scan(&isLocked))
-		if isLocked {
+	// A test that holds a lease never waits for another, which could deadlock.
+	nameCount := maxLeaseCount
+	if _, isHolder := leaseHolders.Load(t); isHolder {
+		nameCount = math.MaxInt
+	}
+
+	for retryTicks := time.Tick(leaseRetryInterval); ; <-retryTicks {
+		conn, err := pgx.ConnectConfig(t.Context(), config)
+		require.NoError(t, err, "PostgreSQL is unreachable; start it or set DATABASE_URL")
+		if databaseName, isLocked := lockDatabaseName(t, conn, nameCount); isLocked {
+			leaseHolders.Store(t, true)
+			t.Cleanup(func() { conn.Close(context.Background()) })
 			return lease{conn: conn, databaseName: databaseName}
 		}
+		require.NoError(t, conn.Close(t.Context()))
 	}
+}
+
+// lockDatabaseName locks the first unused one of nameCount names.
+func lockDatabaseName(t testing.TB, conn *pgx.Conn, nameCount int) (databaseName string, isLocked bool) {
+	t.Helper()
+	for index := range nameCount {
+		databaseName = "lontar_test_" + strconv.Itoa(index)
+		require.NoError(t, conn.QueryRow(t.Context(), "SELECT pg_try_advisory_lock(hashtext($1))", databaseName).Scan(&isLocked))
+		if isLocked {
+			return databaseName, true
+		}
+	}
+	return "", false
 }
 
 func (l lease) getURL() string {
