@@ -18,7 +18,7 @@ import (
 	"lontar/server/internal/database"
 )
 
-// PoolSizeParameter, appended to a database URL, gives the pool a size that suits parallel tests.
+// PoolSizeParameter is a suffix for a database URL. It gives the pool a size that suits parallel tests.
 const PoolSizeParameter = "&pool_max_conns=4"
 
 const (
