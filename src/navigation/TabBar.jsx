@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
-    boxShadow: `0 2px 16px -4px ${colors.scrim}`,
+    boxShadow: `0 -2px 14px ${colors.shadow}`,
   },
   tab: {
     flex: 1,

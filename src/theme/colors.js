@@ -6,6 +6,7 @@ const constantColors = {
   heroTrack: '#FFFFFF33',
   mediaBackground: '#0A0F1E',
   scrim: '#050914A6',
+  shadow: '#0509141A',
 };
 
 export const lightColors = {

@@ -22,7 +22,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const safeAreaPadding = {
-    paddingTop: isFullBleed ? 0 : insets.top + spacing.sm,
+    paddingTop: isFullBleed ? 0 : Math.max(insets.top, spacing.sm) + spacing.sm,
     paddingBottom: tabBarHeight === undefined ? insets.bottom : 0,
   };
 
