@@ -98,10 +98,10 @@ captureInLightVariant('review conflict', async ({ page, capture, t }) => {
   await performAction(colleague, application, 'approve', {
     expectedVersion: application.version,
   });
-  await getButton(page, t('review.conflict.view')).waitFor();
+  await getButton(page, t('applications.viewApplication')).waitFor();
   await capture('review/conflict-sheet');
 
-  await getButton(page, t('review.conflict.view')).click();
+  await getButton(page, t('applications.viewApplication')).click();
   await capture('review/conflict');
 });
 

@@ -33,14 +33,14 @@ export function createAuthorizer({
   }
 
   /**
-   * Calls `send` with the access token, and once more with a renewed token after a 401.
+   * Calls `sendRequest` with the access token, and once more with a renewed token after a 401.
    * @template T
-   * @param {(accessToken: string) => Promise<T>} send
+   * @param {(accessToken: string) => Promise<T>} sendRequest
    */
-  return async function runAuthorized(send) {
+  return async function runAuthorized(sendRequest) {
     const credentials = requireCredentials();
     try {
-      return await send(credentials.accessToken);
+      return await sendRequest(credentials.accessToken);
     } catch (error) {
       if (error.status !== 401) throw error;
     }
@@ -50,6 +50,6 @@ export function createAuthorizer({
       });
       await pendingRefresh;
     }
-    return send(requireCredentials(credentials.uid).accessToken);
+    return sendRequest(requireCredentials(credentials.uid).accessToken);
   };
 }

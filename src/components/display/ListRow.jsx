@@ -3,7 +3,7 @@ import { sizes, spacing } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Column } from '../layout/Column';
 import { Text } from '../text/Text';
-import { Icon } from './Icon';
+import { Chevron } from './Icon';
 import { IconTile } from './IconTile';
 
 // Below this window width, divided by the font scale, a value beside the title would split its words.
@@ -47,10 +47,7 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {trailing ??
-        (props.onPress && (
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
-        ))}
+      {trailing ?? (props.onPress && <Chevron />)}
     </Container>
   );
 }

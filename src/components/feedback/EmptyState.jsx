@@ -7,7 +7,7 @@ import { Column } from '../layout/Column';
 import { Text } from '../text/Text';
 
 /** `icon` and `tone` add a badge to the illustration. `action` holds the props of a Button. */
-export function EmptyState({ icon, tone, title, message, action, children }) {
+export function EmptyState({ icon, tone, title, message, action }) {
   return (
     <Card style={styles.card}>
       <EmptyIllustration icon={icon} tone={tone} />
@@ -20,7 +20,6 @@ export function EmptyState({ icon, tone, title, message, action, children }) {
         </Text>
       </Column>
       {action && <Button style={styles.action} {...action} />}
-      {children}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../utils/errors';
-import { EmptyState } from './EmptyState';
+import { ErrorState, OfflineState } from './LoadFailureStates';
 import { SkeletonCards } from './Skeleton';
 
 /** Calls `children(data)` once `query` has data, and shows its offline, error or loading state until then. */
@@ -12,28 +12,13 @@ export function QueryContent({
   const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
 
-  if (query.isPaused) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="warning"
-        title={t('common.offlineTitle')}
-        message={t('common.offlineMessage')}
-      />
-    );
-  }
+  if (query.isPaused) return <OfflineState />;
   if (query.isError) {
     return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
+      <ErrorState
         title={t('common.loadFailed')}
         message={getErrorMessage(query.error)}
-        action={{
-          icon: 'refresh',
-          label: t('common.retry'),
-          onPress: query.refetch,
-        }}
+        onRetry={query.refetch}
       />
     );
   }

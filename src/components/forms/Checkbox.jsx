@@ -5,26 +5,19 @@ import { Icon } from '../display/Icon';
 import { Column } from '../layout/Column';
 import { Text } from '../text/Text';
 
-export function Checkbox({
-  label,
-  description,
-  value = false,
-  disabled,
-  onChange,
-}) {
+export function Checkbox({ label, description, value = false, onChange }) {
   return (
     <Touchable
       role="checkbox"
       aria-checked={value}
       aria-label={label}
-      disabled={disabled}
       style={styles.row}
       onPress={() => onChange(!value)}
     >
       <Icon
         name={value ? 'checkbox' : 'square-outline'}
         size={28}
-        color={value && !disabled ? 'selected' : 'controlBorder'}
+        color={value ? 'selected' : 'controlBorder'}
       />
       <Column fill gap="none">
         <Text>{label}</Text>

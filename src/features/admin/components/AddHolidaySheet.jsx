@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { DateField, FormField, Sheet, showToast } from '../../../components';
-import { upsertItem } from '../../../utils/upsertItem';
+import { upsertItem } from '../../../utils/arrays';
 import { requiredRules } from '../../../utils/validation';
 import { useUpdateOffice } from '../hooks/useUpdateOffice';
 import { getHolidayDateRules } from '../utils/officeRules';
-import { SaveFooter } from './SaveFooter';
+import { SaveButton } from './SaveButton';
 
 export function AddHolidaySheet({ form, holidays, onClose }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function AddHolidaySheet({ form, holidays, onClose }) {
   return (
     <Sheet
       title={t('admin.holidays.add')}
-      footer={<SaveFooter mutation={mutation} onPress={saveHoliday} />}
+      footer={<SaveButton mutation={mutation} onPress={saveHoliday} />}
       onClose={onClose}
     >
       <FormField

@@ -13,7 +13,7 @@ import { requiredRules } from '../../../utils/validation';
 import { useUpdateOffice } from '../hooks/useUpdateOffice';
 import { closingTimeRules, getWeekdaysRules } from '../utils/officeRules';
 import { applyDayValues, getDayValues } from '../utils/officeValues';
-import { SaveFooter } from './SaveFooter';
+import { SaveButton } from './SaveButton';
 import { WeekdaysField } from './WeekdaysField';
 
 /** Sets the hours of `weekday`, and of any other days that the user selects with it. */
@@ -38,7 +38,7 @@ export function DayHoursSheet({ hours, weekday, onClose }) {
   return (
     <Sheet
       title={t('admin.hours.title')}
-      footer={<SaveFooter mutation={mutation} onPress={saveHours} />}
+      footer={<SaveButton mutation={mutation} onPress={saveHours} />}
       onClose={onClose}
     >
       <FormField

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Avatar,
+  Chevron,
   Chip,
   Column,
-  Icon,
   Row,
   Text,
   Touchable,
@@ -35,7 +35,7 @@ export function StaffRow({ member, onPress }) {
             {formatIdentifier(identifier)}
           </Text>
         </Column>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
+        <Chevron />
       </Row>
     </Touchable>
   );

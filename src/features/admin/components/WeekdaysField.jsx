@@ -1,17 +1,10 @@
 import { ChoiceChip, Field, Row } from '../../../components';
+import { toggleItem } from '../../../utils/arrays';
 import { formatWeekday } from '../../catalog/utils/openingHours';
 import { WEEKDAYS } from '../utils/officeValues';
 
 /** `value` is a list of ISO weekdays. */
 export function WeekdaysField({ value, onChange, ...fieldProps }) {
-  function toggleWeekday(weekday) {
-    onChange(
-      value.includes(weekday)
-        ? value.filter(selectedWeekday => selectedWeekday !== weekday)
-        : [...value, weekday],
-    );
-  }
-
   return (
     <Field {...fieldProps}>
       <Row wrap gap="sm" rowGap="none">
@@ -21,7 +14,7 @@ export function WeekdaysField({ value, onChange, ...fieldProps }) {
             role="checkbox"
             label={formatWeekday(weekday)}
             isSelected={value.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
+            onPress={() => onChange(toggleItem(value, weekday))}
           />
         ))}
       </Row>

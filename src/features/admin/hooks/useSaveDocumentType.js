@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '../../../api/queryKeys';
 import { useApi } from '../../../runtime/RuntimeContext';
-import { upsertItem } from '../../../utils/upsertItem';
+import { upsertItem } from '../../../utils/arrays';
 import { createDocumentType, updateDocumentType } from '../api/adminApi';
 import { buildTypeInput } from '../utils/typeValues';
 

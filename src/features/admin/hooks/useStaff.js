@@ -4,7 +4,7 @@ import { queryKeys } from '../../../api/queryKeys';
 import { useApi } from '../../../runtime/RuntimeContext';
 import { signOut } from '../../../store/authThunks';
 import { selectUid } from '../../../store/slices/authSlice';
-import { upsertItem } from '../../../utils/upsertItem';
+import { upsertItem } from '../../../utils/arrays';
 import { reportKeys } from '../../report/api/reportKeys';
 import {
   createStaffMember,

@@ -13,7 +13,7 @@ import { getReturnKeyProps } from '../../../utils/getReturnKeyProps';
 import { requiredRules } from '../../../utils/validation';
 import { useOffice } from '../../catalog/hooks/useOffice';
 import { RoleField } from '../components/RoleField';
-import { SaveFooter } from '../components/SaveFooter';
+import { SaveButton } from '../components/SaveButton';
 import { useCreateStaffMember } from '../hooks/useStaff';
 import { getIdentifierKind, getIdentifierRules } from '../utils/staffRules';
 
@@ -42,7 +42,7 @@ export function AddStaffMemberScreen() {
     onError: showFieldErrors,
   });
   const footer = (
-    <SaveFooter
+    <SaveButton
       mutation={mutation}
       error={isIdentifierInUse(mutation.error) ? null : mutation.error}
       label={t('admin.staff.create')}

@@ -16,7 +16,7 @@ import { requiredRules } from '../../../utils/validation';
 import { useOffice } from '../../catalog/hooks/useOffice';
 import { ChoiceField } from '../components/ChoiceField';
 import { LocalizedTextFields } from '../components/LocalizedTextFields';
-import { SaveFooter } from '../components/SaveFooter';
+import { SaveButton } from '../components/SaveButton';
 import { useUpdateOffice } from '../hooks/useUpdateOffice';
 import { getOfficeDetailValues, timeZones } from '../utils/officeValues';
 
@@ -36,7 +36,7 @@ export function OfficeDetailsScreen() {
   return (
     <Screen
       header={<ScreenHeader />}
-      footer={<SaveFooter mutation={mutation} onPress={saveDetails} />}
+      footer={<SaveButton mutation={mutation} onPress={saveDetails} />}
     >
       <ScreenTitle
         title={t('admin.office.detailsTitle')}

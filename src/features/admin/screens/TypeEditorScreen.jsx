@@ -9,7 +9,7 @@ import {
   SegmentedControl,
 } from '../../../components';
 import { localizeText } from '../../../i18n';
-import { SaveFooter } from '../components/SaveFooter';
+import { SaveButton } from '../components/SaveButton';
 import { SectionIntro } from '../components/SectionIntro';
 import { TypeAttachmentsSection } from '../components/TypeAttachmentsSection';
 import { TypeDetailsSection } from '../components/TypeDetailsSection';
@@ -58,7 +58,7 @@ export function TypeEditorScreen({ navigation }) {
   return (
     <Screen
       header={header}
-      footer={<SaveFooter mutation={mutation} onPress={saveType} />}
+      footer={<SaveButton mutation={mutation} onPress={saveType} />}
     >
       <SectionIntro section={section} />
       <Column style={mutation.isPending && styles.inert}>

@@ -5,6 +5,7 @@ import {
   ScreenHeader,
   ScreenTitle,
   SectionLabel,
+  SubmitButton,
   Text,
 } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
@@ -22,7 +23,6 @@ import {
 import { findResubmitBlocker } from '../utils/submitRules';
 import { DocumentFields } from './DocumentFields';
 import { StorageFailureNotice } from './StorageFailureNotice';
-import { SubmitFooter } from './SubmitFooter';
 
 /** The items that the officer flagged in a Returned `application`, and nothing else. */
 export function CorrectionForm({ application, onResubmitted }) {
@@ -34,7 +34,7 @@ export function CorrectionForm({ application, onResubmitted }) {
   const blocker = findResubmitBlocker(slots);
 
   const footer = (
-    <SubmitFooter
+    <SubmitButton
       label={t('apply.fix.resubmit')}
       offlineHint={t('apply.fix.offline')}
       blockedHint={blocker && t(`apply.blockers.${blocker}`)}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import {
   Card,
+  Chevron,
   Chip,
   Column,
   DocumentIllustration,
-  Icon,
   Row,
   Text,
 } from '../../../components';
@@ -35,9 +35,7 @@ export function DocumentTypeCard({ documentType, existingState, onPress }) {
                   t('apply.attachments.emptyTitle')}
               </Text>
             </Column>
-            {onPress && (
-              <Icon name="chevron-forward" size={18} color="textSecondary" />
-            )}
+            {onPress && <Chevron />}
           </Row>
           <Row wrap gap="xs">
             <FeeChip fee={fee} />

@@ -2,18 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, DetailRow, FieldError, Notice, Text } from '../../../components';
 import { localizeText } from '../../../i18n';
-import { DocumentSummary } from '../../applications/components/DocumentSummary';
+import { RequestedDocument } from '../../applications/components/RequestedDocument';
 import { AttachmentGrid } from '../../attachments/components/AttachmentGrid';
 import { FeeChip } from '../../catalog/components/FeeChip';
 import { listFormValues } from '../../catalog/utils/formValues';
+import { IdentityRows } from '../../profile/components/IdentityRows';
 import { useProfile } from '../../profile/hooks/useProfile';
-import { formatProfileValue } from '../../profile/utils/formatProfileValue';
 import { listDraftFields, listInvalidFields } from '../utils/fieldRules';
 import { isSlotFilled, isSlotMissing, isSlotUnsent } from '../utils/slots';
 import { isForChild } from '../utils/submitRules';
 import { SummarySection } from './SummarySection';
-
-const APPLICANT_KEYS = ['fullName', 'nik', 'birthDate'];
 
 const joinLabels = definitions =>
   definitions.map(({ label }) => localizeText(label)).join(', ');
@@ -29,17 +27,13 @@ export function DraftSummary({ draft, slots }) {
   );
 }
 
-function TypeSection({ draft: { documentType, reason } }) {
+function TypeSection({ draft }) {
   const { t } = useTranslation();
+  const { fee } = draft.documentType;
   return (
     <Card>
-      <DocumentSummary
-        code={documentType.code}
-        title={localizeText(documentType.name)}
-        subtitle={t(`domain.reasonDescriptions.${reason}`)}
-        trailing={<FeeChip fee={documentType.fee} />}
-      />
-      {documentType.fee > 0 && (
+      <RequestedDocument application={draft} trailing={<FeeChip fee={fee} />} />
+      {fee > 0 && (
         <Text variant="bodySmall" color="textSecondary">
           {t('apply.summary.payLater')}
         </Text>
@@ -105,13 +99,7 @@ function ApplicantSection({ draft }) {
       title={t(`apply.summary.${isForChild(draft) ? 'guardian' : 'applicant'}`)}
       onChange={() => navigation.navigate('EditProfile')}
     >
-      {APPLICANT_KEYS.map(key => (
-        <DetailRow
-          key={key}
-          label={t(`domain.profileFields.${key}`)}
-          value={formatProfileValue(key, profile[key])}
-        />
-      ))}
+      <IdentityRows applicant={profile} />
     </SummarySection>
   );
 }

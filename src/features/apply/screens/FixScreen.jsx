@@ -38,7 +38,7 @@ export function FixScreen({ navigation, route }) {
             title={t('apply.fix.nothingTitle')}
             message={t('apply.fix.nothingMessage')}
             action={{
-              label: t('apply.fix.viewApplication'),
+              label: t('applications.viewApplication'),
               onPress: openDetail,
             }}
           />

@@ -1,11 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '../../../components';
+import { FormField, SubmitButton } from '../../../components';
 import { playErrorHaptic } from '../../../utils/haptics';
 import { CheckHints } from '../components/CheckHints';
 import { ConsentField } from '../components/ConsentField';
 import { DraftSummary } from '../components/DraftSummary';
-import { SubmitFooter } from '../components/SubmitFooter';
 import { WizardStep } from '../components/WizardStep';
 import { useDraftRefusal } from '../hooks/useDraftRefusal';
 import { useDraftSlots } from '../hooks/useDraftSlots';
@@ -23,7 +22,7 @@ export function SummaryStepScreen() {
   const blocker = findSubmitBlocker({ draft, slots, refusal });
 
   const footer = (
-    <SubmitFooter
+    <SubmitButton
       label={t('apply.summary.submit')}
       offlineHint={t('apply.summary.offline')}
       blockedHint={blocker && t(`apply.blockers.${blocker}`)}

@@ -1,7 +1,7 @@
 import { getAgeInYears } from '../../../utils/dates';
 import { matchesBirthDate } from '../../profile/utils/nik';
 
-const IDENTITY_CARD_AGE = 17;
+export const IDENTITY_CARD_AGE = 17;
 const EVER_MARRIED_STATUSES = ['married', 'divorced', 'widowed'];
 
 /** Names what the server's automatic checks would flag on `officeDate`, a YYYY-MM-DD date. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Column, EmptyState } from '../../../components';
+import { Column, ErrorState, OfflineState } from '../../../components';
 import { useAdapters } from '../../../runtime/RuntimeContext';
 import { createThemedStyles, spacing, useTheme } from '../../../theme';
 import { useFileSource } from '../hooks/useFileSource';
@@ -19,28 +19,17 @@ export function ViewerPage({ file, ...viewProps }) {
   if (source.status === 'offline') {
     return (
       <Column fill justify="center" style={styles.gutters}>
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="warning"
-          title={t('common.offlineTitle')}
-          message={t('common.offlineMessage')}
-        />
+        <OfflineState />
       </Column>
     );
   }
   if (source.status === 'failed') {
     return (
       <Column fill justify="center" style={styles.gutters}>
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="danger"
+        <ErrorState
           title={t('attachments.viewer.failedTitle')}
           message={t('attachments.viewer.failedMessage')}
-          action={{
-            icon: 'refresh',
-            label: t('common.retry'),
-            onPress: source.reloadFile,
-          }}
+          onRetry={source.reloadFile}
         />
       </Column>
     );

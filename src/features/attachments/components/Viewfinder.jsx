@@ -6,6 +6,7 @@ import { useAdapters } from '../../../runtime/RuntimeContext';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { FramingGuide } from './FramingGuide';
 import { ShutterButton } from './ShutterButton';
+import { TorchButton } from './TorchButton';
 
 /** The live camera and its controls. `capture` is the result of usePhotoCapture. */
 export function Viewfinder({ hint, capture, onOpenGallery, onMountError }) {
@@ -30,16 +31,7 @@ export function Viewfinder({ hint, capture, onOpenGallery, onMountError }) {
         />
         <FramingGuide />
         {isFacingBack && (
-          <IconButton
-            isOnDark
-            icon={isTorchOn ? 'flash' : 'flash-off-outline'}
-            label={t(
-              isTorchOn
-                ? 'attachments.camera.torchOff'
-                : 'attachments.camera.torchOn',
-            )}
-            onPress={capture.toggleTorch}
-          />
+          <TorchButton isTorchOn={isTorchOn} onPress={capture.toggleTorch} />
         )}
       </View>
       <Column gap="xs" style={styles.instructions}>

@@ -30,7 +30,7 @@ export function FulfilmentScreen({ navigation, route }) {
             title={t('fulfilment.closed.title')}
             message={t('fulfilment.closed.message')}
             action={{
-              label: t('fulfilment.closed.action'),
+              label: t('applications.viewApplication'),
               onPress: () =>
                 navigation.popTo('ApplicationDetail', {
                   applicationId: application.id,

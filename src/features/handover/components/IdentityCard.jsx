@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Card, DetailRow, Divider } from '../../../components';
+import { Card, Divider } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
 import { DocumentSummary } from '../../applications/components/DocumentSummary';
-import { formatProfileValue } from '../../profile/utils/formatProfileValue';
-
-const IDENTITY_KEYS = ['fullName', 'nik', 'birthDate'];
+import { IdentityRows } from '../../profile/components/IdentityRows';
 
 /** The document to hand over and the values to compare with the resident's ID. */
 export function IdentityCard({ application }) {
@@ -23,13 +21,7 @@ export function IdentityCard({ application }) {
         )}
       />
       <Divider />
-      {IDENTITY_KEYS.map(key => (
-        <DetailRow
-          key={key}
-          label={t(`domain.profileFields.${key}`)}
-          value={formatProfileValue(key, applicant[key])}
-        />
-      ))}
+      <IdentityRows applicant={applicant} />
     </Card>
   );
 }

@@ -5,12 +5,11 @@ import {
   Button,
   Checkbox,
   Chip,
-  ErrorNotice,
   FormField,
   Heading,
-  OnlineButton,
   Row,
   SheetContent,
+  SubmitButton,
 } from '../../../components';
 import { requiredRules } from '../../../utils/validation';
 import { IdentityCard } from './IdentityCard';
@@ -36,8 +35,8 @@ export function IdentityMatch({ application, mutation, onConfirm, onClose }) {
   );
   const footer = (
     <>
-      <ErrorNotice error={mutation.error} />
-      <OnlineButton
+      <SubmitButton
+        error={mutation.error}
         label={t('handover.match.confirm')}
         isBusy={mutation.isPending}
         onPress={confirmHandover}

@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components';
 import { useAdapters } from '../../../runtime/RuntimeContext';
 import { createThemedStyles, radius, spacing } from '../../../theme';
+import { TorchButton } from '../../attachments/components/TorchButton';
 import { useScanDeduplication } from '../hooks/useScanDeduplication';
 
 /** Fills its parent with the camera. `onScan` receives the payload of a QR code, unless `isPaused`. */
 export function ScannerViewfinder({ isPaused, onScan, onMountError }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { QrScanner } = useAdapters().qrScanner;
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -25,14 +23,8 @@ export function ScannerViewfinder({ isPaused, onScan, onMountError }) {
       <View style={styles.overlay}>
         <View style={styles.frame} />
         <View style={styles.torch}>
-          <IconButton
-            isOnDark
-            icon={isTorchOn ? 'flash' : 'flash-off-outline'}
-            label={t(
-              isTorchOn
-                ? 'attachments.camera.torchOff'
-                : 'attachments.camera.torchOn',
-            )}
+          <TorchButton
+            isTorchOn={isTorchOn}
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
         </View>

@@ -2,15 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Column, DetailRow, ListRow, Notice } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
 import { formatRupiah } from '../../../utils/format';
-import { getFeeStatus, resultAppearances } from '../utils/paymentResults';
+import {
+  getFeeStatus,
+  resultAppearances,
+  tonesByFeeStatus,
+} from '../utils/paymentResults';
 import { AmountRow } from './AmountRow';
-
-const noticeTones = {
-  free: 'success',
-  unpaid: 'warning',
-  unconfirmed: 'info',
-  void: 'neutral',
-};
 
 /** The fee, whether it is owed, and each Payment for which money was taken. */
 export function FeeStatement({ application }) {
@@ -31,7 +28,7 @@ export function FeeStatement({ application }) {
       )}
       {feeStatus !== 'paid' && (
         <Notice
-          tone={noticeTones[feeStatus]}
+          tone={tonesByFeeStatus[feeStatus]}
           message={t(`payment.feeStatuses.${feeStatus}`)}
         />
       )}

@@ -8,6 +8,14 @@ export const resultAppearances = {
   refunded: { tone: 'success', icon: 'arrow-undo-outline' },
 };
 
+export const tonesByFeeStatus = {
+  free: 'success',
+  paid: 'success',
+  unpaid: 'warning',
+  unconfirmed: 'info',
+  void: 'neutral',
+};
+
 /** Returns the Payment's status, except that a cancellation is not called a failure. */
 export function getPaymentResult({ status, failureReason }) {
   return failureReason === 'cancelled' ? 'cancelled' : status;

@@ -9,11 +9,6 @@ export function DeleteAccountSheet({ onClose }) {
   const { identifier } = useProfile().data;
   const deletion = useDeleteAccount();
 
-  // A sent request cannot be withdrawn, so closing must not suggest that the account was kept.
-  function closeUnlessPending() {
-    if (!deletion.isPending) onClose();
-  }
-
   return (
     <ConfirmSheet
       isDestructive
@@ -25,7 +20,7 @@ export function DeleteAccountSheet({ onClose }) {
       cancelLabel={t('privacy.deletion.keep')}
       mutation={deletion}
       onConfirm={deletion.mutate}
-      onClose={closeUnlessPending}
+      onClose={onClose}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, Notice } from '../../../components';
+import { Card, Chevron, Notice } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
 import { DocumentSummary } from '../../applications/components/DocumentSummary';
@@ -41,9 +41,7 @@ function BlockerCard({ blocker }) {
         code={typeCode}
         title={localizeText(typeName)}
         subtitle={joinWithDots(reference, cause)}
-        trailing={
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
-        }
+        trailing={<Chevron />}
       />
     </Card>
   );

@@ -2,11 +2,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   DiscardGuard,
-  ErrorNotice,
-  OnlineButton,
   Screen,
   SectionLabel,
   showToast,
+  SubmitButton,
   TextButton,
 } from '../../../components';
 import { applyFieldErrors } from '../../../utils/errors';
@@ -37,14 +36,12 @@ export function TrackingForm({ application, action, onDone }) {
   );
 
   const footer = (
-    <>
-      <ErrorNotice error={mutation.error} />
-      <OnlineButton
-        label={t(`production.${action}.action`)}
-        isBusy={mutation.isPending}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitButton
+      error={mutation.error}
+      label={t(`production.${action}.action`)}
+      isBusy={mutation.isPending}
+      onPress={submitForm}
+    />
   );
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../../runtime/RuntimeContext';
-import { upsertItem } from '../../../utils/upsertItem';
+import { upsertItem } from '../../../utils/arrays';
 import { createAddress, updateAddress } from '../api/addressesApi';
 import { addressesKey } from './useAddresses';
 

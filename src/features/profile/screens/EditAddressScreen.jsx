@@ -2,12 +2,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   DiscardGuard,
-  ErrorNotice,
   Notice,
-  OnlineButton,
   Screen,
   ScreenHeader,
   showToast,
+  SubmitButton,
 } from '../../../components';
 import { applyFieldErrors } from '../../../utils/errors';
 import { playSuccessHaptic } from '../../../utils/haptics';
@@ -35,14 +34,12 @@ export function EditAddressScreen({ route }) {
     addressId ? 'profile.address.editTitle' : 'profile.address.newTitle',
   );
   const footer = (
-    <>
-      <ErrorNotice error={save.error} />
-      <OnlineButton
-        label={t('profile.address.save')}
-        isBusy={save.isPending}
-        onPress={form.handleSubmit(values => save.mutate(values))}
-      />
-    </>
+    <SubmitButton
+      error={save.error}
+      label={t('profile.address.save')}
+      isBusy={save.isPending}
+      onPress={form.handleSubmit(values => save.mutate(values))}
+    />
   );
   return (
     <Screen header={<ScreenHeader title={title} />} footer={footer}>

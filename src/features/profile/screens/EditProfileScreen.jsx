@@ -2,13 +2,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   DiscardGuard,
-  ErrorNotice,
   Notice,
-  OnlineButton,
   Screen,
   ScreenHeader,
   SectionLabel,
   showToast,
+  SubmitButton,
 } from '../../../components';
 import { applyFieldErrors } from '../../../utils/errors';
 import { playSuccessHaptic } from '../../../utils/haptics';
@@ -34,14 +33,12 @@ export function EditProfileScreen() {
   });
 
   const footer = (
-    <>
-      <ErrorNotice error={update.error} />
-      <OnlineButton
-        label={t('profile.save')}
-        isBusy={update.isPending}
-        onPress={form.handleSubmit(values => update.mutate(values))}
-      />
-    </>
+    <SubmitButton
+      error={update.error}
+      label={t('profile.save')}
+      isBusy={update.isPending}
+      onPress={form.handleSubmit(values => update.mutate(values))}
+    />
   );
   return (
     <Screen

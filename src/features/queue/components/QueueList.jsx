@@ -3,11 +3,8 @@ import { getPagedItems } from '../../../api/queryOptions';
 import { Chip, PagedList, SectionLabel } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
+import { buildSectionRows, getRowType } from '../../../utils/sectionRows';
 import { PrintedRowAction } from '../../production/components/PrintedRowAction';
-import {
-  addProductionSections,
-  isReadyToPrint,
-} from '../../production/utils/productionSections';
 import { useServerTime } from '../hooks/useServerTime';
 import { formatAge } from '../utils/formatAge';
 import { buildQueueChips } from '../utils/queueChips';
@@ -26,8 +23,11 @@ export function QueueList({
   const items = getPagedItems(query);
 
   function renderItem({ item }) {
-    if (item.sectionTitle)
-      return <SectionLabel>{item.sectionTitle}</SectionLabel>;
+    if (item.section) {
+      return (
+        <SectionLabel>{t(`production.sections.${item.section}`)}</SectionLabel>
+      );
+    }
     const typeName = localizeText(item.typeName);
     const printedButton = isReadyToPrint(item) && (
       <PrintedRowAction
@@ -57,10 +57,21 @@ export function QueueList({
   return (
     <PagedList
       query={query}
-      items={segment === 'production' ? addProductionSections(items) : items}
-      getItemType={item => (item.sectionTitle ? 'section' : 'application')}
+      items={segment === 'production' ? buildProductionRows(items) : items}
+      getItemType={getRowType}
       renderItem={renderItem}
       {...listProps}
     />
   );
+}
+
+function isReadyToPrint({ allowedActions }) {
+  return allowedActions.includes('printed');
+}
+
+function buildProductionRows(items) {
+  return buildSectionRows({
+    ready: items.filter(isReadyToPrint),
+    waiting: items.filter(item => !isReadyToPrint(item)),
+  });
 }

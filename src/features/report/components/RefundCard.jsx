@@ -20,7 +20,7 @@ export function RefundCard({ refund, onMarkRefunded }) {
     <Card>
       <DocumentSummary
         code={refund.typeCode}
-        title={refund.applicantName || t('report.refunds.deletedAccount')}
+        title={refund.applicantName || t('queue.deletedAccount')}
         subtitle={localizeText(refund.typeName)}
         trailing={
           <Text variant="subheading">{formatRupiah(payment.amount)}</Text>

@@ -1,12 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Column,
-  ErrorNotice,
-  OnlineButton,
-  Sheet,
-} from '../../../components';
+import { Button, Column, Sheet, SubmitButton } from '../../../components';
 import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import { ConflictNotice } from './ConflictNotice';
 
@@ -37,12 +31,12 @@ export function DecisionSheet({
   const footer = hasConflict ? (
     <>
       <ConflictNotice application={application} />
-      <Button label={t('review.conflict.view')} onPress={closeSheet} />
+      <Button label={t('applications.viewApplication')} onPress={closeSheet} />
     </>
   ) : (
     <Column gap="sm" style={!canConfirm && styles.inert}>
-      <ErrorNotice error={mutation.error} />
-      <OnlineButton
+      <SubmitButton
+        error={mutation.error}
         {...confirmButton}
         isBusy={mutation.isPending}
         onPress={submitDecision}

@@ -8,17 +8,10 @@ import {
   getFeeStatus,
   listRefunds,
   resultAppearances,
+  tonesByFeeStatus,
 } from '../../payment/utils/paymentResults';
 import { fulfilmentIcons } from '../../production/utils/fulfilmentIcons';
 import { formatAddress } from '../../profile/utils/formatAddress';
-
-const tonesByFeeStatus = {
-  free: 'success',
-  paid: 'success',
-  unpaid: 'warning',
-  unconfirmed: 'info',
-  void: 'neutral',
-};
 
 export function PaymentFulfilmentSection({ application }) {
   const { t } = useTranslation();

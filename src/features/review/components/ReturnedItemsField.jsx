@@ -7,6 +7,7 @@ import {
   ScrollRow,
   Text,
 } from '../../../components';
+import { toggleItem } from '../../../utils/arrays';
 import {
   listApplicantItems,
   listAttachmentItems,
@@ -27,21 +28,13 @@ export function ReturnedItemsField({ application, value, error, onChange }) {
     },
   ].filter(({ items }) => items.length > 0);
 
-  function toggleItem(item) {
-    onChange(
-      value.includes(item)
-        ? value.filter(selectedItem => selectedItem !== item)
-        : [...value, item],
-    );
-  }
-
   const renderChip = ({ item, label }) => (
     <ChoiceChip
       key={item}
       role="checkbox"
       label={label}
       isSelected={value.includes(item)}
-      onPress={() => toggleItem(item)}
+      onPress={() => onChange(toggleItem(value, item))}
     />
   );
 

@@ -1,9 +1,8 @@
 import { i18n } from '../../../i18n';
 import { formatWithPattern, isCalendarDate } from '../../../utils/dates';
 import { formatInGroups } from '../../../utils/format';
+import { IDENTITY_CARD_AGE } from '../../apply/utils/checkHints';
 import { FEMALE_DAY_OFFSET } from '../../profile/utils/nik';
-
-const IDENTITY_CARD_AGE = 17;
 
 const explainersByCheckName = {
   birthDate: ({ applicant }) => explainBirthDate(applicant),

@@ -5,3 +5,10 @@ export function upsertItem(items, newItem, keyName) {
     ? items.map(item => (hasSameKey(item) ? newItem : item))
     : [...items, newItem];
 }
+
+/** Returns `items` without `toggledItem` if it is present, and otherwise with it appended. */
+export function toggleItem(items, toggledItem) {
+  return items.includes(toggledItem)
+    ? items.filter(item => item !== toggledItem)
+    : [...items, toggledItem];
+}
