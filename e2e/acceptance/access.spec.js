@@ -1,12 +1,10 @@
 import { expect, test } from '@playwright/test';
 import { createResident } from '../support/api';
 import { getVisibleText, openApp } from '../support/app';
-import {
-  createApplicationInState,
-  getApplication,
-} from '../support/applications';
+import { getApplication } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
+import { openDetail } from '../support/detail';
 import { API_URL } from '../support/environment';
-import { openDetail } from '../support/tracking';
 
 test('a resident cannot read another resident’s application', async ({
   page,

@@ -3,13 +3,10 @@ import { expect, test } from '@playwright/test';
 import { openSettings, pressRow } from '../support/admin';
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText } from '../support/app';
-import {
-  createApplicationInState,
-  getApplication,
-  performAction,
-} from '../support/applications';
+import { getApplication, performAction } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import { rewriteResponses } from '../support/network';
-import { settleCharge } from '../support/tracking';
+import { settleCharge } from '../support/payments';
 
 test('a deactivated officer’s next request fails', async ({ page }) => {
   const officer = await createStaffMember();

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createResident } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
-import { createApplicationInState } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import { getSlot, pickFile } from '../support/attachments';
 import { chooseType, fillIdentityCardForm } from '../support/wizard';
 

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
-import { createApplicationInState } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import { openReview } from '../support/officer';
 
 const VIEWPORT_WIDTH = 390;

@@ -7,8 +7,8 @@ import {
   openOfficerPage,
   openReview,
 } from '../support/officer';
+import { completeCheckout } from '../support/payments';
 import { fillSetupSteps, signInByEmail } from '../support/profileSetup';
-import { completeCheckout } from '../support/tracking';
 import { fillIdentityCardForm } from '../support/wizard';
 
 test('a new resident registers, applies, is approved and pays', async ({

@@ -1,10 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { createResident } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
-import {
-  createApplicationInState,
-  getApplication,
-} from '../support/applications';
+import { getApplication } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import { getSlot, pickFile } from '../support/attachments';
 import {
   openOfficerPage,

@@ -1,12 +1,9 @@
 import { expect, test } from '@playwright/test';
 import { createAddress, createResident } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
-import {
-  createApplicationInState,
-  getApplication,
-  performAction,
-} from '../support/applications';
-import { openDetail } from '../support/tracking';
+import { getApplication, performAction } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
+import { openDetail } from '../support/detail';
 
 test('delivery with no saved address blocks Continue until one is added', async ({
   page,

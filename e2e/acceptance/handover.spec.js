@@ -1,10 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp, openTab } from '../support/app';
-import {
-  createApplicationInState,
-  getApplication,
-} from '../support/applications';
+import { getApplication } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import { capturePickupQrCode, scanImage } from '../support/handover';
 import { openOfficerPage, openReview } from '../support/officer';
 

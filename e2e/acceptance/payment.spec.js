@@ -1,20 +1,15 @@
 import { expect, test } from '@playwright/test';
 import { createResident } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
-import {
-  createApplicationInState,
-  getApplication,
-} from '../support/applications';
+import { getApplication } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
+import { openDetail } from '../support/detail';
 import {
   approveInReview,
   openOfficerPage,
   openReview,
 } from '../support/officer';
-import {
-  completeCheckout,
-  openCheckout,
-  openDetail,
-} from '../support/tracking';
+import { completeCheckout, openCheckout } from '../support/payments';
 
 /** Opens Payment for a new resident. Returns a function that reads the application from the server. */
 async function openPayment(page) {

@@ -3,11 +3,11 @@ import { expect, test } from '@playwright/test';
 import { createResident, createStaffMember, signIn } from '../support/api';
 import { getButton, getVisibleText } from '../support/app';
 import {
-  createApplicationInState,
   createDraft,
   getApplication,
   performAction,
 } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import { openProfileItem } from '../support/profileTab';
 
 /** The browser adapters keep both the secure store and AsyncStorage in localStorage. */

@@ -1,11 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, openApp } from '../support/app';
-import {
-  createApplicationInState,
-  getApplication,
-  performAction,
-} from '../support/applications';
+import { getApplication, performAction } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import { holdRequests } from '../support/network';
 import { openOfficerPage, openReview, searchQueue } from '../support/officer';
 

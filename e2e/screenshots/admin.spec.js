@@ -9,69 +9,75 @@ import {
 
 const LONG_NAME = 'Raden Ayu Kusumawardhani Prameswari, S.Sos.';
 
-captureInEachVariant('settings', async ({ page, capture, t }) => {
+captureInEachVariant('settings', async ({ page, captureScreen, t }) => {
   await openSettings(page);
   await getVisibleText(page, 'Sukamaju').waitFor();
-  await capture('admin/settings');
+  await captureScreen('admin/settings');
 
   await pressRow(page, t('admin.office.title'));
-  await capture('admin/office');
+  await captureScreen('admin/office');
 
   await getButton(page, t('admin.holidays.add')).scrollIntoViewIfNeeded();
-  await capture('admin/office-holidays');
+  await captureScreen('admin/office-holidays');
 
   await pressRow(page, '08:00');
-  await capture('admin/office-hours-sheet');
+  await captureScreen('admin/office-hours-sheet');
 
   await getButton(page, t('common.close')).click();
   await getButton(page, t('admin.holidays.add')).click();
-  await capture('admin/office-holiday-sheet');
+  await captureScreen('admin/office-holiday-sheet');
 
   await getButton(page, t('common.close')).click();
   await getButton(page, t('admin.office.editDetails')).click();
-  await capture('admin/office-details');
+  await captureScreen('admin/office-details');
 
   await page.getByLabel(t('admin.office.email')).scrollIntoViewIfNeeded();
-  await capture('admin/office-contact');
+  await captureScreen('admin/office-contact');
 });
 
-captureInEachVariant('officer settings', async ({ page, capture, isSmall }) => {
-  await openSettings(
-    page,
-    await createStaffMember(isSmall && { fullName: LONG_NAME }),
-  );
-  await getVisibleText(page, 'Sukamaju').waitFor();
-  await capture('admin/settings-officer');
-});
+captureInEachVariant(
+  'officer settings',
+  async ({ page, captureScreen, isSmall }) => {
+    await openSettings(
+      page,
+      await createStaffMember(isSmall && { fullName: LONG_NAME }),
+    );
+    await getVisibleText(page, 'Sukamaju').waitFor();
+    await captureScreen('admin/settings-officer');
+  },
+);
 
-captureInEachVariant('unconfigured office', async ({ page, capture, t }) => {
-  await rewriteResponses(page, 'GET /office', office => ({
-    ...office,
-    address: '',
-  }));
-  await rewriteResponses(page, 'GET /office/status', status => ({
-    ...status,
-    staffCount: 1,
-  }));
-  await rewriteResponses(page, 'GET /staff', ({ items }) => ({
-    items: items.filter(({ role }) => role === 'admin').slice(0, 1),
-  }));
-  await openSettings(page);
-  await getVisibleText(page, t('admin.setup.steps.staff.title')).waitFor();
-  await capture('admin/settings-setup');
+captureInEachVariant(
+  'unconfigured office',
+  async ({ page, captureScreen, t }) => {
+    await rewriteResponses(page, 'GET /office', office => ({
+      ...office,
+      address: '',
+    }));
+    await rewriteResponses(page, 'GET /office/status', status => ({
+      ...status,
+      staffCount: 1,
+    }));
+    await rewriteResponses(page, 'GET /staff', ({ items }) => ({
+      items: items.filter(({ role }) => role === 'admin').slice(0, 1),
+    }));
+    await openSettings(page);
+    await getVisibleText(page, t('admin.setup.steps.staff.title')).waitFor();
+    await captureScreen('admin/settings-setup');
 
-  await pressRow(page, t('admin.office.title'));
-  await capture('admin/office-empty');
+    await pressRow(page, t('admin.office.title'));
+    await captureScreen('admin/office-empty');
 
-  await getButton(page, t('common.back')).click();
-  await getButton(page, t('admin.staff.title')).click();
-  await capture('admin/staff-empty');
+    await getButton(page, t('common.back')).click();
+    await getButton(page, t('admin.staff.title')).click();
+    await captureScreen('admin/staff-empty');
 
-  await pressRow(page, t('admin.staff.adminChip'));
-  await capture('admin/staff-last-administrator');
-});
+    await pressRow(page, t('admin.staff.adminChip'));
+    await captureScreen('admin/staff-last-administrator');
+  },
+);
 
-captureInEachVariant('staff', async ({ page, capture, t, isSmall }) => {
+captureInEachVariant('staff', async ({ page, captureScreen, t, isSmall }) => {
   const fullName = isSmall ? LONG_NAME : 'Wahyu Nugroho';
   const { identifier } = await createStaffMember({ fullName });
   // Other tests add staff to the same database.
@@ -84,14 +90,14 @@ captureInEachVariant('staff', async ({ page, capture, t, isSmall }) => {
   await openSettings(page);
   await getButton(page, t('admin.staff.title')).click();
   await pressRow(page, identifier);
-  await capture('admin/staff-member');
+  await captureScreen('admin/staff-member');
 
   await page.getByRole('radio', { name: t('domain.roles.admin') }).click();
-  await capture('admin/staff-role-sheet');
+  await captureScreen('admin/staff-role-sheet');
 
   await getButton(page, t('common.close')).click();
   await getButton(page, t('admin.staff.deactivate')).click();
-  await capture('admin/staff-deactivate-sheet');
+  await captureScreen('admin/staff-deactivate-sheet');
 
   await getButton(page, t('admin.staff.changes.deactivate.confirm')).click();
   await getButton(page, t('admin.staff.reactivate')).waitFor();
@@ -100,13 +106,13 @@ captureInEachVariant('staff', async ({ page, capture, t, isSmall }) => {
     page,
     t('admin.staff.changes.deactivate.result'),
   ).waitFor({ state: 'hidden' });
-  await capture('admin/staff');
+  await captureScreen('admin/staff');
 
   await getButton(page, t('admin.staff.add')).click();
-  await capture('admin/staff-add');
+  await captureScreen('admin/staff-add');
 });
 
-captureInLightVariant('holiday removal', async ({ page, capture, t }) => {
+captureInLightVariant('holiday removal', async ({ page, captureScreen, t }) => {
   await rewriteResponses(page, 'GET /office', office => ({
     ...office,
     holidays: [{ date: '2099-08-17', name: 'Hari Kemerdekaan' }],
@@ -114,5 +120,5 @@ captureInLightVariant('holiday removal', async ({ page, capture, t }) => {
   await openSettings(page);
   await pressRow(page, t('admin.office.title'));
   await getButton(page, 'Remove Hari Kemerdekaan').click();
-  await capture('admin/office-holiday-removal-sheet');
+  await captureScreen('admin/office-holiday-removal-sheet');
 });

@@ -28,21 +28,24 @@ const screens = [
 ];
 
 for (const { name, titleKey, route } of screens) {
-  captureInLightVariant(`${name} states`, async ({ page, capture, t }) => {
-    await failRequests(page, route);
-    const releaseRequests = await holdRequests(page, route);
-    await openSettings(page);
-    await getButton(page, t(titleKey)).click();
-    await page.getByRole('progressbar').waitFor();
-    await capture(`${name}-loading`);
+  captureInLightVariant(
+    `${name} states`,
+    async ({ page, captureScreen, t }) => {
+      await failRequests(page, route);
+      const releaseRequests = await holdRequests(page, route);
+      await openSettings(page);
+      await getButton(page, t(titleKey)).click();
+      await page.getByRole('progressbar').waitFor();
+      await captureScreen(`${name}-loading`);
 
-    releaseRequests();
-    await getButton(page, t('common.retry')).waitFor();
-    await capture(`${name}-error`);
+      releaseRequests();
+      await getButton(page, t('common.retry')).waitFor();
+      await captureScreen(`${name}-error`);
 
-    await page.context().setOffline(true);
-    await getButton(page, t('common.retry')).click();
-    await getVisibleText(page, t('common.offlineTitle')).waitFor();
-    await capture(`${name}-offline`);
-  });
+      await page.context().setOffline(true);
+      await getButton(page, t('common.retry')).click();
+      await getVisibleText(page, t('common.offlineTitle')).waitFor();
+      await captureScreen(`${name}-offline`);
+    },
+  );
 }

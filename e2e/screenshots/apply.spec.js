@@ -1,11 +1,8 @@
 import { expect } from '@playwright/test';
 import { createResident } from '../support/api';
 import { getButton, getVisibleText, openApp, openTab } from '../support/app';
-import {
-  createApplicationInState,
-  createDraft,
-  getDocumentType,
-} from '../support/applications';
+import { createDraft, getDocumentType } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import { getSlot, pickFile } from '../support/attachments';
 import { captureInEachVariant } from '../support/screenshots';
 import { chooseType, openDrafts, openFix } from '../support/wizard';
@@ -16,7 +13,7 @@ const LONG_NOTE =
 
 captureInEachVariant(
   'wizard',
-  async ({ page, capture, t, language, isSmall }) => {
+  async ({ page, captureScreen, t, language, isSmall }) => {
     const resident = await createResident(isSmall && { fullName: LONG_NAME });
     const { name, formFields, requiredAttachments } = await getDocumentType(
       resident,
@@ -26,7 +23,7 @@ captureInEachVariant(
     await openApp(page, resident);
     await chooseType(page, name[language], language);
     await page.getByRole('radio').first().click();
-    await capture('apply/reason');
+    await captureScreen('apply/reason');
 
     await continueButton.click();
     const values = [
@@ -37,7 +34,7 @@ captureInEachVariant(
     for (const [index, value] of values.entries()) {
       await page.getByLabel(formFields[index].label[language]).fill(value);
     }
-    await capture('apply/form');
+    await captureScreen('apply/form');
 
     await continueButton.click();
     for (const [index, { label }] of requiredAttachments
@@ -46,25 +43,25 @@ captureInEachVariant(
       const slot = getSlot(page, label[language]);
       await pickFile(slot);
       await expect(slot).toContainText(t('attachments.status.uploaded'));
-      if (index === 0) await capture('apply/attachments');
+      if (index === 0) await captureScreen('apply/attachments');
     }
 
     await continueButton.click();
     await page.getByRole('checkbox').waitFor();
-    await capture('apply/summary');
+    await captureScreen('apply/summary');
     await page.getByRole('checkbox').click();
     await getButton(page, t('auth.notice.link')).scrollIntoViewIfNeeded();
-    await capture('apply/summary-consent');
+    await captureScreen('apply/summary-consent');
 
     await getButton(page, t('apply.summary.submit')).click();
     await getVisibleText(page, t('applications.confirmation.title')).waitFor();
-    await capture('detail/confirmation');
+    await captureScreen('detail/confirmation');
   },
 );
 
 captureInEachVariant(
   'types and drafts',
-  async ({ page, capture, t, language, isSmall }) => {
+  async ({ page, captureScreen, t, language, isSmall }) => {
     const resident = await createResident();
     const openApplication = await createApplicationInState(
       resident,
@@ -84,45 +81,48 @@ captureInEachVariant(
     await openApp(page, resident);
     await openTab(page, t('common.tabs.Apply'));
     await getVisibleText(page, t('apply.types.inProgress')).waitFor();
-    await capture('apply/types');
+    await captureScreen('apply/types');
 
     await chooseType(
       page,
       openApplication.documentType.name[language],
       language,
     );
-    await capture('apply/open-application-sheet');
+    await captureScreen('apply/open-application-sheet');
     await getButton(page, t('common.close')).click();
 
     await chooseType(page, draftName, language);
-    await capture('apply/resume-sheet');
+    await captureScreen('apply/resume-sheet');
     await getButton(page, t('common.close')).click();
 
     await openDrafts(page, language);
-    await capture('apply/drafts');
+    await captureScreen('apply/drafts');
     await getButton(
       page,
       t('apply.drafts.deleteLabel', { name: draftName }),
     ).click();
-    await capture('apply/delete-draft-sheet');
+    await captureScreen('apply/delete-draft-sheet');
   },
 );
 
-captureInEachVariant('fix', async ({ page, capture, t, language, isSmall }) => {
-  const resident = await createResident(isSmall && { fullName: LONG_NAME });
-  await createApplicationInState(resident, 'Returned', {
-    returnedItems: [
-      'attachment:familyCard',
-      'field:birthPlace',
-      'profile:fullName',
-    ],
-    note: isSmall
-      ? LONG_NOTE
-      : 'The family card is cut off. Your name and place of birth must match it.',
-  });
-  await openApp(page, resident);
-  await openFix(page, language);
-  await capture('apply/fix');
-  await page.getByLabel(t('domain.profileFields.fullName')).focus();
-  await capture('apply/fix-fields');
-});
+captureInEachVariant(
+  'fix',
+  async ({ page, captureScreen, t, language, isSmall }) => {
+    const resident = await createResident(isSmall && { fullName: LONG_NAME });
+    await createApplicationInState(resident, 'Returned', {
+      returnedItems: [
+        'attachment:familyCard',
+        'field:birthPlace',
+        'profile:fullName',
+      ],
+      note: isSmall
+        ? LONG_NOTE
+        : 'The family card is cut off. Your name and place of birth must match it.',
+    });
+    await openApp(page, resident);
+    await openFix(page, language);
+    await captureScreen('apply/fix');
+    await page.getByLabel(t('domain.profileFields.fullName')).focus();
+    await captureScreen('apply/fix-fields');
+  },
+);

@@ -1,6 +1,7 @@
 import { createResident } from '../support/api';
 import { getButton, getVisibleText, openApp, openTab } from '../support/app';
-import { createApplicationInState, createDraft } from '../support/applications';
+import { createDraft } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import {
   failRequests,
   holdRequests,
@@ -11,65 +12,65 @@ import { openDrafts, resumeDraft } from '../support/wizard';
 
 const TYPE_NAME = 'Identity card (KTP)';
 
-captureInLightVariant('no types', async ({ page, capture, t }) => {
+captureInLightVariant('no types', async ({ page, captureScreen, t }) => {
   await rewriteResponses(page, 'GET /document-types', () => ({ items: [] }));
   await openApp(page, await createResident());
   await openTab(page, t('common.tabs.Apply'));
   await getVisibleText(page, t('apply.types.emptyTitle')).waitFor();
-  await capture('apply/types-empty');
+  await captureScreen('apply/types-empty');
 });
 
-captureInLightVariant('types offline', async ({ page, capture, t }) => {
+captureInLightVariant('types offline', async ({ page, captureScreen, t }) => {
   await openApp(page, await createResident());
   await openTab(page, t('common.tabs.Apply'));
   await getVisibleText(page, TYPE_NAME).waitFor();
   await page.context().setOffline(true);
-  await capture('apply/types-offline');
+  await captureScreen('apply/types-offline');
 });
 
 captureInLightVariant(
   'drafts loading and failing',
-  async ({ page, capture, t }) => {
+  async ({ page, captureScreen, t }) => {
     await failRequests(page, 'GET /applications');
     const releaseRequests = await holdRequests(page, 'GET /applications');
     await openApp(page, await createResident());
     await openDrafts(page);
-    await capture('apply/drafts-loading');
+    await captureScreen('apply/drafts-loading');
 
     releaseRequests();
     await getButton(page, t('common.retry')).waitFor();
-    await capture('apply/drafts-error');
+    await captureScreen('apply/drafts-error');
   },
 );
 
-captureInLightVariant('wizard failing', async ({ page, capture, t }) => {
+captureInLightVariant('wizard failing', async ({ page, captureScreen, t }) => {
   const resident = await createResident();
   const { id } = await createDraft(resident, { hasAttachments: false });
   await failRequests(page, `GET /applications/${id}`);
   await openApp(page, resident);
   await resumeDraft(page, TYPE_NAME);
   await getButton(page, t('common.retry')).waitFor();
-  await capture('apply/wizard-error');
+  await captureScreen('apply/wizard-error');
 });
 
 captureInLightVariant(
   'fix loading and failing',
-  async ({ page, capture, t }) => {
+  async ({ page, captureScreen, t }) => {
     const resident = await createResident();
     const { id } = await createApplicationInState(resident, 'Returned');
     await failRequests(page, `GET /applications/${id}`);
     const releaseRequests = await holdRequests(page, `GET /applications/${id}`);
     await openApp(page, resident);
     await page.getByRole('button', { name: /^Fix/ }).click();
-    await capture('apply/fix-loading');
+    await captureScreen('apply/fix-loading');
 
     releaseRequests();
     await getButton(page, t('common.retry')).waitFor();
-    await capture('apply/fix-error');
+    await captureScreen('apply/fix-error');
   },
 );
 
-captureInLightVariant('full storage', async ({ page, capture, t }) => {
+captureInLightVariant('full storage', async ({ page, captureScreen, t }) => {
   const resident = await createResident();
   await createDraft(resident, {
     formData: { occupation: '' },
@@ -86,5 +87,5 @@ captureInLightVariant('full storage', async ({ page, capture, t }) => {
   });
   await page.getByLabel('Occupation').fill('Guru');
   await getVisibleText(page, t('apply.wizard.notSaved')).waitFor();
-  await capture('apply/form-not-saved');
+  await captureScreen('apply/form-not-saved');
 });

@@ -66,11 +66,11 @@ async function waitForPdfPage(page) {
 const pressButton = (slot, name) => slot.getByRole('button', { name }).click();
 
 captureInEachVariant('slot states', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   const slots = await openSlots(context, { hasAttachments: false });
   await pickFile(slots[0], { file: oversizedFile });
   await slots[0].getByRole('alert').waitFor();
-  await capture('attachments/slots-refused');
+  await captureScreen('attachments/slots-refused');
 
   await pickFile(slots[0]);
   await slots[0].getByText(t('attachments.status.uploaded')).waitFor();
@@ -79,7 +79,7 @@ captureInEachVariant('slot states', async context => {
   await pickFile(slots[2], { file: DOCUMENT_PDF_PATH, sourceName: 'PDF' });
   await slots[2].getByText(t('attachments.status.failed')).waitFor();
   await slots[3].scrollIntoViewIfNeeded();
-  await capture('attachments/slots-failed');
+  await captureScreen('attachments/slots-failed');
 
   await stopFailing();
   await slots[2].getByText(t('attachments.status.uploaded')).waitFor();
@@ -89,53 +89,53 @@ captureInEachVariant('slot states', async context => {
   await pickFile(slots[3]);
   await slots[3].getByText(t('attachments.status.waiting')).waitFor();
   await slots[1].getByText(/[4-9]\d%/).scrollIntoViewIfNeeded();
-  await capture('attachments/slots-uploading');
+  await captureScreen('attachments/slots-uploading');
 });
 
 captureInLightVariant('slot sheets and offline', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   const [slot] = await openSlots(context);
   await pressButton(slot, t('attachments.replace'));
   await waitForImages(page, 3);
-  await capture('attachments/slot-replace');
+  await captureScreen('attachments/slot-replace');
 
   await pressButton(slot, t('attachments.remove.action'));
-  await capture('attachments/remove-sheet');
+  await captureScreen('attachments/remove-sheet');
 
   await getButton(page, t('attachments.keepFile')).click();
   await page.context().setOffline(true);
   await pickFile(slot);
   await slot.getByText(t('attachments.status.offline')).waitFor();
-  await capture('attachments/slots-offline');
+  await captureScreen('attachments/slots-offline');
 
   await pressButton(slot, 'Cancel upload');
-  await capture('attachments/cancel-sheet');
+  await captureScreen('attachments/cancel-sheet');
 });
 
 captureInEachVariant('camera', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   await installFakeCamera(page);
   const slots = await openSlots(context, { hasAttachments: false });
   await pressButton(slots[1], t('attachments.sources.camera'));
   await waitForCameraFrame(page);
-  await capture('attachments/camera');
+  await captureScreen('attachments/camera');
 
   await getButton(page, t('attachments.camera.takePhoto')).click();
   await waitForImages(page, 1);
-  await capture('attachments/camera-review');
+  await captureScreen('attachments/camera-review');
 });
 
 captureInEachVariant('camera denied', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   await page.context().grantPermissions([]);
   const slots = await openSlots(context, { hasAttachments: false });
   await pressButton(slots[1], t('attachments.sources.camera'));
   await getButton(page, t('attachments.camera.openSettings')).waitFor();
-  await capture('attachments/camera-denied');
+  await captureScreen('attachments/camera-denied');
 });
 
 captureInEachVariant('viewer', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   const [slot] = await openSlots(context);
   await pressButton(slot, t('attachments.replace'));
   await pickFile(slot, { file: DOCUMENT_PDF_PATH, sourceName: 'PDF' });
@@ -150,31 +150,31 @@ captureInEachVariant('viewer', async context => {
     t('attachments.viewer.position', { number: 2, total: 3 }),
   ).waitFor();
   await page.getByRole('progressbar').waitFor({ state: 'hidden' });
-  await capture('attachments/viewer');
+  await captureScreen('attachments/viewer');
 
   await getButton(page, t('attachments.viewer.rotate')).click();
-  await capture('attachments/viewer-rotated');
+  await captureScreen('attachments/viewer-rotated');
 
   await page.getByRole('tab').first().click();
   await waitForPdfPage(page);
-  await capture('attachments/viewer-pdf');
+  await captureScreen('attachments/viewer-pdf');
 });
 
 captureInLightVariant('viewer states', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   await failRequests(page, CONTENT_ROUTE);
   const [slot] = await openSlots(context);
   await pressButton(slot, 'View');
   await getButton(page, t('common.retry')).waitFor();
-  await capture('attachments/viewer-error');
+  await captureScreen('attachments/viewer-error');
 
   await page.context().setOffline(true);
   await getButton(page, t('common.retry')).click();
   await getVisibleText(page, t('common.offlineTitle')).waitFor();
-  await capture('attachments/viewer-offline');
+  await captureScreen('attachments/viewer-offline');
 
   await holdRequests(page, CONTENT_ROUTE);
   await page.context().setOffline(false);
   await page.getByRole('progressbar').waitFor();
-  await capture('attachments/viewer-loading');
+  await captureScreen('attachments/viewer-loading');
 });

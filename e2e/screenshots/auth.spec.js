@@ -7,68 +7,68 @@ import {
   captureInLightVariant,
 } from '../support/screenshots';
 
-captureInEachVariant('sign-in', async ({ page, capture, t }) => {
+captureInEachVariant('sign-in', async ({ page, captureScreen, t }) => {
   await openApp(page);
   await getVisibleText(page, 'Sukamaju').waitFor();
   await page.getByRole('textbox').fill(`0812 0000 ${randomInt(1000, 9999)}`);
-  await capture('auth/sign-in');
+  await captureScreen('auth/sign-in');
 
   await getButton(page, t('auth.sendCode')).click();
   await page.getByLabel(t('auth.code.label')).fill('482');
-  await capture('auth/code-entry');
+  await captureScreen('auth/code-entry');
 
   await page.getByLabel(t('auth.code.label')).fill('000000');
   await page.getByRole('alert').waitFor();
-  await capture('auth/code-entry-error');
+  await captureScreen('auth/code-entry-error');
 });
 
-captureInEachVariant('privacy notice', async ({ page, capture, t }) => {
+captureInEachVariant('privacy notice', async ({ page, captureScreen, t }) => {
   await openApp(page);
   await getButton(page, t('auth.notice.link')).click();
-  await capture('auth/privacy-notice');
+  await captureScreen('auth/privacy-notice');
 });
 
-captureInLightVariant('language sheet', async ({ page, capture, t }) => {
+captureInLightVariant('language sheet', async ({ page, captureScreen, t }) => {
   await openApp(page);
   await getButton(page, t('preferences.language')).click();
-  await capture('auth/language-sheet');
+  await captureScreen('auth/language-sheet');
 });
 
-captureInEachVariant('account sheets', async ({ page, capture, t }) => {
+captureInEachVariant('account sheets', async ({ page, captureScreen, t }) => {
   await openApp(page, await signInAsTestLogin('resident'));
   await openTab(page, t('common.tabs.Profile'));
   await page.getByRole('button', { name: t('preferences.appearance') }).click();
-  await capture('auth/appearance-sheet');
+  await captureScreen('auth/appearance-sheet');
 
   await getButton(page, t('common.close')).click();
   await getButton(page, t('auth.signOut.action')).click();
-  await capture('auth/sign-out-sheet');
+  await captureScreen('auth/sign-out-sheet');
 });
 
 captureInLightVariant(
   'sign-in without a connection',
-  async ({ page, capture, t }) => {
+  async ({ page, captureScreen, t }) => {
     await openApp(page);
     await page.getByRole('textbox').fill('0812 0000 0001');
     await page.context().setOffline(true);
     await getButton(page, t('auth.sendCode')).click();
     await page.getByRole('alert').waitFor();
-    await capture('auth/sign-in-offline');
+    await captureScreen('auth/sign-in-offline');
   },
 );
 
 captureInLightVariant(
   'sign-in with an invalid number',
-  async ({ page, capture, t }) => {
+  async ({ page, captureScreen, t }) => {
     await openApp(page);
     await page.getByRole('textbox').fill('0812');
     await getButton(page, t('auth.sendCode')).click();
     await page.getByRole('alert').waitFor();
-    await capture('auth/sign-in-invalid');
+    await captureScreen('auth/sign-in-invalid');
   },
 );
 
-captureInLightVariant('expired sign-in', async ({ page, capture, t }) => {
+captureInLightVariant('expired sign-in', async ({ page, captureScreen, t }) => {
   const resident = await createResident();
   await failRequests(page, /^(GET \/me|POST \/auth\/refresh)$/, {
     status: 401,
@@ -76,20 +76,20 @@ captureInLightVariant('expired sign-in', async ({ page, capture, t }) => {
   });
   await openApp(page, resident);
   await getVisibleText(page, t('auth.expired')).waitFor();
-  await capture('auth/sign-in-expired');
+  await captureScreen('auth/sign-in-expired');
 });
 
 captureInLightVariant(
   'account loading and failed',
-  async ({ page, capture, t }) => {
+  async ({ page, captureScreen, t }) => {
     await failRequests(page, 'GET /me');
     const releaseRequests = await holdRequests(page, 'GET /me');
     await openApp(page, await createResident());
     await page.getByRole('progressbar').waitFor();
-    await capture('auth/account-loading');
+    await captureScreen('auth/account-loading');
 
     releaseRequests();
     await getButton(page, t('common.retry')).waitFor();
-    await capture('auth/account-error');
+    await captureScreen('auth/account-error');
   },
 );

@@ -1,11 +1,11 @@
 import { signInAsTestLogin } from '../support/api';
 import { getButton, getVisibleText } from '../support/app';
 import { performAction } from '../support/applications';
+import { openNewDetail } from '../support/sampleApplications';
 import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
-import { openNewDetail } from '../support/trackingData';
 
 for (const state of [
   'Returned',
@@ -19,71 +19,71 @@ for (const state of [
   captureInEachVariant(`detail in ${state}`, async context => {
     await openNewDetail(context, state);
     await context.page.getByRole('list').waitFor();
-    await context.capture(`detail/${state}`);
+    await context.captureScreen(`detail/${state}`);
   });
 }
 
 captureInEachVariant('detail and cancellation', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   await openNewDetail(context, 'Submitted', { reason: 'lost' });
   await page.getByRole('list').waitFor();
-  await capture('detail/Submitted');
+  await captureScreen('detail/Submitted');
 
   const cancelRow = getButton(page, t('applications.cancel.action'));
   await cancelRow.scrollIntoViewIfNeeded();
-  await capture('detail/Submitted-end');
+  await captureScreen('detail/Submitted-end');
 
   await cancelRow.click();
-  await capture('detail/cancel-sheet');
+  await captureScreen('detail/cancel-sheet');
 
   await getButton(page, t('applications.cancel.confirm')).click();
   await getVisibleText(
     page,
     t('applications.hero.Cancelled.message'),
   ).waitFor();
-  await capture('detail/Cancelled');
+  await captureScreen('detail/Cancelled');
 });
 
 captureInEachVariant('detail of a free application', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   const { resident, application } = await openNewDetail(context, 'Paid', {
     code: 'KIA',
   });
   await page.getByRole('list').waitFor();
-  await capture('detail/Paid-free');
+  await captureScreen('detail/Paid-free');
 
   await performAction(resident, application, 'fulfilment', {
     fulfilment: 'pickup',
   });
   await getVisibleText(page, t('applications.fulfilment.change')).waitFor();
-  await capture('detail/Paid-pickup');
+  await captureScreen('detail/Paid-pickup');
 
   await getButton(page, t('applications.actions.receipt')).click();
-  await capture('detail/receipt-free');
+  await captureScreen('detail/receipt-free');
 });
 
 captureInEachVariant('pickup and receipt', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   await openNewDetail(context, 'ReadyForPickup');
   await page.getByRole('list').waitFor();
-  await capture('detail/ReadyForPickup');
+  await captureScreen('detail/ReadyForPickup');
 
   await getButton(page, t('applications.actions.pickup')).click();
-  await capture('detail/pickup');
+  await captureScreen('detail/pickup');
 
   await page
     .getByRole('button', { name: t('applications.receipt.title') })
     .click();
-  await capture('detail/receipt');
+  await captureScreen('detail/receipt');
 });
 
 captureInLightVariant('pickup offline and collected', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   const { application } = await openNewDetail(context, 'ReadyForPickup');
   await getButton(page, t('applications.actions.pickup')).click();
   await page.context().setOffline(true);
   await page.getByRole('status').waitFor();
-  await capture('detail/pickup-offline');
+  await captureScreen('detail/pickup-offline');
 
   await page.context().setOffline(false);
   await performAction(
@@ -95,5 +95,5 @@ captureInLightVariant('pickup offline and collected', async context => {
     },
   );
   await getVisibleText(page, t('applications.pickup.collectedTitle')).waitFor();
-  await capture('detail/pickup-collected');
+  await captureScreen('detail/pickup-collected');
 });

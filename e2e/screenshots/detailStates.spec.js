@@ -1,16 +1,15 @@
 import { getButton, openApp } from '../support/app';
 import {
+  APPLICATION_ROUTE,
   failRequests,
   holdRequests,
   rewriteResponses,
 } from '../support/network';
-import { captureInLightVariant } from '../support/screenshots';
 import {
   createResidentWithApplications,
   openNewDetail,
-} from '../support/trackingData';
-
-const DETAIL_ROUTE = /^GET \/applications\/[\w-]+$/;
+} from '../support/sampleApplications';
+import { captureInLightVariant } from '../support/screenshots';
 
 for (const { name, state, homeButtonName } of [
   { name: 'detail/detail', state: 'Submitted', homeButtonName: /KTP-/ },
@@ -23,41 +22,41 @@ for (const { name, state, homeButtonName } of [
 ]) {
   captureInLightVariant(
     `${name} loading and failed`,
-    async ({ page, capture, t }) => {
+    async ({ page, captureScreen, t }) => {
       const { resident } = await createResidentWithApplications([[state]]);
-      await failRequests(page, DETAIL_ROUTE);
-      const releaseRequests = await holdRequests(page, DETAIL_ROUTE);
+      await failRequests(page, APPLICATION_ROUTE);
+      const releaseRequests = await holdRequests(page, APPLICATION_ROUTE);
       await openApp(page, resident);
       await getButton(page, homeButtonName).click();
       await page.getByRole('progressbar').waitFor();
-      await capture(`${name}-loading`);
+      await captureScreen(`${name}-loading`);
 
       releaseRequests();
       await getButton(page, t('common.retry')).waitFor();
-      await capture(`${name}-error`);
+      await captureScreen(`${name}-error`);
     },
   );
 }
 
 captureInLightVariant('detail and receipt offline', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   await openNewDetail(context, 'AwaitingPayment');
   await page.getByRole('list').waitFor();
   await page.context().setOffline(true);
   await page.getByRole('status').waitFor();
-  await capture('detail/detail-offline');
+  await captureScreen('detail/detail-offline');
 
   await getButton(page, t('applications.receipt.title')).click();
-  await capture('detail/receipt-offline');
+  await captureScreen('detail/receipt-offline');
 });
 
 captureInLightVariant('rendering error', async context => {
-  const { page, capture, t } = context;
-  await rewriteResponses(page, DETAIL_ROUTE, application => ({
+  const { page, captureScreen, t } = context;
+  await rewriteResponses(page, APPLICATION_ROUTE, application => ({
     ...application,
     events: null,
   }));
   await openNewDetail(context, 'Submitted');
   await getButton(page, t('common.reopenApp')).waitFor();
-  await capture('detail/rendering-error');
+  await captureScreen('detail/rendering-error');
 });

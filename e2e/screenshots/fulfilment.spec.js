@@ -1,16 +1,14 @@
 import { createResident, signInAsTestLogin } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
-import {
-  createApplicationInState,
-  performAction,
-} from '../support/applications';
+import { performAction } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
+import { openDetail } from '../support/detail';
 import { failRequests, holdRequests } from '../support/network';
 import { createSampleAddresses } from '../support/sampleAddresses';
 import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
-import { openDetail } from '../support/tracking';
 
 async function openFulfilment({ page, t }, resident, option) {
   const application = await createApplicationInState(resident, 'Paid');
@@ -23,46 +21,49 @@ async function openFulfilment({ page, t }, resident, option) {
   return application;
 }
 
-captureInEachVariant('fulfilment', async ({ page, capture, t, isSmall }) => {
-  const resident = await createResident();
-  await createSampleAddresses(resident, isSmall);
-  await openFulfilment({ page, t }, resident, 'pickup');
-  await capture('fulfilment/pickup');
+captureInEachVariant(
+  'fulfilment',
+  async ({ page, captureScreen, t, isSmall }) => {
+    const resident = await createResident();
+    await createSampleAddresses(resident, isSmall);
+    await openFulfilment({ page, t }, resident, 'pickup');
+    await captureScreen('fulfilment/pickup');
 
-  await page
-    .getByRole('radio', { name: t('fulfilment.delivery.title') })
-    .click();
-  await page.getByRole('radio', { name: 'Rumah' }).waitFor();
-  await capture('fulfilment/delivery');
-});
+    await page
+      .getByRole('radio', { name: t('fulfilment.delivery.title') })
+      .click();
+    await page.getByRole('radio', { name: 'Rumah' }).waitFor();
+    await captureScreen('fulfilment/delivery');
+  },
+);
 
 captureInLightVariant(
   'fulfilment without an address',
-  async ({ page, capture, t }) => {
+  async ({ page, captureScreen, t }) => {
     const stopFailing = await failRequests(page, 'GET /me/addresses');
     const releaseRequests = await holdRequests(page, 'GET /me/addresses');
     await openFulfilment({ page, t }, await createResident(), 'delivery');
-    await capture('fulfilment/addresses-loading');
+    await captureScreen('fulfilment/addresses-loading');
 
     releaseRequests();
     await getButton(page, 'Retry').waitFor();
-    await capture('fulfilment/addresses-error');
+    await captureScreen('fulfilment/addresses-error');
 
     await stopFailing();
     await getButton(page, 'Retry').click();
     await getVisibleText(page, t('fulfilment.noAddress')).waitFor();
-    await capture('fulfilment/no-address');
+    await captureScreen('fulfilment/no-address');
   },
 );
 
 captureInLightVariant(
   'fulfilment offline and after printing',
-  async ({ page, capture, t }) => {
+  async ({ page, captureScreen, t }) => {
     const resident = await createResident();
     const application = await openFulfilment({ page, t }, resident, 'pickup');
     await page.context().setOffline(true);
     await getVisibleText(page, t('common.needsConnection')).waitFor();
-    await capture('fulfilment/offline');
+    await captureScreen('fulfilment/offline');
 
     await performAction(resident, application, 'fulfilment', {
       fulfilment: 'pickup',
@@ -74,6 +75,6 @@ captureInLightVariant(
     );
     await page.context().setOffline(false);
     await getVisibleText(page, t('fulfilment.closed.title')).waitFor();
-    await capture('fulfilment/closed');
+    await captureScreen('fulfilment/closed');
   },
 );

@@ -1,11 +1,11 @@
 import { createResident } from '../support/api';
 import { getButton, getVisibleText, openApp, openTab } from '../support/app';
 import { failRequests, holdRequests } from '../support/network';
+import { createResidentWithApplications } from '../support/sampleApplications';
 import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
-import { createResidentWithApplications } from '../support/trackingData';
 
 const LIST_ROUTES = /^GET \/(applications|notifications)$/;
 
@@ -14,21 +14,21 @@ function openInbox(page, t) {
 }
 
 /** Captures Home, Applications and the inbox, each once `locator` shows. */
-async function captureLists({ page, capture, t }, suffix, locator) {
+async function captureLists({ page, captureScreen, t }, suffix, locator) {
   await locator.waitFor();
-  await capture(`home/home-${suffix}`);
+  await captureScreen(`home/home-${suffix}`);
 
   await openTab(page, t('common.tabs.Applications'));
   await locator.waitFor();
-  await capture(`home/applications-${suffix}`);
+  await captureScreen(`home/applications-${suffix}`);
 
   await openTab(page, t('common.tabs.Home'));
   await openInbox(page, t);
   await locator.waitFor();
-  await capture(`home/inbox-${suffix}`);
+  await captureScreen(`home/inbox-${suffix}`);
 }
 
-captureInEachVariant('lists', async ({ page, capture, t, isSmall }) => {
+captureInEachVariant('lists', async ({ page, captureScreen, t, isSmall }) => {
   const { resident } = await createResidentWithApplications(
     [
       ['Collected', { code: 'OTHER' }],
@@ -41,17 +41,17 @@ captureInEachVariant('lists', async ({ page, capture, t, isSmall }) => {
   );
   await openApp(page, resident);
   await getVisibleText(page, t('home.drafts')).waitFor();
-  await capture('home/home');
+  await captureScreen('home/home');
 
   await page.mouse.move(160, 300);
   await page.mouse.wheel(0, 2000);
-  await capture('home/home-end');
+  await captureScreen('home/home-end');
 
   await openTab(page, t('common.tabs.Applications'));
-  await capture('home/applications');
+  await captureScreen('home/applications');
 
   await page.getByRole('radio', { name: t('domain.states.Draft') }).click();
-  await capture('home/applications-filtered');
+  await captureScreen('home/applications-filtered');
 
   await openTab(page, t('common.tabs.Home'));
   await openInbox(page, t);
@@ -59,10 +59,10 @@ captureInEachVariant('lists', async ({ page, capture, t, isSmall }) => {
     page,
     t('notifications.states.Rejected.title'),
   ).waitFor();
-  await capture('home/inbox');
+  await captureScreen('home/inbox');
 });
 
-captureInEachVariant('banners', async ({ page, capture, t, isSmall }) => {
+captureInEachVariant('banners', async ({ page, captureScreen, t, isSmall }) => {
   const { resident } = await createResidentWithApplications(
     [
       ['ReadyForPickup'],
@@ -73,7 +73,7 @@ captureInEachVariant('banners', async ({ page, capture, t, isSmall }) => {
   );
   await openApp(page, resident);
   await getVisibleText(page, t('home.actionNeeded')).waitFor();
-  await capture('home/home-banners');
+  await captureScreen('home/home-banners');
 });
 
 captureInLightVariant('empty lists', async context => {

@@ -4,12 +4,12 @@ import { getButton, getVisibleText } from '../support/app';
 import { performAction } from '../support/applications';
 import { API_URL } from '../support/environment';
 import { failRequests, holdRequests } from '../support/network';
+import { settleCharge } from '../support/payments';
+import { openNewDetail } from '../support/sampleApplications';
 import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
-import { settleCharge } from '../support/tracking';
-import { openNewDetail } from '../support/trackingData';
 
 const START_ROUTE = /^POST .*\/payments$/;
 
@@ -17,23 +17,23 @@ function getPayButton({ page, t }) {
   return getButton(page, t('payment.pay', { amount: 'Rp25.000' }));
 }
 
-async function captureResult({ page, capture, t }, result) {
+async function captureResult({ page, captureScreen, t }, result) {
   await getVisibleText(page, t(`payment.results.${result}.title`)).waitFor();
-  await capture(`payment/result-${result}`);
+  await captureScreen(`payment/result-${result}`);
 }
 
 captureInEachVariant('payment and its results', async context => {
-  const { page, capture, t } = context;
+  const { page, captureScreen, t } = context;
   const { resident, application } = await openNewDetail(
     context,
     'AwaitingPayment',
   );
   const startPayment = () => performAction(resident, application, 'payments');
   await getPayButton(context).waitFor();
-  await capture('detail/AwaitingPayment');
+  await captureScreen('detail/AwaitingPayment');
 
   await getPayButton(context).click();
-  await capture('payment/payment');
+  await captureScreen('payment/payment');
 
   await getButton(page, t('payment.notNow')).click();
   await startPayment();
@@ -74,7 +74,7 @@ captureInLightVariant('refund', async context => {
 });
 
 captureInLightVariant('payment busy, failed and offline', async context => {
-  const { page, capture } = context;
+  const { page, captureScreen } = context;
   await failRequests(page, START_ROUTE, {
     status: 502,
     code: 'gateway_unavailable',
@@ -84,13 +84,13 @@ captureInLightVariant('payment busy, failed and offline', async context => {
   await getPayButton(context).click();
   await page.context().setOffline(true);
   await page.getByRole('status').waitFor();
-  await capture('payment/payment-offline');
+  await captureScreen('payment/payment-offline');
 
   await page.context().setOffline(false);
   await getPayButton(context).click();
-  await capture('payment/payment-busy');
+  await captureScreen('payment/payment-busy');
 
   releaseRequests();
   await page.getByRole('alert').waitFor();
-  await capture('payment/payment-error');
+  await captureScreen('payment/payment-error');
 });

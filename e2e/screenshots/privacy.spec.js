@@ -5,11 +5,8 @@ import {
   signInAsTestLogin,
 } from '../support/api';
 import { getButton, getVisibleText } from '../support/app';
-import {
-  createApplicationInState,
-  getApplication,
-  performAction,
-} from '../support/applications';
+import { getApplication, performAction } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import { failRequests, holdRequests } from '../support/network';
 import { openProfileItem } from '../support/profileTab';
 import { LONG_NAME } from '../support/sampleAddresses';
@@ -20,7 +17,7 @@ import {
 
 captureInEachVariant(
   'privacy rights',
-  async ({ page, capture, t, isSmall }) => {
+  async ({ page, captureScreen, t, isSmall }) => {
     const resident = await createResident();
     const application = await createApplicationInState(resident, 'Submitted');
     const officer = await createStaffMember(
@@ -33,54 +30,57 @@ captureInEachVariant(
     }
     await openProfileItem(page, resident, t('privacy.accessLog.title'));
     await getVisibleText(page, application.reference).first().waitFor();
-    await capture('privacy/access-log');
+    await captureScreen('privacy/access-log');
 
     await getButton(page, t('common.back')).click();
     await getButton(page, t('privacy.download.title')).click();
-    await capture('privacy/download');
+    await captureScreen('privacy/download');
 
     await getButton(page, t('common.back')).click();
     await getButton(page, t('privacy.deletion.title')).click();
     await getVisibleText(page, t('privacy.deletion.blockedTitle')).waitFor();
-    await capture('privacy/delete-blocked');
+    await captureScreen('privacy/delete-blocked');
 
     await performAction(resident, application, 'cancel');
     await expect(getButton(page, t('privacy.deletion.action'))).toBeEnabled();
-    await capture('privacy/delete');
+    await captureScreen('privacy/delete');
 
     await getButton(page, t('privacy.deletion.action')).click();
-    await capture('privacy/delete-sheet');
+    await captureScreen('privacy/delete-sheet');
   },
 );
 
-captureInLightVariant('access log states', async ({ page, capture, t }) => {
-  const stopFailing = await failRequests(page, 'GET /me/access-log');
-  const releaseRequests = await holdRequests(page, 'GET /me/access-log');
-  await openProfileItem(
-    page,
-    await createResident(),
-    t('privacy.accessLog.title'),
-  );
-  await capture('privacy/access-log-loading');
+captureInLightVariant(
+  'access log states',
+  async ({ page, captureScreen, t }) => {
+    const stopFailing = await failRequests(page, 'GET /me/access-log');
+    const releaseRequests = await holdRequests(page, 'GET /me/access-log');
+    await openProfileItem(
+      page,
+      await createResident(),
+      t('privacy.accessLog.title'),
+    );
+    await captureScreen('privacy/access-log-loading');
 
-  releaseRequests();
-  await getButton(page, 'Retry').waitFor();
-  await capture('privacy/access-log-error');
+    releaseRequests();
+    await getButton(page, 'Retry').waitFor();
+    await captureScreen('privacy/access-log-error');
 
-  await page.context().setOffline(true);
-  await getButton(page, 'Retry').click();
-  await getVisibleText(page, t('common.offlineTitle')).waitFor();
-  await capture('privacy/access-log-offline');
+    await page.context().setOffline(true);
+    await getButton(page, 'Retry').click();
+    await getVisibleText(page, t('common.offlineTitle')).waitFor();
+    await captureScreen('privacy/access-log-offline');
 
-  await stopFailing();
-  await page.context().setOffline(false);
-  await getVisibleText(page, t('privacy.accessLog.emptyTitle')).waitFor();
-  await capture('privacy/access-log-empty');
-});
+    await stopFailing();
+    await page.context().setOffline(false);
+    await getVisibleText(page, t('privacy.accessLog.emptyTitle')).waitFor();
+    await captureScreen('privacy/access-log-empty');
+  },
+);
 
 captureInLightVariant(
   'deletion and download states',
-  async ({ page, capture, t }) => {
+  async ({ page, captureScreen, t }) => {
     await failRequests(page, 'GET /me/deletion-blockers');
     const releaseRequests = await holdRequests(
       page,
@@ -91,37 +91,40 @@ captureInLightVariant(
       await createResident(),
       t('privacy.deletion.title'),
     );
-    await capture('privacy/delete-loading');
+    await captureScreen('privacy/delete-loading');
 
     releaseRequests();
     await getButton(page, 'Retry').waitFor();
-    await capture('privacy/delete-error');
+    await captureScreen('privacy/delete-error');
 
     await getButton(page, t('privacy.deletion.downloadFirst')).click();
     await page.context().setOffline(true);
     await getVisibleText(page, t('common.needsConnection')).waitFor();
-    await capture('privacy/download-offline');
+    await captureScreen('privacy/download-offline');
 
     await getButton(page, 'Back').click();
-    await capture('privacy/delete-offline');
+    await captureScreen('privacy/delete-offline');
   },
 );
 
-captureInLightVariant('unconfirmed deletion', async ({ page, capture, t }) => {
-  await openProfileItem(
-    page,
-    await createResident(),
-    t('privacy.deletion.title'),
-  );
-  await failRequests(page, /^(DELETE \/me|POST \/auth\/refresh)$/, {
-    status: 401,
-    code: 'unauthorized',
-  });
-  await getButton(page, t('privacy.deletion.action')).click();
-  await getButton(page, t('privacy.deletion.confirm')).click();
-  await getVisibleText(
-    page,
-    t('auth.signOutReasons.deletionUnconfirmed'),
-  ).waitFor();
-  await capture('privacy/delete-unconfirmed');
-});
+captureInLightVariant(
+  'unconfirmed deletion',
+  async ({ page, captureScreen, t }) => {
+    await openProfileItem(
+      page,
+      await createResident(),
+      t('privacy.deletion.title'),
+    );
+    await failRequests(page, /^(DELETE \/me|POST \/auth\/refresh)$/, {
+      status: 401,
+      code: 'unauthorized',
+    });
+    await getButton(page, t('privacy.deletion.action')).click();
+    await getButton(page, t('privacy.deletion.confirm')).click();
+    await getVisibleText(
+      page,
+      t('auth.signOutReasons.deletionUnconfirmed'),
+    ).waitFor();
+    await captureScreen('privacy/delete-unconfirmed');
+  },
+);

@@ -1,61 +1,70 @@
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
-import { createApplicationInState } from '../support/applications';
-import { failRequests, holdRequests } from '../support/network';
-import { APPLICATION_ROUTE, openReview } from '../support/officer';
+import { createApplicationInState } from '../support/applicationStates';
+import {
+  APPLICATION_ROUTE,
+  failRequests,
+  holdRequests,
+} from '../support/network';
+import { openReview } from '../support/officer';
 import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
 
-captureInEachVariant('delivery', async ({ page, capture, t, isSmall }) => {
-  const resident = await createResident(
-    isSmall ? { fullName: 'Raden Ajeng Siti Rahmawati Kusumaningrum' } : {},
-  );
-  const application = await createApplicationInState(resident, 'Printed');
-  await openApp(page, await createStaffMember());
-  await openReview(page, application);
-  await getButton(page, t('review.next.delivery')).click();
-  await page.getByRole('radio', { name: 'Pos Indonesia' }).click();
-  await page
-    .getByLabel(t('applications.fulfilment.trackingNumber'))
-    .fill('P2701080012345');
-  await capture('production/dispatch');
+captureInEachVariant(
+  'delivery',
+  async ({ page, captureScreen, t, isSmall }) => {
+    const resident = await createResident(
+      isSmall ? { fullName: 'Raden Ajeng Siti Rahmawati Kusumaningrum' } : {},
+    );
+    const application = await createApplicationInState(resident, 'Printed');
+    await openApp(page, await createStaffMember());
+    await openReview(page, application);
+    await getButton(page, t('review.next.delivery')).click();
+    await page.getByRole('radio', { name: 'Pos Indonesia' }).click();
+    await page
+      .getByLabel(t('applications.fulfilment.trackingNumber'))
+      .fill('P2701080012345');
+    await captureScreen('production/dispatch');
 
-  await getButton(page, t('production.dispatch.action')).click();
-  const toast = page.getByText(t('production.dispatch.done'), { exact: true });
-  await toast.waitFor();
-  await toast.waitFor({ state: 'hidden' });
-  await capture('production/dispatched');
+    await getButton(page, t('production.dispatch.action')).click();
+    const toast = page.getByText(t('production.dispatch.done'), {
+      exact: true,
+    });
+    await toast.waitFor();
+    await toast.waitFor({ state: 'hidden' });
+    await captureScreen('production/dispatched');
 
-  await getButton(page, t('production.tracking.correct')).click();
-  await capture('production/correction');
-  await getButton(page, t('production.tracking.discard')).click();
+    await getButton(page, t('production.tracking.correct')).click();
+    await captureScreen('production/correction');
+    await getButton(page, t('production.tracking.discard')).click();
 
-  await getButton(page, t('production.delivered.action')).click();
-  await capture('production/delivered-sheet');
+    await getButton(page, t('production.delivered.action')).click();
+    await captureScreen('production/delivered-sheet');
 
-  await getButton(page, t('production.delivered.confirm')).click();
-  await getVisibleText(page, t('production.delivered.doneTitle')).waitFor();
-  await capture('production/delivered');
-});
+    await getButton(page, t('production.delivered.confirm')).click();
+    await getVisibleText(page, t('production.delivered.doneTitle')).waitFor();
+    await captureScreen('production/delivered');
+  },
+);
 
-captureInLightVariant('delivery states', async ({ page, capture, t }) => {
+captureInLightVariant('delivery states', async ({ page, captureScreen, t }) => {
   const restoreRequests = await failRequests(page, APPLICATION_ROUTE);
   const releaseRequests = await holdRequests(page, APPLICATION_ROUTE);
   await openApp(page, await createStaffMember());
   await page.getByRole('tab', { name: t('queue.segments.delivery') }).click();
   await getVisibleText(page, t('queue.chips.toDispatch')).first().click();
-  await capture('production/loading');
+  await captureScreen('production/loading');
 
   releaseRequests();
   await getButton(page, t('common.retry')).waitFor();
-  await capture('production/error');
+  await captureScreen('production/error');
 
   await restoreRequests();
   await getButton(page, t('common.retry')).click();
   await getButton(page, t('production.dispatch.action')).waitFor();
   await page.context().setOffline(true);
   await getVisibleText(page, t('common.needsConnection')).waitFor();
-  await capture('production/offline');
+  await captureScreen('production/offline');
 });

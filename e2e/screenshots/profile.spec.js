@@ -9,71 +9,82 @@ import {
   captureInLightVariant,
 } from '../support/screenshots';
 
-captureInEachVariant('profile tab', async ({ page, capture, t, isSmall }) => {
-  const resident = await createResident(isSmall ? { fullName: LONG_NAME } : {});
-  await createSampleAddresses(resident, isSmall);
-  await createDraft(resident, { hasAttachments: false });
-  await openApp(page, resident);
-  await openTab(page, t('common.tabs.Profile'));
-  const addressesRow = getButton(page, `${t('profile.addresses.title')} 2`);
-  await addressesRow.waitFor();
-  await capture('profile/profile');
+captureInEachVariant(
+  'profile tab',
+  async ({ page, captureScreen, t, isSmall }) => {
+    const resident = await createResident(
+      isSmall ? { fullName: LONG_NAME } : {},
+    );
+    await createSampleAddresses(resident, isSmall);
+    await createDraft(resident, { hasAttachments: false });
+    await openApp(page, resident);
+    await openTab(page, t('common.tabs.Profile'));
+    const addressesRow = getButton(page, `${t('profile.addresses.title')} 2`);
+    await addressesRow.waitFor();
+    await captureScreen('profile/profile');
 
-  await getButton(page, t('profile.edit.title')).click();
-  await page.getByLabel(t('domain.profileFields.district')).waitFor();
-  await capture('profile/edit-profile');
+    await getButton(page, t('profile.edit.title')).click();
+    await page.getByLabel(t('domain.profileFields.district')).waitFor();
+    await captureScreen('profile/edit-profile');
 
-  await getButton(page, t('common.back')).click();
-  await addressesRow.click();
-  await capture('profile/addresses');
+    await getButton(page, t('common.back')).click();
+    await addressesRow.click();
+    await captureScreen('profile/addresses');
 
-  await getButton(
-    page,
-    t('profile.addresses.editNamed', { label: 'Rumah' }),
-  ).click();
-  await capture('profile/edit-address');
+    await getButton(
+      page,
+      t('profile.addresses.editNamed', { label: 'Rumah' }),
+    ).click();
+    await captureScreen('profile/edit-address');
 
-  await getButton(page, t('common.back')).click();
-  await getButton(page, t('profile.addresses.add')).click();
-  await capture('profile/new-address');
+    await getButton(page, t('common.back')).click();
+    await getButton(page, t('profile.addresses.add')).click();
+    await captureScreen('profile/new-address');
 
-  await getButton(page, t('common.back')).click();
-  await getButton(
-    page,
-    t('profile.addresses.deleteNamed', { label: 'Rumah' }),
-  ).click();
-  await capture('profile/delete-address-sheet');
-});
+    await getButton(page, t('common.back')).click();
+    await getButton(
+      page,
+      t('profile.addresses.deleteNamed', { label: 'Rumah' }),
+    ).click();
+    await captureScreen('profile/delete-address-sheet');
+  },
+);
 
-captureInLightVariant('address list states', async ({ page, capture, t }) => {
-  const stopFailing = await failRequests(page, 'GET /me/addresses');
-  const releaseRequests = await holdRequests(page, 'GET /me/addresses');
-  await openProfileItem(page, await createResident(), 'Addresses');
-  await capture('profile/addresses-loading');
+captureInLightVariant(
+  'address list states',
+  async ({ page, captureScreen, t }) => {
+    const stopFailing = await failRequests(page, 'GET /me/addresses');
+    const releaseRequests = await holdRequests(page, 'GET /me/addresses');
+    await openProfileItem(page, await createResident(), 'Addresses');
+    await captureScreen('profile/addresses-loading');
 
-  releaseRequests();
-  await getButton(page, 'Retry').waitFor();
-  await capture('profile/addresses-error');
+    releaseRequests();
+    await getButton(page, 'Retry').waitFor();
+    await captureScreen('profile/addresses-error');
 
-  await page.context().setOffline(true);
-  await getButton(page, 'Retry').click();
-  await getVisibleText(page, t('common.offlineTitle')).waitFor();
-  await capture('profile/addresses-offline');
+    await page.context().setOffline(true);
+    await getButton(page, 'Retry').click();
+    await getVisibleText(page, t('common.offlineTitle')).waitFor();
+    await captureScreen('profile/addresses-offline');
 
-  await stopFailing();
-  await page.context().setOffline(false);
-  await getVisibleText(page, t('profile.addresses.emptyTitle')).waitFor();
-  await capture('profile/addresses-empty');
-});
+    await stopFailing();
+    await page.context().setOffline(false);
+    await getVisibleText(page, t('profile.addresses.emptyTitle')).waitFor();
+    await captureScreen('profile/addresses-empty');
+  },
+);
 
-captureInLightVariant('edit profile offline', async ({ page, capture, t }) => {
-  await openProfileItem(page, await createResident(), 'Edit profile');
-  await page.getByLabel('District').waitFor();
-  await page.getByLabel('Full name').fill('Siti Rahmawati');
-  await page.context().setOffline(true);
-  await getVisibleText(page, t('common.needsConnection')).waitFor();
-  await capture('profile/edit-profile-offline');
+captureInLightVariant(
+  'edit profile offline',
+  async ({ page, captureScreen, t }) => {
+    await openProfileItem(page, await createResident(), 'Edit profile');
+    await page.getByLabel('District').waitFor();
+    await page.getByLabel('Full name').fill('Siti Rahmawati');
+    await page.context().setOffline(true);
+    await getVisibleText(page, t('common.needsConnection')).waitFor();
+    await captureScreen('profile/edit-profile-offline');
 
-  await getButton(page, 'Back').click();
-  await capture('profile/discard-sheet');
-});
+    await getButton(page, 'Back').click();
+    await captureScreen('profile/discard-sheet');
+  },
+);

@@ -17,7 +17,7 @@ async function openResidenceStep(page) {
 
 captureInEachVariant(
   'profile setup',
-  async ({ page, capture, t, language, isSmall }) => {
+  async ({ page, captureScreen, t, language, isSmall }) => {
     const getOption = name =>
       page.getByRole('radio', {
         name: t(`profile.setup.deliveryOptions.${name}.title`),
@@ -31,7 +31,7 @@ captureInEachVariant(
     );
     await getButton(page, t('common.continue')).click();
     await page.getByRole('alert').waitFor();
-    await capture('profile/setup-identity-error');
+    await captureScreen('profile/setup-identity-error');
 
     await fillIdentityStep(
       page,
@@ -39,59 +39,59 @@ captureInEachVariant(
       language,
     );
     await page.getByRole('status').scrollIntoViewIfNeeded();
-    await capture('profile/setup-birth-date-hint');
+    await captureScreen('profile/setup-birth-date-hint');
 
     await getButton(page, t('common.continue')).click();
     await fillResidenceStep(page, {}, language);
-    await capture('profile/setup-residence');
+    await captureScreen('profile/setup-residence');
 
     await getOption('home').click();
     await getOption('other').scrollIntoViewIfNeeded();
-    await capture('profile/setup-delivery-home');
+    await captureScreen('profile/setup-delivery-home');
 
     await getOption('other').click();
     await page.getByLabel(t('profile.address.line')).scrollIntoViewIfNeeded();
-    await capture('profile/setup-delivery-other');
+    await captureScreen('profile/setup-delivery-other');
   },
 );
 
 captureInLightVariant(
   'profile setup failures',
-  async ({ page, capture, t }) => {
+  async ({ page, captureScreen, t }) => {
     const releaseRegions = await holdRequests(page, 'GET /regions');
     await openResidenceStep(page);
     await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-    await capture('profile/setup-loading');
+    await captureScreen('profile/setup-loading');
 
     releaseRegions();
     await fillResidenceStep(page, { phone: '0812' });
     await getButton(page, 'Save profile').click();
     await getVisibleText(page, t('errors.fields.invalid_phone')).waitFor();
-    await capture('profile/setup-phone-error');
+    await captureScreen('profile/setup-phone-error');
 
     await fillResidenceStep(page);
     await failRequests(page, 'PUT /me');
     await getButton(page, 'Save profile').click();
     await getVisibleText(page, t('errors.codes.service_unavailable')).waitFor();
-    await capture('profile/setup-error');
+    await captureScreen('profile/setup-error');
 
     await page.context().setOffline(true);
     await getVisibleText(page, t('common.needsConnection')).waitFor();
-    await capture('profile/setup-offline');
+    await captureScreen('profile/setup-offline');
 
     await getButton(page, 'Close').click();
-    await capture('profile/setup-sign-out-sheet');
+    await captureScreen('profile/setup-sign-out-sheet');
   },
 );
 
 captureInLightVariant(
   'profile setup without regions',
-  async ({ page, capture, t }) => {
+  async ({ page, captureScreen, t }) => {
     await page.route(`${API_URL}/regions`, route =>
       route.fulfill({ json: { items: [] } }),
     );
     await openResidenceStep(page);
     await getVisibleText(page, t('profile.noRegions.title')).waitFor();
-    await capture('profile/setup-no-regions');
+    await captureScreen('profile/setup-no-regions');
   },
 );

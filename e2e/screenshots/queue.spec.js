@@ -1,6 +1,6 @@
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
-import { createApplicationInState } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import { failRequests, holdRequests } from '../support/network';
 import { searchQueue } from '../support/officer';
 import {
@@ -23,90 +23,100 @@ function openSegment(page, name) {
   return page.getByRole('tab', { name }).click();
 }
 
-captureInEachVariant('queue segments', async ({ page, capture, t }) => {
+captureInEachVariant('queue segments', async ({ page, captureScreen, t }) => {
   await openApp(page, await createStaffMember());
   await getButton(page, t('queue.reviewNext')).waitFor();
-  await capture('queue/review');
+  await captureScreen('queue/review');
 
   await openSegment(page, t('queue.segments.delivery'));
   await getVisibleText(page, t('domain.states.Dispatched')).first().waitFor();
-  await capture('queue/delivery');
+  await captureScreen('queue/delivery');
 
   await openSegment(page, t('queue.segments.production'));
   await getVisibleText(page, t('production.printed.action')).first().waitFor();
-  await capture('queue/production');
+  await captureScreen('queue/production');
 
   await getVisibleText(page, t('production.printed.action')).first().click();
-  await capture('queue/printed-sheet');
+  await captureScreen('queue/printed-sheet');
 });
 
-captureInEachVariant('queue search', async ({ page, capture, t, isSmall }) => {
-  const fullName = isSmall
-    ? 'Raden Ajeng Nur’aini Kusumaningrum Prawirodiningrat, S.Pd.'
-    : 'Nur’aini Kusumaningrum';
-  const resident = await createResident({ fullName });
-  await createApplicationInState(resident, 'Collected', { code: 'KK' });
-  const { applicant } = await createApplicationInState(resident, 'Submitted', {
-    code: 'KIA',
-  });
-  await openApp(page, await createStaffMember());
-  await searchQueue(page, applicant.nik);
-  await getVisibleText(page, t('domain.states.Collected')).waitFor();
-  await capture('queue/search');
-});
+captureInEachVariant(
+  'queue search',
+  async ({ page, captureScreen, t, isSmall }) => {
+    const fullName = isSmall
+      ? 'Raden Ajeng Nur’aini Kusumaningrum Prawirodiningrat, S.Pd.'
+      : 'Nur’aini Kusumaningrum';
+    const resident = await createResident({ fullName });
+    await createApplicationInState(resident, 'Collected', { code: 'KK' });
+    const { applicant } = await createApplicationInState(
+      resident,
+      'Submitted',
+      {
+        code: 'KIA',
+      },
+    );
+    await openApp(page, await createStaffMember());
+    await searchQueue(page, applicant.nik);
+    await getVisibleText(page, t('domain.states.Collected')).waitFor();
+    await captureScreen('queue/search');
+  },
+);
 
-captureInLightVariant('queue search states', async ({ page, capture, t }) => {
-  await openApp(page, await createStaffMember());
-  await searchQueue(page, '');
-  await capture('queue/search-prompt');
+captureInLightVariant(
+  'queue search states',
+  async ({ page, captureScreen, t }) => {
+    await openApp(page, await createStaffMember());
+    await searchQueue(page, '');
+    await captureScreen('queue/search-prompt');
 
-  await page.getByRole('searchbox').fill('KTP-99-00000');
-  await getVisibleText(page, t('queue.search.emptyTitle')).waitFor();
-  await capture('queue/search-empty');
+    await page.getByRole('searchbox').fill('KTP-99-00000');
+    await getVisibleText(page, t('queue.search.emptyTitle')).waitFor();
+    await captureScreen('queue/search-empty');
 
-  await failRequests(page, 'POST /queue/search');
-  const releaseRequests = await holdRequests(page, 'POST /queue/search');
-  await page.getByRole('searchbox').fill('Siti');
-  await getVisibleText(page, t('queue.search.emptyTitle')).waitFor({
-    state: 'hidden',
-  });
-  await capture('queue/search-loading');
+    await failRequests(page, 'POST /queue/search');
+    const releaseRequests = await holdRequests(page, 'POST /queue/search');
+    await page.getByRole('searchbox').fill('Siti');
+    await getVisibleText(page, t('queue.search.emptyTitle')).waitFor({
+      state: 'hidden',
+    });
+    await captureScreen('queue/search-loading');
 
-  releaseRequests();
-  await getButton(page, t('common.retry')).waitFor();
-  await capture('queue/search-error');
+    releaseRequests();
+    await getButton(page, t('common.retry')).waitFor();
+    await captureScreen('queue/search-error');
 
-  await page.context().setOffline(true);
-  await page.getByRole('searchbox').fill('Siti Rahma');
-  await getVisibleText(page, t('common.offlineTitle')).waitFor();
-  await capture('queue/search-offline');
-});
+    await page.context().setOffline(true);
+    await page.getByRole('searchbox').fill('Siti Rahma');
+    await getVisibleText(page, t('common.offlineTitle')).waitFor();
+    await captureScreen('queue/search-offline');
+  },
+);
 
-captureInLightVariant('queue states', async ({ page, capture, t }) => {
+captureInLightVariant('queue states', async ({ page, captureScreen, t }) => {
   const restoreRequests = await failRequests(page, 'GET /queue');
   const releaseRequests = await holdRequests(page, 'GET /queue');
   await openApp(page, await createStaffMember());
   await page.getByRole('radio', { name: 'Family card' }).waitFor();
-  await capture('queue/loading');
+  await captureScreen('queue/loading');
 
   releaseRequests();
   await getButton(page, t('common.retry')).waitFor();
-  await capture('queue/error');
+  await captureScreen('queue/error');
 
   await restoreRequests();
   await page.getByLabel(t('queue.filters.flagged')).click();
   await getButton(page, t('queue.reviewNext')).waitFor();
-  await capture('queue/flagged');
+  await captureScreen('queue/flagged');
 
   await page.context().setOffline(true);
   await getVisibleText(page, t('common.needsConnection')).waitFor();
-  await capture('queue/offline');
+  await captureScreen('queue/offline');
 });
 
-captureInLightVariant('empty queue', async ({ page, capture, t }) => {
+captureInLightVariant('empty queue', async ({ page, captureScreen, t }) => {
   // Parallel tests share the real queue, so it is never empty.
   await page.route('**/queue?*', route => route.fulfill({ json: emptyPage }));
   await openApp(page, await createStaffMember());
   await getVisibleText(page, t('queue.empty.review.title')).waitFor();
-  await capture('queue/empty');
+  await captureScreen('queue/empty');
 });

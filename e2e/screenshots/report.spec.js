@@ -16,78 +16,90 @@ function scaleCounts(counts, factor) {
   };
 }
 
-captureInEachVariant('office report', async ({ page, capture, t, isSmall }) => {
-  if (isSmall) {
-    await rewriteResponses(page, REPORT_ROUTE, report => ({
-      ...scaleCounts(report, 3001),
-      buckets: report.buckets.map(bucket => scaleCounts(bucket, 3001)),
+captureInEachVariant(
+  'office report',
+  async ({ page, captureScreen, t, isSmall }) => {
+    if (isSmall) {
+      await rewriteResponses(page, REPORT_ROUTE, report => ({
+        ...scaleCounts(report, 3001),
+        buckets: report.buckets.map(bucket => scaleCounts(bucket, 3001)),
+      }));
+    }
+    await openSettings(page);
+    await pressRow(page, t('report.title'));
+    for (const period of ['week', 'month', 'year']) {
+      await openTab(page, t(`report.periods.${period}`));
+      await getButton(page, t('report.chart.showTable')).waitFor();
+      await captureScreen(`report/${period}`);
+    }
+
+    await page.getByTestId('bar-plot').click();
+    await captureScreen('report/selected-bucket');
+
+    await getButton(page, t('report.chart.showTable')).click();
+    await captureScreen('report/table');
+
+    await getVisibleText(
+      page,
+      t('report.definitions'),
+    ).scrollIntoViewIfNeeded();
+    await captureScreen('report/fees');
+  },
+);
+
+captureInLightVariant(
+  'empty office report',
+  async ({ page, captureScreen, t }) => {
+    await rewriteResponses(page, REPORT_ROUTE, ({ period, buckets }) => ({
+      period,
+      buckets: buckets.map(bucket => scaleCounts(bucket, 0)),
+      receivedCount: 0,
+      completedCount: 0,
+      backlog: [],
+      mostReturnedItems: [],
+      paidAmount: 0,
+      paidCount: 0,
+      refundDueCount: 0,
     }));
-  }
-  await openSettings(page);
-  await pressRow(page, t('report.title'));
-  for (const period of ['week', 'month', 'year']) {
-    await openTab(page, t(`report.periods.${period}`));
-    await getButton(page, t('report.chart.showTable')).waitFor();
-    await capture(`report/${period}`);
-  }
+    await openSettings(page);
+    await pressRow(page, t('report.title'));
+    await getVisibleText(page, t('report.emptyTitle')).waitFor();
+    await captureScreen('report/empty');
+  },
+);
 
-  await page.getByTestId('bar-plot').click();
-  await capture('report/selected-bucket');
-
-  await getButton(page, t('report.chart.showTable')).click();
-  await capture('report/table');
-
-  await getVisibleText(page, t('report.definitions')).scrollIntoViewIfNeeded();
-  await capture('report/fees');
-});
-
-captureInLightVariant('empty office report', async ({ page, capture, t }) => {
-  await rewriteResponses(page, REPORT_ROUTE, ({ period, buckets }) => ({
-    period,
-    buckets: buckets.map(bucket => scaleCounts(bucket, 0)),
-    receivedCount: 0,
-    completedCount: 0,
-    backlog: [],
-    mostReturnedItems: [],
-    paidAmount: 0,
-    paidCount: 0,
-    refundDueCount: 0,
-  }));
-  await openSettings(page);
-  await pressRow(page, t('report.title'));
-  await getVisibleText(page, t('report.emptyTitle')).waitFor();
-  await capture('report/empty');
-});
-
-captureInEachVariant('refunds', async ({ page, capture, t }) => {
+captureInEachVariant('refunds', async ({ page, captureScreen, t }) => {
   await openSettings(page);
   await pressRow(page, t('report.refunds.title'));
   await getButton(page, t('report.refunds.mark')).first().waitFor();
-  await capture('report/refunds');
+  await captureScreen('report/refunds');
 
   await pressRow(page, t('report.refunds.mark'));
-  await capture('report/refund-sheet');
+  await captureScreen('report/refund-sheet');
 });
 
-captureInLightVariant('recorded refunds', async ({ page, capture, t }) => {
-  // The sample refund stays due in the database; the responses move it to the other list.
-  let dueRefunds = [];
-  await rewriteResponses(page, 'GET /refunds', ({ items }) => {
-    if (items[0]?.payment.status === 'refund_due') {
-      dueRefunds = items;
-      return { items: [] };
-    }
-    return { items: dueRefunds.map(markAsRefunded) };
-  });
-  await openSettings(page);
-  await pressRow(page, t('report.refunds.title'));
-  await getVisibleText(page, t('report.refunds.due.emptyTitle')).waitFor();
-  await capture('report/refunds-empty');
+captureInLightVariant(
+  'recorded refunds',
+  async ({ page, captureScreen, t }) => {
+    // The sample refund stays due in the database; the responses move it to the other list.
+    let dueRefunds = [];
+    await rewriteResponses(page, 'GET /refunds', ({ items }) => {
+      if (items[0]?.payment.status === 'refund_due') {
+        dueRefunds = items;
+        return { items: [] };
+      }
+      return { items: dueRefunds.map(markAsRefunded) };
+    });
+    await openSettings(page);
+    await pressRow(page, t('report.refunds.title'));
+    await getVisibleText(page, t('report.refunds.due.emptyTitle')).waitFor();
+    await captureScreen('report/refunds-empty');
 
-  await openTab(page, t('report.refunds.refunded.label'));
-  await getVisibleText(page, 'Bank transfer').first().waitFor();
-  await capture('report/refunds-recorded');
-});
+    await openTab(page, t('report.refunds.refunded.label'));
+    await getVisibleText(page, 'Bank transfer').first().waitFor();
+    await captureScreen('report/refunds-recorded');
+  },
+);
 
 function markAsRefunded(refund) {
   const payment = {

@@ -1,12 +1,13 @@
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
+import { performAction, uploadAttachment } from '../support/applications';
+import { createApplicationInState } from '../support/applicationStates';
 import {
-  createApplicationInState,
-  performAction,
-  uploadAttachment,
-} from '../support/applications';
-import { failRequests, holdRequests } from '../support/network';
-import { APPLICATION_ROUTE, openReview, searchQueue } from '../support/officer';
+  APPLICATION_ROUTE,
+  failRequests,
+  holdRequests,
+} from '../support/network';
+import { openReview, searchQueue } from '../support/officer';
 import {
   captureInEachVariant,
   captureInLightVariant,
@@ -23,7 +24,7 @@ async function openAsOfficer(page, application) {
 
 captureInEachVariant(
   'review and its sheets',
-  async ({ page, capture, t, isSmall }) => {
+  async ({ page, captureScreen, t, isSmall }) => {
     const resident = await createResident({
       fullName: isSmall ? LONG_NAME : 'Dimas Aditya',
       birthDate: `${new Date().getFullYear() - 16}-02-04`,
@@ -32,30 +33,30 @@ captureInEachVariant(
       page,
       await createApplicationInState(resident, 'Submitted'),
     );
-    await capture('review/flagged');
+    await captureScreen('review/flagged');
 
     await page.getByRole('listitem').last().scrollIntoViewIfNeeded();
-    await capture('review/values');
+    await captureScreen('review/values');
 
     await getButton(page, t('review.approve.action')).click();
-    await capture('review/approve-sheet');
+    await captureScreen('review/approve-sheet');
     await getButton(page, t('common.close')).click();
 
     await getButton(page, t('review.return.action')).click();
     await page.getByLabel(t('review.return.reasons.cropped.label')).click();
     await page.getByRole('checkbox').first().click();
-    await capture('review/return-sheet');
+    await captureScreen('review/return-sheet');
     await getButton(page, t('common.close')).click();
 
     await getButton(page, t('review.reject.action')).click();
     await page.getByLabel(t('review.reject.reasons.age.label')).click();
-    await capture('review/reject-sheet');
+    await captureScreen('review/reject-sheet');
   },
 );
 
 captureInEachVariant(
   'review of a resubmission',
-  async ({ page, capture, isSmall }) => {
+  async ({ page, captureScreen, isSmall }) => {
     const resident = await createResident(
       isSmall ? { fullName: LONG_NAME } : {},
     );
@@ -75,11 +76,11 @@ captureInEachVariant(
     const colleague = await createStaffMember({ fullName: 'Rina Wijaya' });
     await colleague.send('PUT', `/applications/${application.id}/lease`);
     await openAsOfficer(page, application);
-    await capture('review/resubmitted');
+    await captureScreen('review/resubmitted');
   },
 );
 
-captureInLightVariant('review conflict', async ({ page, capture, t }) => {
+captureInLightVariant('review conflict', async ({ page, captureScreen, t }) => {
   const application = await createApplicationInState(
     await createResident(),
     'Submitted',
@@ -89,7 +90,7 @@ captureInLightVariant('review conflict', async ({ page, capture, t }) => {
   await page.getByRole('textbox', { name: 'Fee' }).fill('50000');
   await getButton(page, 'Approve for Rp50.000').click();
   await page.getByRole('alert').waitFor();
-  await capture('review/approve-sheet-higher-fee');
+  await captureScreen('review/approve-sheet-higher-fee');
 
   await page
     .getByLabel(t('review.note'))
@@ -99,37 +100,37 @@ captureInLightVariant('review conflict', async ({ page, capture, t }) => {
     expectedVersion: application.version,
   });
   await getButton(page, t('applications.viewApplication')).waitFor();
-  await capture('review/conflict-sheet');
+  await captureScreen('review/conflict-sheet');
 
   await getButton(page, t('applications.viewApplication')).click();
-  await capture('review/conflict');
+  await captureScreen('review/conflict');
 });
 
 captureInLightVariant(
   'review of a closed application',
-  async ({ page, capture }) => {
+  async ({ page, captureScreen }) => {
     await openAsOfficer(
       page,
       await createApplicationInState(await createResident(), 'Delivered'),
     );
     await page.getByRole('listitem').last().scrollIntoViewIfNeeded();
-    await capture('review/delivered');
+    await captureScreen('review/delivered');
   },
 );
 
 captureInLightVariant(
   'review after an account deletion',
-  async ({ page, capture }) => {
+  async ({ page, captureScreen }) => {
     const resident = await createResident();
     const application = await createApplicationInState(resident, 'Delivered');
     await resident.send('DELETE', '/me');
     await openApp(page, await createStaffMember());
     await openReview(page, application);
-    await capture('review/erased');
+    await captureScreen('review/erased');
   },
 );
 
-captureInLightVariant('review states', async ({ page, capture, t }) => {
+captureInLightVariant('review states', async ({ page, captureScreen, t }) => {
   const { reference } = await createApplicationInState(
     await createResident(),
     'Submitted',
@@ -139,16 +140,16 @@ captureInLightVariant('review states', async ({ page, capture, t }) => {
   await openApp(page, await createStaffMember());
   await searchQueue(page, reference);
   await page.getByRole('button', { name: reference }).click();
-  await capture('review/loading');
+  await captureScreen('review/loading');
 
   releaseRequests();
   await getButton(page, t('common.retry')).waitFor();
-  await capture('review/error');
+  await captureScreen('review/error');
 
   await restoreRequests();
   await getButton(page, t('common.retry')).click();
   await getButton(page, t('review.approve.action')).waitFor();
   await page.context().setOffline(true);
   await getVisibleText(page, t('common.needsConnection')).waitFor();
-  await capture('review/offline');
+  await captureScreen('review/offline');
 });

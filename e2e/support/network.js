@@ -1,5 +1,7 @@
 import { API_URL } from './environment';
 
+export const APPLICATION_ROUTE = /^GET \/applications\/[^/]+$/;
+
 /** `route` reads "GET /me/addresses", or is a RegExp for such a string. The query string is ignored. */
 async function interceptRequests(page, route, handleRequest) {
   const urlPattern = `${API_URL}/**`;

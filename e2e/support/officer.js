@@ -2,8 +2,6 @@ import { expect } from '@playwright/test';
 import { createStaffMember } from './api';
 import { getButton, openApp } from './app';
 
-export const APPLICATION_ROUTE = /^GET \/applications\/[^/]+$/;
-
 /** Opens the app as a new officer in a browser context of its own, beside a resident's page. */
 export async function openOfficerPage(browser) {
   const context = await browser.newContext();

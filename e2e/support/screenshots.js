@@ -1,8 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
-import { createInstance } from 'i18next';
-import { en } from '../../src/i18n/en';
-import { id } from '../../src/i18n/id';
+import { getTranslator } from './translations';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -15,18 +13,12 @@ const variants = {
   },
 };
 
-const i18n = createInstance();
-i18n.init({
-  resources: { en: { translation: en }, id: { translation: id } },
-  interpolation: { escapeValue: false },
-});
-
-function defineCaptureTest(variant, title, run) {
+function defineCaptureTest(variant, title, runTest) {
   const { language, options } = variants[variant];
   test.describe(variant, () => {
     test.use(options);
     test(title, async ({ page }) => {
-      async function capture(name) {
+      async function captureScreen(name) {
         await page.screenshot({
           path: `screenshots/${name}.${variant}.png`,
           animations: 'disabled',
@@ -42,10 +34,10 @@ function defineCaptureTest(variant, title, run) {
           .soft(findings, `accessibility violations on ${name}`)
           .toEqual([]);
       }
-      await run({
+      await runTest({
         page,
-        capture,
-        t: i18n.getFixedT(language),
+        captureScreen,
+        t: getTranslator(language),
         language,
         isSmall: variant === 'small',
       });
@@ -53,14 +45,14 @@ function defineCaptureTest(variant, title, run) {
   });
 }
 
-/** Runs `run` light, dark, and in Indonesian at 320×640, where `isSmall` asks for long names and notes. */
-export function captureInEachVariant(title, run) {
+/** Runs `runTest` light, dark, and in Indonesian at 320×640, where `isSmall` asks for long names and notes. */
+export function captureInEachVariant(title, runTest) {
   Object.keys(variants).forEach(variant =>
-    defineCaptureTest(variant, title, run),
+    defineCaptureTest(variant, title, runTest),
   );
 }
 
-/** Runs `run` once, for loading, empty, error and offline states. */
-export function captureInLightVariant(title, run) {
-  defineCaptureTest('light', title, run);
+/** Runs `runTest` once, for loading, empty, error and offline states. */
+export function captureInLightVariant(title, runTest) {
+  defineCaptureTest('light', title, runTest);
 }

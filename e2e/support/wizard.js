@@ -1,12 +1,10 @@
-import { en } from '../../src/i18n/en';
-import { id } from '../../src/i18n/id';
 import { getButton, openTab } from './app';
-
-const resources = { en, id };
+import { getTranslator } from './translations';
 
 /** Presses the card of the type named `typeName` on the Apply tab. */
 export async function chooseType(page, typeName, language = 'en') {
-  await openTab(page, resources[language].common.tabs.Apply);
+  const t = getTranslator(language);
+  await openTab(page, t('common.tabs.Apply'));
   await page
     .getByRole('button')
     .filter({ has: page.getByText(typeName, { exact: true }) })
@@ -25,17 +23,20 @@ export async function fillIdentityCardForm(page) {
 }
 
 export async function resumeDraft(page, typeName, language = 'en') {
+  const t = getTranslator(language);
   await chooseType(page, typeName, language);
-  await getButton(page, resources[language].apply.existingDraft.open).click();
+  await getButton(page, t('apply.existingDraft.open')).click();
 }
 
 export async function openDrafts(page, language = 'en') {
-  await openTab(page, resources[language].common.tabs.Profile);
+  const t = getTranslator(language);
+  await openTab(page, t('common.tabs.Profile'));
   await page.getByRole('button', { name: /^Draf/ }).click();
 }
 
 /** Opens Fix from the banner on Home. */
 export async function openFix(page, language = 'en') {
+  const t = getTranslator(language);
   await page.getByRole('button', { name: /^(Fix|Perbaiki)/ }).click();
-  await getButton(page, resources[language].apply.fix.resubmit).waitFor();
+  await getButton(page, t('apply.fix.resubmit')).waitFor();
 }

@@ -1,13 +1,6 @@
 import { sendRequest } from './api';
 import { getButton } from './app';
 
-/** Opens an application's detail from its card on Home. */
-export async function openDetail(page, { formData, reference }) {
-  await page
-    .getByRole('button', { name: formData.childName ?? reference })
-    .click();
-}
-
 /** Presses Pay on the Payment screen and returns the fake provider's pop-up. */
 export async function openCheckout(page) {
   await page.getByRole('heading', { name: 'Pay the fee' }).waitFor();

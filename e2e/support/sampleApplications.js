@@ -1,7 +1,7 @@
 import { createResident } from './api';
 import { openApp } from './app';
-import { createApplicationInState } from './applications';
-import { openDetail } from './tracking';
+import { createApplicationInState } from './applicationStates';
+import { openDetail } from './detail';
 
 const LONG_NOTE =
   'Bagian bawah Kartu Keluarga terpotong sehingga tanda tangan dan kode QR tidak terbaca. Mohon foto ulang seluruh halaman di tempat yang terang.';
