@@ -61,7 +61,7 @@ func (s *Service) findMatches(ctx context.Context, term string, request paginati
 // findNameMatches plans each search for its term: a rare name needs the trigram index, and a common
 // one is found sooner by reading the newest applications first.
 func (s *Service) findNameMatches(ctx context.Context, term string, request pagination.Request[searchKey]) ([]database.ListQueueRow, error) {
-	pattern, isSearchable := buildNamePattern(term)
+	patterns, isSearchable := buildNamePatterns(term)
 	if !isSearchable {
 		return nil, nil
 	}
@@ -71,7 +71,8 @@ func (s *Service) findNameMatches(ctx context.Context, term string, request pagi
 			return err
 		}
 		rows, err = tx.SearchApplicationsByName(ctx, database.SearchApplicationsByNameParams{
-			NamePattern: pattern, AfterSubmittedAt: request.After.SubmittedAt, AfterID: request.After.ID, RowLimit: request.RowLimit(),
+			IndexPattern: patterns.index, FilterPattern: patterns.filter,
+			AfterSubmittedAt: request.After.SubmittedAt, AfterID: request.After.ID, RowLimit: request.RowLimit(),
 		})
 		return err
 	})

@@ -61,6 +61,23 @@ func TestSearchFindsNameWithoutItsMiddlePart(t *testing.T) {
 	requireOnlyMatch(t, application, "Dewi Santoso")
 }
 
+func TestSearchForFullNameOmitsNameWithSameWordPrefixes(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.NewApplicationInState(api.StateSubmitted, withFullName(server, "Dewi Ayu Sanjaya"))
+	application := server.NewApplicationInState(api.StateSubmitted, withFullName(server, "Dewi Ayu Santoso"))
+
+	requireOnlyMatch(t, application, "Dewi Ayu Santoso")
+}
+
+func TestSearchForThreeWordsMatchesPartsOfWords(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	application := server.NewApplicationInState(api.StateSubmitted, withFullName(server, "Ratnadewi Rahayu Purnamasari"))
+
+	requireOnlyMatch(t, application, "dewi ayu sari")
+}
+
 func TestSearchMatchesInitialAtStartOfNextWord(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
