@@ -6,7 +6,7 @@ import (
 	"fmt"
 	"slices"
 
-	jsonv2 "github.com/go-json-experiment/json"
+	"github.com/bytedance/sonic"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
@@ -87,9 +87,9 @@ func (s *Service) addRelatedRecords(application *api.Application, detail databas
 	var attachments []database.Attachment
 	var payments []database.Payment
 	err := errors.Join(
-		jsonv2.Unmarshal(detail.Events, &application.Events),
-		jsonv2.Unmarshal(detail.Attachments, &attachments),
-		jsonv2.Unmarshal(detail.Payments, &payments),
+		sonic.Unmarshal(detail.Events, &application.Events),
+		sonic.Unmarshal(detail.Attachments, &attachments),
+		sonic.Unmarshal(detail.Payments, &payments),
 	)
 	if err != nil {
 		return err

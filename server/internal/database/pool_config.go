@@ -6,11 +6,10 @@ import (
 	"strings"
 	"time"
 
-	jsonv2 "github.com/go-json-experiment/json"
+	"github.com/bytedance/sonic"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
-	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 )
 
 // With pgx's default of one connection per CPU, a few reports, jobs or commits that wait for the
@@ -37,12 +36,11 @@ func registerCodecs(_ context.Context, conn *pgx.Conn) error {
 	typeMap := conn.TypeMap()
 	// Timestamps are independent of the time zone of this host.
 	typeMap.RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC}})
-	// Without a codec, pgx converts each uuid.UUID to and from text.
-	pgxuuid.Register(typeMap)
-	// Version 2 decodes a document type in a fraction of the time of encoding/json.
+	typeMap.RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
+	// sonic decodes a document type in a fraction of the time of encoding/json.
 	typeMap.RegisterType(&pgtype.Type{Name: "jsonb", OID: pgtype.JSONBOID, Codec: &pgtype.JSONBCodec{
 		Marshal:   json.Marshal,
-		Unmarshal: func(data []byte, target any) error { return jsonv2.Unmarshal(data, target) },
+		Unmarshal: sonic.Unmarshal,
 	}})
 	return nil
 }

@@ -12,7 +12,7 @@ import (
 	"maps"
 	"slices"
 
-	jsonv2 "github.com/go-json-experiment/json"
+	"github.com/bytedance/sonic"
 )
 
 // KeySize is the length of a master key in bytes.
@@ -100,7 +100,7 @@ func (k *Keyring) DecryptJSON(ciphertext []byte, target any) error {
 	if err != nil {
 		return err
 	}
-	return jsonv2.Unmarshal(plaintext, target)
+	return sonic.Unmarshal(plaintext, target)
 }
 
 // DeriveKey returns a stable 256-bit key that is independent for each purpose.
