@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 
 	"golang.org/x/sync/errgroup"
 
@@ -18,6 +19,7 @@ import (
 )
 
 func runServe(ctx context.Context, call invocation) error {
+	defer runtime.KeepAlive(server.AllocateHeapBallast())
 	settings, err := config.ParseServe(call.environ)
 	if err != nil {
 		return err
