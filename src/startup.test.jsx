@@ -36,16 +36,24 @@ async function restartApp({ routes, closedDurationMs = 60_000 }) {
 }
 
 test.each([LIST_ROUTE, DETAIL_ROUTE, 'GET /notifications'])(
-  'sends %s once although the WebSocket opens after the response',
+  'sends %s once to show Home',
   async route => {
-    const { adapters, server } = await renderHome();
+    const { server } = await renderHome();
 
-    await sendSocketMessage(adapters, { ready: true });
     await advanceTime(CACHE_WRITE_DELAY_MS);
 
     expect(server.getRequests(route)).toHaveLength(1);
   },
 );
+
+test('shows a change made between the first response and the first WebSocket connection', async () => {
+  const { adapters, server } = await renderHome();
+  server.setRoutes(approvedRoutes);
+
+  await sendSocketMessage(adapters, { ready: true });
+
+  expect(await screen.findByText('Awaiting payment')).toBeOnTheScreen();
+});
 
 test.each(['GET /me', 'GET /office'])(
   'does not repeat %s to show a later screen',

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { subscribeToUpdates } from '../../../api/liveUpdates';
 import { queryKeys } from '../../../api/queryKeys';
 import { useIsForeground } from '../../../hooks/useIsForeground';
@@ -12,8 +12,6 @@ import {
 
 // Staff receive every change in the office, so a burst of updates shares one list refetch.
 const LIST_REFETCH_DELAY_MS = 400;
-// A connection that is ready this soon opened together with the first screen's own requests.
-const STARTUP_PERIOD_MS = 3000;
 
 /** Refetches applications as the server reports changes, while the app is online and in the foreground. */
 export function useLiveUpdates() {
@@ -21,7 +19,6 @@ export function useLiveUpdates() {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
-  const [startTime] = useState(Date.now);
 
   useEffect(() => {
     if (!isOnline || !isForeground) return undefined;
@@ -33,7 +30,6 @@ export function useLiveUpdates() {
     }
 
     function refetchMissedChanges() {
-      if (Date.now() - startTime < STARTUP_PERIOD_MS) return;
       queryClient.invalidateQueries({ queryKey: queryKeys.applicationDetails });
       invalidateApplicationLists(queryClient);
     }
@@ -51,5 +47,5 @@ export function useLiveUpdates() {
       clearTimeout(listRefetchTimer);
       unsubscribe();
     };
-  }, [adapters, api, queryClient, isOnline, isForeground, startTime]);
+  }, [adapters, api, queryClient, isOnline, isForeground]);
 }
