@@ -1,4 +1,4 @@
-import { openSettings } from '../support/admin';
+import { openSettings, pressRow } from '../support/admin';
 import { getButton, getVisibleText } from '../support/app';
 import { failRequests, holdRequests } from '../support/network';
 import { captureInLightVariant } from '../support/screenshots';
@@ -34,7 +34,7 @@ for (const { name, titleKey, route } of screens) {
       await failRequests(page, route);
       const releaseRequests = await holdRequests(page, route);
       await openSettings(page);
-      await getButton(page, t(titleKey)).click();
+      await pressRow(page, t(titleKey));
       await page.getByRole('progressbar').waitFor();
       await captureScreen(`${name}-loading`);
 

@@ -75,7 +75,7 @@ captureInLightVariant('expired sign-in', async ({ page, captureScreen, t }) => {
     code: 'unauthorized',
   });
   await openApp(page, resident);
-  await getVisibleText(page, t('auth.expired')).waitFor();
+  await getVisibleText(page, t('auth.signOutReasons.expired')).waitFor();
   await captureScreen('auth/sign-in-expired');
 });
 
