@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, SectionLabel } from '../../../components';
 import { ApplicationTimeline } from '../../applications/components/ApplicationTimeline';
@@ -9,7 +10,9 @@ import { ReturnedItemsSection } from './ReturnedItemsSection';
 import { ValueSection } from './ValueSection';
 
 /** Everything that staff may read about an application. Account deletion erases its `applicant`. */
-export function ApplicationSections({ application }) {
+export const ApplicationSections = memo(function ApplicationSections({
+  application,
+}) {
   const { t } = useTranslation();
   return (
     <>
@@ -23,7 +26,7 @@ export function ApplicationSections({ application }) {
       <ApplicationTimeline application={application} />
     </>
   );
-}
+});
 
 function SubmittedSections({ application }) {
   const { t } = useTranslation();
