@@ -20,11 +20,9 @@ export async function renderWithDraftBackend({
     adapters: backend.adapters,
     ...options,
   });
-  const pressButton = async name =>
-    app.user.press(await screen.findByRole('button', { name }));
   const openRoute = (...route) =>
     act(async () => app.navigation.navigate(...route));
-  return { ...app, backend, openRoute, pressButton };
+  return { ...app, backend, openRoute };
 }
 
 export async function renderWizardStep(step, application, options) {

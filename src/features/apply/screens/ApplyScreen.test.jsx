@@ -3,6 +3,7 @@ import { buildDraft } from '../../../../testkit/draftFactories';
 import { buildApplication } from '../../../../testkit/factories';
 import { DRAFT_ID } from '../../../../testkit/fakeDraftBackend';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
   renderWithDraftBackend,
@@ -18,7 +19,7 @@ function renderApplyTab(options) {
 
 async function pressIdentityCard(options) {
   const app = await renderApplyTab(options);
-  await app.pressButton(/Identity card/);
+  await pressButton(/Identity card/);
   return app;
 }
 
@@ -45,7 +46,7 @@ describe('the list of types', () => {
   });
 
   test('loads on Retry after an error', async () => {
-    const { backend, server, pressButton } = await renderApplyTab({
+    const { backend, server } = await renderApplyTab({
       routes: { 'GET /document-types': buildProblem(500, 'internal_error') },
     });
     await screen.findByText('We couldn’t load this');
@@ -63,7 +64,7 @@ describe('starting an application', () => {
 
   test('links to the open application', async () => {
     const app = await pressIdentityCard({ application: buildApplication() });
-    await app.pressButton('View that application');
+    await pressButton('View that application');
     expect(app.navigation.getCurrentRoute()).toMatchObject({
       name: 'ApplicationDetail',
       params: { applicationId: DRAFT_ID },
@@ -76,19 +77,19 @@ describe('starting an application', () => {
   ])(
     'resumes a draft whose form is %s at its next step',
     async (_name, formData, expectedTitle) => {
-      const app = await pressIdentityCard({
+      await pressIdentityCard({
         application: buildDraft({ formData }),
       });
-      await app.pressButton('Continue draft');
+      await pressButton('Continue draft');
       expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
     },
   );
 
   test('can begin a second draft of the type', async () => {
-    const app = await pressIdentityCard({
+    await pressIdentityCard({
       application: buildDraft({ id: 'other-draft' }),
     });
-    await app.pressButton('Start a new one');
+    await pressButton('Start a new one');
     expect(
       await screen.findByRole('button', { name: 'Choose a reason' }),
     ).toBeDisabled();
@@ -101,7 +102,7 @@ describe('starting an application', () => {
   });
 
   test('leaves no draft when the wizard is closed at the reason', async () => {
-    const { backend, user, pressButton } = await pressIdentityCard();
+    const { backend, user } = await pressIdentityCard();
     await user.press(screen.getByRole('radio', { name: /lost one/ }));
     await pressButton('Close');
     await waitForAutosave();
@@ -109,7 +110,7 @@ describe('starting an application', () => {
   });
 
   test('creates the draft once the reason is confirmed', async () => {
-    const { backend, user, pressButton } = await pressIdentityCard();
+    const { backend, user } = await pressIdentityCard();
     await user.press(screen.getByRole('radio', { name: /lost one/ }));
     await pressButton('Continue');
     await waitForAutosave();
@@ -117,7 +118,7 @@ describe('starting an application', () => {
   });
 
   test('marks the type with a draft that was begun offline', async () => {
-    const { user, pressButton } = await pressIdentityCard();
+    const { user } = await pressIdentityCard();
     await setOnline(false);
     await user.press(screen.getByRole('radio', { name: /lost one/ }));
     await pressButton('Continue');
@@ -126,7 +127,7 @@ describe('starting an application', () => {
   });
 
   test('explains why the server refused the draft', async () => {
-    const { user, pressButton } = await pressIdentityCard({
+    const { user } = await pressIdentityCard({
       routes: {
         'POST /applications': buildProblem(409, 'open_application_exists', {
           params: { applicationId: 'application-2' },
@@ -149,7 +150,7 @@ describe('starting an application', () => {
       rejectReason: 'The report has expired.',
       allowedActions: [],
     });
-    const { pressButton } = await renderWithDraftBackend({
+    await renderWithDraftBackend({
       routes: { 'GET /applications/rejected': rejected },
       route: ['ApplicationDetail', { applicationId: rejected.id }],
     });

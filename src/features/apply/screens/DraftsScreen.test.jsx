@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildDraft } from '../../../../testkit/draftFactories';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
   renderWithDraftBackend,
@@ -22,24 +23,24 @@ async function renderDraftsWithQueuedPhoto() {
     buildDraft({ attachments: [] }),
   );
   await setOnline(false);
-  await app.pressButton(/^Gallery/);
+  await pressButton(/^Gallery/);
   await app.openRoute('Drafts');
   return app;
 }
 
-async function deleteDraft({ pressButton }) {
+async function deleteDraft() {
   await pressButton('Delete draft: Identity card');
   await pressButton('Delete draft');
 }
 
 test('resumes a draft', async () => {
-  const { pressButton } = await renderDrafts();
+  await renderDrafts();
   await pressButton('Continue draft: Identity card');
   expect(await screen.findByText('Add your documents')).toBeOnTheScreen();
 });
 
 test('keeps a draft when the deletion is not confirmed', async () => {
-  const { backend, pressButton } = await renderDrafts();
+  const { backend } = await renderDrafts();
   await pressButton('Delete draft: Identity card');
   await pressButton('Keep draft');
   await waitForAutosave();
@@ -50,7 +51,7 @@ test('hides a draft deleted offline and deletes it on reconnect', async () => {
   const app = await renderDrafts();
   await screen.findByText('Identity card');
   await setOnline(false);
-  await deleteDraft(app);
+  await deleteDraft();
   expect(screen.getByText('No drafts')).toBeOnTheScreen();
 
   await setOnline(true);
@@ -65,7 +66,7 @@ test('marks a draft that is not synced', async () => {
 
 test('deletes the queued files with their draft', async () => {
   const app = await renderDraftsWithQueuedPhoto();
-  await deleteDraft(app);
+  await deleteDraft();
   expect(app.adapters.fileStore.listFiles('resident-1')).toEqual([]);
 });
 

@@ -10,6 +10,7 @@ import {
   createDeferredResponse,
   NETWORK_FAILURE,
 } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
   changeOnAnotherDevice,
@@ -41,7 +42,7 @@ test('shows the note and only the flagged item', async () => {
 });
 
 test('disables Resubmit until the flagged attachment is replaced', async () => {
-  const { pressButton } = await renderFix(['attachment:familyCard']);
+  await renderFix(['attachment:familyCard']);
   expect(getResubmitButton()).toBeDisabled();
   await pressButton(/^Gallery/);
   await waitFor(() => expect(getResubmitButton()).toBeEnabled());
@@ -50,7 +51,7 @@ test('disables Resubmit until the flagged attachment is replaced', async () => {
 test('resubmits a corrected field and opens the application', async () => {
   const app = await renderFix(['field:birthPlace']);
   await app.user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
-  await app.pressButton('Resubmit');
+  await pressButton('Resubmit');
   expect(app.backend.application).toMatchObject({
     state: 'Resubmitted',
     formData: { birthPlace: 'Bantul' },
@@ -60,7 +61,7 @@ test('resubmits a corrected field and opens the application', async () => {
 
 test('stays on Home when the resident left before the response arrived', async () => {
   const { response, resolveResponse } = createDeferredResponse();
-  const { navigation, pressButton } = await renderFix(['field:birthPlace'], {
+  const { navigation } = await renderFix(['field:birthPlace'], {
     [`POST ${DRAFT_PATH}/resubmit`]: response,
   });
   await pressButton('Resubmit');
@@ -87,7 +88,7 @@ test('drops a profile correction when the application is cancelled', async () =>
 });
 
 test('saves a corrected profile field with the rest of the profile', async () => {
-  const { server, user, pressButton } = await renderFix(['profile:fullName']);
+  const { server, user } = await renderFix(['profile:fullName']);
   await user.paste(screen.getByLabelText('Full name'), 'Siti Rahmawati');
   await pressButton('Resubmit');
   expect(server.getRequests('PUT /me')).toMatchObject([
@@ -105,7 +106,7 @@ test('does not resubmit when the profile cannot be saved', async () => {
     'PUT /me': NETWORK_FAILURE,
   });
   await app.user.paste(screen.getByLabelText('Full name'), 'Siti Rahmawati');
-  await app.pressButton('Resubmit');
+  await pressButton('Resubmit');
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(app.backend.application.state).toBe('Returned');
 });
@@ -115,7 +116,7 @@ describe.each([
   ['profile:fullName', 'Full name'],
 ])('%s', (item, label) => {
   test('blocks the resubmission while it is empty', async () => {
-    const { backend, user, pressButton } = await renderFix([item]);
+    const { backend, user } = await renderFix([item]);
     await user.clear(screen.getByLabelText(label));
     await pressButton('Resubmit');
     expect(await screen.findByText('This is required.')).toBeOnTheScreen();
@@ -123,7 +124,7 @@ describe.each([
   });
 
   test('keeps its correction when the screen is left', async () => {
-    const { user, openRoute, pressButton } = await renderFix([item]);
+    const { user, openRoute } = await renderFix([item]);
     await setOnline(false);
     await user.paste(screen.getByLabelText(label), 'Corrected');
     await pressButton('Back');

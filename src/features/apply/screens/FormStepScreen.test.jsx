@@ -7,6 +7,7 @@ import {
 } from '../../../../testkit/draftFactories';
 import { buildDocumentType } from '../../../../testkit/factories';
 import { DRAFT_PATH } from '../../../../testkit/fakeDraftBackend';
+import { pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
   changeOnAnotherDevice,
@@ -83,13 +84,13 @@ test('shows an edit from another device without sending it back', async () => {
 });
 
 test('shows an error instead of continuing when a required field is empty', async () => {
-  const { pressButton } = await renderForm({ formData: {} });
+  await renderForm({ formData: {} });
   await pressButton('Continue');
   expect(await screen.findByText('This is required.')).toBeOnTheScreen();
 });
 
 test('keeps typed text across a visit to the previous step', async () => {
-  const { user, pressButton } = await renderForm();
+  const { user } = await renderForm();
   await user.paste(getBirthPlaceInput(), 'Bantul');
   await pressButton('Back');
   await pressButton('Continue');
@@ -97,7 +98,7 @@ test('keeps typed text across a visit to the previous step', async () => {
 });
 
 test('asks for the fields of a newly chosen reason', async () => {
-  const { user, pressButton } = await renderFormWithField({
+  const { user } = await renderFormWithField({
     label: 'New value',
     reasons: ['amendment'],
   });
@@ -125,7 +126,7 @@ test('opens a draft whose text field has become a date field', async () => {
 });
 
 test('asks again when the chosen option was removed', async () => {
-  const { pressButton } = await renderFormWithField(
+  await renderFormWithField(
     { type: 'select' },
     { formData: { occupation: 'removedOption' } },
   );

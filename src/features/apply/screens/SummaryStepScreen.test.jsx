@@ -11,6 +11,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import { renderWizardStep } from '../../../../testkit/renderWizard';
 
@@ -31,8 +32,8 @@ async function consentAndSubmit({ user }) {
 async function editAndSubmit(routes) {
   const app = await renderWizardStep('Form', buildDraft(), { routes });
   await app.user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
-  await app.pressButton('Continue');
-  await app.pressButton('Continue');
+  await pressButton('Continue');
+  await pressButton('Continue');
   await consentAndSubmit(app);
   return app;
 }
@@ -114,7 +115,7 @@ test('is disabled offline and says why', async () => {
 });
 
 test('is disabled until an upload finishes', async () => {
-  const { adapters, pressButton } = await renderWizardStep(
+  const { adapters } = await renderWizardStep(
     'Attachments',
     buildDraft({ attachments: [] }),
   );
@@ -126,7 +127,7 @@ test('is disabled until an upload finishes', async () => {
 });
 
 test('is reachable but disabled after a failed upload', async () => {
-  const { adapters, pressButton } = await renderWizardStep(
+  const { adapters } = await renderWizardStep(
     'Attachments',
     buildDraft({ attachments: [] }),
   );

@@ -10,6 +10,7 @@ import {
 import { DRAFT_ID, DRAFT_PATH } from '../../../../testkit/fakeDraftBackend';
 import { buildPickedPhoto } from '../../../../testkit/fakeFileAdapters';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { renderApp, setOnline } from '../../../../testkit/renderApp';
 import {
   changeOnAnotherDevice,
@@ -105,11 +106,11 @@ test('syncs a draft with three photos that was made offline before a restart', a
   });
   await screen.findByText('3 working days');
   await setOnline(false);
-  await app.pressButton(/^Identity card/);
+  await pressButton(/^Identity card/);
   await app.user.press(screen.getByRole('radio', { name: /New document/ }));
-  await app.pressButton('Continue');
+  await pressButton('Continue');
   await app.user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
-  await app.pressButton('Continue');
+  await pressButton('Continue');
   for (const button of screen.getAllByRole('button', { name: /^Gallery/ })) {
     await app.user.press(button);
   }
@@ -143,7 +144,7 @@ test.each([
     const { filePicker } = app.adapters;
     filePicker.pickPhoto.mockReturnValue(PENDING_RESPONSE);
     filePicker.getPendingPhoto.mockResolvedValue(buildPickedPhoto());
-    await app.pressButton(/^Gallery/);
+    await pressButton(/^Gallery/);
 
     await restartApp(app);
 

@@ -5,6 +5,7 @@ import {
   buildAttachment,
   buildStaffProfile,
 } from '../../../../testkit/factories';
+import { pressButton } from '../../../../testkit/interactions';
 import { renderApp } from '../../../../testkit/renderApp';
 import { renderWizardStep } from '../../../../testkit/renderWizard';
 
@@ -13,7 +14,7 @@ test('opens the viewer at the pressed thumbnail', async () => {
     buildAttachment(),
     buildAttachment({ id: 'attachment-2', kind: 'policeReport' }),
   ];
-  const { pressButton } = await renderWizardStep(
+  await renderWizardStep(
     'Summary',
     buildDraft({ reason: 'lost', attachments }),
   );

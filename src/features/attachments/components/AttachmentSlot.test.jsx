@@ -15,6 +15,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
   renderWithDraftBackend,
@@ -49,13 +50,13 @@ describe('an empty slot', () => {
   });
 
   test.each(['Gallery', 'PDF'])('uploads a file from %s', async sourceName => {
-    const { pressButton } = await renderEmptySlot();
+    await renderEmptySlot();
     await pressButton(`${sourceName}: Family card`);
     expect(await screen.findByText(UPLOADED_TEXT)).toBeOnTheScreen();
   });
 
   test('stays empty when the picker is cancelled', async () => {
-    const { adapters, pressButton } = await renderEmptySlot();
+    const { adapters } = await renderEmptySlot();
     adapters.filePicker.pickPhoto.mockResolvedValue(null);
 
     await pressButton(GALLERY_BUTTON);
@@ -65,7 +66,7 @@ describe('an empty slot', () => {
   });
 
   test('opens one picker for a double tap', async () => {
-    const { adapters, pressButton } = await renderEmptySlot();
+    const { adapters } = await renderEmptySlot();
     adapters.filePicker.pickPdf.mockReturnValue(PENDING_RESPONSE);
 
     await pressButton('PDF: Family card');
@@ -75,7 +76,7 @@ describe('an empty slot', () => {
   });
 
   test('stays empty when the server refuses the bytes', async () => {
-    const { adapters, pressButton } = await renderEmptySlot();
+    const { adapters } = await renderEmptySlot();
     adapters.fileStore.uploadFile.mockResolvedValue(
       buildUploadResponse({ code: 'unsupported_file_type' }, 415),
     );
@@ -87,7 +88,7 @@ describe('an empty slot', () => {
   });
 
   test('clears a refusal with the next file', async () => {
-    const { adapters, pressButton } = await renderEmptySlot();
+    const { adapters } = await renderEmptySlot();
     adapters.filePicker.pickPhoto.mockResolvedValue(
       buildPickedPhoto({ sizeBytes: 6_000_000 }),
     );
@@ -100,7 +101,7 @@ describe('an empty slot', () => {
   });
 
   test('reports a file that the phone cannot store', async () => {
-    const { adapters, pressButton } = await renderEmptySlot();
+    const { adapters } = await renderEmptySlot();
     adapters.fileStore.saveFile.mockRejectedValue(new Error('disk is full'));
 
     await pressButton(GALLERY_BUTTON);
@@ -111,14 +112,14 @@ describe('an empty slot', () => {
 
 describe('a slot with an unsent file', () => {
   test('says that a photo is being prepared', async () => {
-    const { adapters, pressButton } = await renderEmptySlot();
+    const { adapters } = await renderEmptySlot();
     adapters.convertPhoto.mockReturnValue(PENDING_RESPONSE);
     await pressButton(GALLERY_BUTTON);
     expect(screen.getByText('Preparing your file…')).toBeOnTheScreen();
   });
 
   test('says that it waits for a connection', async () => {
-    const { pressButton } = await renderEmptySlot();
+    await renderEmptySlot();
     await setOnline(false);
     await pressButton(GALLERY_BUTTON);
     expect(
@@ -127,7 +128,7 @@ describe('a slot with an unsent file', () => {
   });
 
   test('previews the file offline', async () => {
-    const { pressButton } = await renderEmptySlot();
+    await renderEmptySlot();
     await setOnline(false);
     await pressButton(GALLERY_BUTTON);
 
@@ -138,7 +139,7 @@ describe('a slot with an unsent file', () => {
   });
 
   test('shows the upload progress', async () => {
-    const { adapters, pressButton } = await renderEmptySlot();
+    const { adapters } = await renderEmptySlot();
     adapters.fileStore.uploadFile.mockReturnValue(PENDING_RESPONSE);
     await pressButton(GALLERY_BUTTON);
 
@@ -150,7 +151,7 @@ describe('a slot with an unsent file', () => {
   });
 
   test('cancels the upload', async () => {
-    const { adapters, pressButton } = await renderEmptySlot();
+    const { adapters } = await renderEmptySlot();
     adapters.fileStore.uploadFile.mockReturnValue(PENDING_RESPONSE);
     await pressButton(GALLERY_BUTTON);
 
@@ -164,7 +165,7 @@ describe('a slot with an unsent file', () => {
   });
 
   test('shows a transport failure', async () => {
-    const { pressButton, server } = await renderEmptySlot();
+    const { server } = await renderEmptySlot();
     server.setRoutes({ [CREATE_ATTACHMENT_ROUTE]: NETWORK_FAILURE });
 
     await pressButton(GALLERY_BUTTON);
@@ -176,7 +177,7 @@ describe('a slot with an unsent file', () => {
   });
 
   test('keeps the file for Retry when the storage limit is reached', async () => {
-    const { backend, pressButton, server } = await renderEmptySlot();
+    const { backend, server } = await renderEmptySlot();
     server.setRoutes({
       [CREATE_ATTACHMENT_ROUTE]: buildProblem(413, 'storage_limit_reached'),
     });
@@ -190,7 +191,7 @@ describe('a slot with an unsent file', () => {
   });
 
   test('announces the finished upload', async () => {
-    const { pressButton } = await renderEmptySlot();
+    await renderEmptySlot();
     AccessibilityInfo.announceForAccessibility.mockClear();
 
     await pressButton(GALLERY_BUTTON);
@@ -204,7 +205,7 @@ describe('a slot with an unsent file', () => {
 
 describe('an uploaded slot', () => {
   test('keeps its file when the replacement is refused', async () => {
-    const { adapters, pressButton } = await renderUploadedSlot();
+    const { adapters } = await renderUploadedSlot();
     adapters.filePicker.pickPhoto.mockResolvedValue(
       buildPickedPhoto({ sizeBytes: 6_000_000 }),
     );
@@ -217,7 +218,7 @@ describe('an uploaded slot', () => {
   });
 
   test('keeps its file when the replacement is cancelled', async () => {
-    const { adapters, pressButton } = await renderUploadedSlot();
+    const { adapters } = await renderUploadedSlot();
     adapters.fileStore.uploadFile.mockReturnValue(PENDING_RESPONSE);
     await pressButton('Replace: Family card');
     await pressButton(GALLERY_BUTTON);
@@ -229,7 +230,7 @@ describe('an uploaded slot', () => {
   });
 
   test('is emptied after a confirmed removal', async () => {
-    const { backend, pressButton, server } = await renderUploadedSlot();
+    const { backend, server } = await renderUploadedSlot();
     server.setRoutes({
       [DELETE_ROUTE]: () => {
         backend.application = buildDraft({ attachments: [] });
@@ -245,7 +246,7 @@ describe('an uploaded slot', () => {
   });
 
   test('reports a failed removal', async () => {
-    const { pressButton, server } = await renderUploadedSlot();
+    const { server } = await renderUploadedSlot();
     server.setRoutes({ [DELETE_ROUTE]: NETWORK_FAILURE });
     await pressButton('Remove: Family card');
 
@@ -269,7 +270,7 @@ describe('a returned slot', () => {
   });
 
   test('does not offer to remove the replacement', async () => {
-    const { pressButton } = await renderReturnedSlot();
+    await renderReturnedSlot();
 
     await pressButton(GALLERY_BUTTON);
     await screen.findByText(UPLOADED_TEXT);

@@ -6,6 +6,7 @@ import {
   createFakeFileAdapters,
 } from '../../../../testkit/fakeFileAdapters';
 import { createDeferredResponse } from '../../../../testkit/fakeServer';
+import { pressButton } from '../../../../testkit/interactions';
 import {
   FAMILY_CARD_SLOT,
   renderAppWithDraft,
@@ -22,11 +23,7 @@ async function renderCamera(permission = buildPermission('granted')) {
     adapters: { camera },
     route: ['Camera', { slot: FAMILY_CARD_SLOT, label: 'Family card' }],
   });
-  return {
-    ...app,
-    camera,
-    pressButton: async name => app.user.press(await findButton(name)),
-  };
+  return { ...app, camera };
 }
 
 test('asks for permission on first use', async () => {
@@ -36,7 +33,7 @@ test('asks for permission on first use', async () => {
 });
 
 test('converts and uploads an accepted photo', async () => {
-  const { adapters, fileStore, pressButton } = await renderCamera();
+  const { adapters, fileStore } = await renderCamera();
   await pressButton('Take photo');
 
   await pressButton('Use photo');
@@ -51,7 +48,7 @@ test('converts and uploads an accepted photo', async () => {
 test.each(['Retake', 'Close'])(
   '%s deletes the photo under review',
   async buttonName => {
-    const { fileStore, pressButton } = await renderCamera();
+    const { fileStore } = await renderCamera();
     await pressButton('Take photo');
     await screen.findByText('Can you read every word?');
 
@@ -67,19 +64,19 @@ test.each(['Retake', 'Close'])(
 );
 
 test('turns on the torch', async () => {
-  const { pressButton } = await renderCamera();
+  await renderCamera();
   await pressButton('Turn on the light');
   expect(screen.getByTestId('camera-view')).toHaveProp('enableTorch', true);
 });
 
 test('switches to the front camera', async () => {
-  const { pressButton } = await renderCamera();
+  await renderCamera();
   await pressButton('Switch camera');
   expect(screen.getByTestId('camera-view')).toHaveProp('facing', 'front');
 });
 
 test('keeps the chosen camera for a retake', async () => {
-  const { pressButton } = await renderCamera();
+  await renderCamera();
   await pressButton('Switch camera');
   await pressButton('Take photo');
 
@@ -92,7 +89,7 @@ test('keeps the chosen camera for a retake', async () => {
 });
 
 test('reports a failed capture', async () => {
-  const { camera, pressButton } = await renderCamera();
+  const { camera } = await renderCamera();
   camera.takePictureAsync.mockRejectedValue(new Error('capture failed'));
 
   await pressButton('Take photo');
@@ -103,7 +100,7 @@ test('reports a failed capture', async () => {
 });
 
 test('retries a camera that did not start', async () => {
-  const { pressButton } = await renderCamera();
+  await renderCamera();
   fireEvent(await screen.findByTestId('camera-view'), 'mountError');
 
   await pressButton('Retry');
@@ -116,8 +113,7 @@ describe.each([
   ['denied for good', deniedForGood],
 ])('with the permission %s', (_description, permission) => {
   test('uploads a photo from the gallery instead', async () => {
-    const { fileStore, navigation, pressButton } =
-      await renderCamera(permission);
+    const { fileStore, navigation } = await renderCamera(permission);
 
     await pressButton('Choose from gallery');
 
@@ -126,14 +122,14 @@ describe.each([
   });
 
   test('links to the device settings', async () => {
-    const { adapters, pressButton } = await renderCamera(permission);
+    const { adapters } = await renderCamera(permission);
     await pressButton('Open settings');
     expect(adapters.openSettings).toHaveBeenCalled();
   });
 });
 
 test('stays open when the gallery is cancelled', async () => {
-  const { adapters, navigation, pressButton } = await renderCamera();
+  const { adapters, navigation } = await renderCamera();
   adapters.filePicker.pickPhoto.mockResolvedValue(null);
 
   await pressButton('Choose from gallery');
@@ -142,7 +138,7 @@ test('stays open when the gallery is cancelled', async () => {
 });
 
 test('closes no other screen when a gallery photo arrives late', async () => {
-  const { adapters, navigation, pressButton } = await renderCamera();
+  const { adapters, navigation } = await renderCamera();
   const { response, resolveResponse } = createDeferredResponse();
   adapters.filePicker.pickPhoto.mockReturnValue(response);
   await pressButton('Choose from gallery');
@@ -155,7 +151,7 @@ test('closes no other screen when a gallery photo arrives late', async () => {
 });
 
 test('asks again after a first denial', async () => {
-  const { pressButton } = await renderCamera(buildPermission('denied'));
+  await renderCamera(buildPermission('denied'));
   await pressButton('Allow camera');
   expect(await findButton('Take photo')).toBeEnabled();
 });

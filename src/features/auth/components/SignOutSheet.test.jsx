@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildDraft } from '../../../../testkit/draftFactories';
 import { buildCredentials, buildProfile } from '../../../../testkit/factories';
+import { pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
   renderWithDraftBackend,
@@ -15,11 +16,11 @@ async function renderWithUnsyncedWork() {
   const app = await renderWizardStep('Form', storedDraft);
   await setOnline(false);
   await app.user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
-  await app.pressButton('Continue');
-  await app.pressButton(/^Gallery/);
-  await app.pressButton('Close');
+  await pressButton('Continue');
+  await pressButton(/^Gallery/);
+  await pressButton('Close');
   await app.openRoute('Tabs', { screen: 'Profile' });
-  await app.pressButton('Sign out');
+  await pressButton('Sign out');
   return app;
 }
 
@@ -34,7 +35,7 @@ async function signInOnline({ runtime, server }, uid) {
   await waitForAutosave();
 }
 
-const confirmSignOut = app => app.pressButton('Delete and sign out');
+const confirmSignOut = () => pressButton('Delete and sign out');
 const forceSignOut = ({ runtime }) =>
   act(() => runtime.store.dispatch(expireSignIn()));
 
@@ -49,12 +50,12 @@ test('lists a deletion that the server has not received', async () => {
     application: storedDraft,
     route: ['Drafts'],
   });
-  await app.pressButton('Delete draft: Identity card');
+  await pressButton('Delete draft: Identity card');
   await setOnline(false);
-  await app.pressButton('Delete draft');
+  await pressButton('Delete draft');
   await app.openRoute('Tabs', { screen: 'Profile' });
 
-  await app.pressButton('Sign out');
+  await pressButton('Sign out');
 
   expect(screen.getByText('Deletion of 1 draft')).toBeOnTheScreen();
 });
