@@ -6,6 +6,10 @@ import {
 } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+export function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
 export async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));
 }

@@ -6,6 +6,7 @@ import {
   renderApplicationScreen,
 } from '../../../testkit/applications';
 import { buildPayment } from '../../../testkit/factories';
+import { findButton } from '../../../testkit/interactions';
 import { renderApp } from '../../../testkit/renderApp';
 
 const SYNC_ROUTE = 'POST /payments/payment-1/sync';
@@ -32,8 +33,6 @@ function startFromReturnLink(applications) {
     },
   });
 }
-
-const findButton = name => screen.findByRole('button', { name });
 
 test.each([
   ['Payment cancelled.', { status: 'failed', failureReason: 'cancelled' }],

@@ -12,6 +12,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
+import { findButton } from '../../../../testkit/interactions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -21,8 +22,6 @@ const CANCEL_ROUTE = 'POST /applications/application-1/cancel';
 function renderDetail(application, options) {
   return renderApplicationScreen('ApplicationDetail', application, options);
 }
-
-const findButton = name => screen.findByRole('button', { name });
 
 test.each([
   ['Submitted', 'You’re in the queue', 'View receipt'],

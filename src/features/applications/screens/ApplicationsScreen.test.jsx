@@ -5,6 +5,7 @@ import {
   publishApplication,
 } from '../../../../testkit/applications';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { findButton } from '../../../../testkit/interactions';
 import { renderApp, setOnline } from '../../../../testkit/renderApp';
 
 const submitted = buildApplicationInState('Submitted');
@@ -26,7 +27,6 @@ function buildPartlyLoadedRoutes() {
   };
 }
 
-const findButton = name => screen.findByRole('button', { name });
 const findRadio = name => screen.findByRole('radio', { name });
 
 test('separates applications in progress from finished ones', async () => {

@@ -6,15 +6,13 @@ import {
   createFakeFileAdapters,
 } from '../../../../testkit/fakeFileAdapters';
 import { createDeferredResponse } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/interactions';
+import { findButton, pressButton } from '../../../../testkit/interactions';
 import {
   FAMILY_CARD_SLOT,
   renderAppWithDraft,
 } from '../../../../testkit/uploads';
 
 const deniedForGood = buildPermission('denied', { canAskAgain: false });
-
-const findButton = name => screen.findByRole('button', { name });
 
 async function renderCamera(permission = buildPermission('granted')) {
   const { camera } = createFakeFileAdapters();

@@ -9,6 +9,7 @@ import {
 import { buildDraft } from '../../../../testkit/draftFactories';
 import { buildApplication, buildOffice } from '../../../../testkit/factories';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { findButton } from '../../../../testkit/interactions';
 import { advanceTime, renderApp } from '../../../../testkit/renderApp';
 
 function renderHome(application, routes) {
@@ -16,8 +17,6 @@ function renderHome(application, routes) {
     routes: { ...buildApplicationRoutes([application]), ...routes },
   });
 }
-
-const findButton = name => screen.findByRole('button', { name });
 
 test('greets the resident by name', async () => {
   await renderApp();

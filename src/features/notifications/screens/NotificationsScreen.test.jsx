@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildProblem } from '../../../../testkit/fakeServer';
+import { findButton } from '../../../../testkit/interactions';
 import {
   advanceTime,
   renderApp,
@@ -38,8 +39,6 @@ function renderHome(initialItems) {
     },
   });
 }
-
-const findButton = name => screen.findByRole('button', { name });
 
 async function renderInbox(items) {
   const app = await renderHome(items);
