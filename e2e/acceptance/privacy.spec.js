@@ -1,7 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
-import { createResident, createStaffMember, signIn } from '../support/api';
-import { getButton, getVisibleText } from '../support/app';
+import {
+  createResident,
+  createStaffMember,
+  generateEmail,
+  signIn,
+} from '../support/api';
+import { getButton, getVisibleText, openApp } from '../support/app';
 import {
   createDraft,
   getApplication,
@@ -112,4 +117,19 @@ test('account deletion removes the stored data from the device', async ({
   await confirmDeletion(page);
 
   await expect.poll(() => listStorageKeysOfUser(page, resident)).toEqual([]);
+});
+
+test('an account without a profile is deleted from profile setup', async ({
+  page,
+}) => {
+  const email = generateEmail();
+  const account = await signIn(email);
+  await openApp(page, account);
+  await getButton(page, 'Close').click();
+  await page.getByRole('button', { name: 'Delete account' }).click();
+
+  await confirmDeletion(page);
+
+  const newAccount = await signIn(email);
+  expect(newAccount.credentials.uid).not.toBe(account.credentials.uid);
 });

@@ -1,4 +1,5 @@
 import { PrivacyNoticeScreen } from '../features/auth/screens/PrivacyNoticeScreen';
+import { DeleteNewAccountScreen } from '../features/privacy/screens/DeleteNewAccountScreen';
 import { useSetupForms } from '../features/profile/hooks/useSetupForms';
 import { SetupIdentityScreen } from '../features/profile/screens/SetupIdentityScreen';
 import { SetupResidenceScreen } from '../features/profile/screens/SetupResidenceScreen';
@@ -21,6 +22,10 @@ export function ProfileSetupNavigator() {
         {() => <SetupResidenceScreen {...forms} />}
       </Stack.Screen>
       <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
+      <Stack.Screen
+        name="DeleteNewAccount"
+        component={DeleteNewAccountScreen}
+      />
     </Stack.Navigator>
   );
 }

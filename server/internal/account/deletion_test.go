@@ -40,6 +40,17 @@ func TestSignInAfterDeletionCreatesNewAccount(t *testing.T) {
 	require.NotEqual(t, resident.Actor.UID, getProfile(resident).UID)
 }
 
+func TestAccountWithoutProfileCanBeDeleted(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	resident := server.NewUser(api.RoleResident)
+
+	deleteAccount(resident)
+
+	resident.Tokens = apitest.Decode[api.TokenPair](server.SignIn(resident.Identifier))
+	require.NotEqual(t, resident.Actor.UID, getProfile(resident).UID)
+}
+
 func TestDeletionKeepsReferenceTypeDatesAndAmounts(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateDelivered, apitest.WithFee(apitest.DefaultFee))

@@ -9,7 +9,7 @@ export const authSlice = createSlice({
       uid,
       signOutReason: null,
     }),
-    /** `signOutReason` is 'expired' or 'deletionUnconfirmed', or null when the sign-out needs no explanation. */
+    /** `signOutReason` is a key of the `auth.signOutReasons` texts, or null when the sign-out needs no explanation. */
     setSignedOut: (_state, { payload: { signOutReason } }) => ({
       isRestored: true,
       uid: null,

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, IconTile, ListRow } from '../../../components';
 
 const iconsByCategory = {
+  signIn: 'key-outline',
+  setup: 'create-outline',
   profile: 'person-outline',
   applications: 'document-text-outline',
   files: 'images-outline',

@@ -14,7 +14,10 @@ export function useDeleteAccount() {
   const api = useApi();
   const dispatch = useDispatch();
   const queryClient = useQueryClient();
-  const { uid } = useProfile().data;
+  const { uid, profileComplete } = useProfile().data;
+  const signOutReason = profileComplete
+    ? 'deletionUnconfirmed'
+    : 'newAccountDeletionUnconfirmed';
 
   return useMutation({
     mutationFn: () => deleteAccount(api),
@@ -27,9 +30,7 @@ export function useDeleteAccount() {
         queryClient.invalidateQueries({ queryKey: deletionBlockersKey });
       // An expired sign-in and a retry after a lost response both get 401, so the account may still exist.
       if (error.status === 401)
-        await dispatch(
-          removeUserFromDevice({ uid, signOutReason: 'deletionUnconfirmed' }),
-        );
+        await dispatch(removeUserFromDevice({ uid, signOutReason }));
     },
   });
 }

@@ -1,18 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { ConfirmSheet, StepHeader } from '../../../components';
-import { signOut } from '../../../store/authThunks';
-import { formatIdentifier } from '../../../utils/format';
-import { useProfile } from '../hooks/useProfile';
+import { StepHeader } from '../../../components';
+import { LeaveSetupSheet } from './LeaveSetupSheet';
 
 const STEP_COUNT = 2;
 
-/** The only way out of setup is to sign out, so Close and the first step's Back offer that. */
+/** No screen precedes setup, so Close and the first step's Back open LeaveSetupSheet. */
 export function SetupHeader({ step }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const { identifier } = useProfile().data;
   const [isConfirming, setIsConfirming] = useState(false);
   const openConfirmation = () => setIsConfirming(true);
 
@@ -26,17 +21,7 @@ export function SetupHeader({ step }) {
         onClose={openConfirmation}
       />
       {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title={t('profile.setup.leaveTitle')}
-          message={t('profile.setup.leaveMessage', {
-            identifier: formatIdentifier(identifier),
-          })}
-          confirmLabel={t('auth.signOut.action')}
-          cancelLabel={t('common.keepEditing')}
-          onConfirm={() => dispatch(signOut())}
-          onClose={() => setIsConfirming(false)}
-        />
+        <LeaveSetupSheet onClose={() => setIsConfirming(false)} />
       )}
     </>
   );
