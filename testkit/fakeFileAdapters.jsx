@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { buildAttachment } from './factories';
 
 const { sizeBytes: STORED_SIZE_BYTES } = buildAttachment();
+const PDF_BYTES = Buffer.from('%PDF-1.7');
+const JPEG_BYTES = Buffer.from([0xff, 0xd8, 0xff, 0xe1]);
 
 export function buildPickedPhoto(overrides) {
   return {
@@ -63,7 +65,9 @@ function createFakeFileStore() {
     getFileUri: async (uid, fileName) =>
       uris.has(getUri(uid, fileName)) ? getUri(uid, fileName) : null,
     uploadFile: jest.fn(async () => buildUploadResponse()),
-    readFirstBytes: jest.fn(async () => Buffer.from('%PDF-')),
+    readFirstBytes: jest.fn(async (uri, byteCount) =>
+      (uri.endsWith('.pdf') ? PDF_BYTES : JPEG_BYTES).subarray(0, byteCount),
+    ),
     deleteFile: async (uid, fileName) => uris.delete(getUri(uid, fileName)),
     deleteUserFiles: async uid =>
       listFiles(uid).forEach(uri => uris.delete(uri)),

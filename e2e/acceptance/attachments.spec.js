@@ -131,3 +131,21 @@ test('a failed upload resumes by itself after a restart', async ({ page }) => {
 
   expect(await downloadStoredFile()).toEqual(readFileSync(DOCUMENT_PDF_PATH));
 });
+
+test('a photo whose conversion a restart interrupted is stored without metadata', async ({
+  page,
+}) => {
+  const { slot, downloadStoredFile } = await openEmptySlot(page);
+  await page.evaluate(() => {
+    HTMLCanvasElement.prototype.toBlob = () => {
+      window.hasEncodingStarted = true;
+    };
+  });
+  await pickFile(slot, { file: ROTATED_PHOTO_PATH });
+  await page.waitForFunction(() => window.hasEncodingStarted);
+
+  await openApp(page);
+  await resumeDraft(page, TYPE_NAME);
+
+  expect((await downloadStoredFile()).includes('Exif\0\0')).toBe(false);
+});

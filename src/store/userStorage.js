@@ -76,5 +76,10 @@ export function createUserStorage({ secureStore, crypto }) {
     });
   }
 
-  return { openStorage, closeStorage, deleteStorage };
+  /** Resolves once every write that has been requested has settled. */
+  function waitForWrites() {
+    return enqueueOperation(async () => {});
+  }
+
+  return { openStorage, closeStorage, deleteStorage, waitForWrites };
 }

@@ -4,7 +4,7 @@ import { dequeueUpload, getSlotKey } from './uploadsSlice';
 
 /**
  * `retryAt` is set on a failure that is retried automatically.
- * @typedef {{ status: 'waiting' | 'uploading' | 'failed', bytesSent: number, failureCount: number, errorCode?: string, retryAt?: number }} Transfer
+ * @typedef {{ status: 'waiting' | 'preparing' | 'uploading' | 'failed', bytesSent: number, failureCount: number, errorCode?: string, retryAt?: number }} Transfer
  */
 
 const INITIAL_TRANSFER = { status: 'waiting', bytesSent: 0, failureCount: 0 };

@@ -4,7 +4,8 @@ import { createSlice } from '@reduxjs/toolkit';
 
 /**
  * A file that the server has not confirmed. `attachmentId` is the attachment of its latest attempt.
- * @typedef {Slot & { id: string, fileName: string, mime: string, sizeBytes: number, attachmentId?: string }} Upload
+ * With `needsConversion` it is an original photo, which has no `mime` and is never sent.
+ * @typedef {Slot & { id: string, fileName: string, mime?: string, sizeBytes: number, attachmentId?: string, needsConversion?: boolean, conversionAttemptCount?: number }} Upload
  */
 
 export function getSlotKey({ applicationId, kind }) {
@@ -29,6 +30,10 @@ export const uploadsSlice = createSlice({
       const upload = state.queue.find(({ id }) => id === uploadId);
       if (upload) upload.attachmentId = attachmentId;
     },
+    recordConversionAttempt(state, { payload: uploadId }) {
+      const upload = state.queue.find(({ id }) => id === uploadId);
+      if (upload) upload.conversionAttemptCount += 1;
+    },
     setPickerSlot(state, { payload: slot }) {
       state.pickerSlot = slot;
     },
@@ -49,6 +54,7 @@ export const {
   enqueueUpload,
   dequeueUpload,
   recordAttachmentId,
+  recordConversionAttempt,
   setPickerSlot,
 } = uploadsSlice.actions;
 export const {

@@ -5,13 +5,14 @@ import { joinWithDots } from '../../../utils/format';
 import { useAttachmentSlot } from '../hooks/useAttachmentSlot';
 import { getFileErrorMessage } from '../utils/describeSlot';
 import { CancelUploadButton } from './CancelUploadButton';
+import { ConversionFailure } from './ConversionFailure';
 import { SlotPreview } from './SlotPreview';
 import { SlotSummary } from './SlotSummary';
 import { SourceButtons } from './SourceButtons';
 import { UploadedActions } from './UploadedActions';
 import { UploadFailure } from './UploadFailure';
 
-const QUEUED_STATUSES = ['waiting', 'uploading', 'failed'];
+const QUEUED_STATUSES = ['waiting', 'uploading', 'failed', 'conversionFailed'];
 
 /**
  * The card for one attachment `definition`. `attachments` are all of the application's.
@@ -61,6 +62,13 @@ export function AttachmentSlot({
         <UploadFailure
           label={label}
           transfer={slotState.transfer}
+          onRetry={slotState.retryUpload}
+        />
+      )}
+      {status === 'conversionFailed' && (
+        <ConversionFailure
+          label={label}
+          sourceButtons={sourceButtons}
           onRetry={slotState.retryUpload}
         />
       )}

@@ -15,7 +15,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/interactions';
+import { findButton, pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
   renderWithDraftBackend,
@@ -85,6 +85,17 @@ describe('an empty slot', () => {
 
     expect(await screen.findByText(FILE_RULE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: GALLERY_BUTTON })).toBeEnabled();
+  });
+
+  test('stays empty after a picked file that is not an image', async () => {
+    const { adapters } = await renderEmptySlot();
+    adapters.fileStore.readFirstBytes.mockResolvedValue(Buffer.from('8BPS'));
+    adapters.convertPhoto.mockRejectedValue(new Error('decoding failed'));
+
+    await pressButton(GALLERY_BUTTON);
+
+    expect(await screen.findByText(FILE_RULE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText('1 document to go')).toBeOnTheScreen();
   });
 
   test('clears a refusal with the next file', async () => {
@@ -200,6 +211,49 @@ describe('a slot with an unsent file', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       'Family card: Uploaded',
     );
+  });
+});
+
+describe('a slot whose photo could not be converted', () => {
+  const FAILURE_TEXT = 'Couldn’t prepare the photo';
+
+  async function renderFailedConversion() {
+    const { adapters } = await renderEmptySlot();
+    adapters.convertPhoto.mockRejectedValueOnce(new Error('out of memory'));
+    await pressButton('Camera: Family card');
+    await pressButton('Take photo');
+    await pressButton('Use photo');
+    await screen.findByText(FAILURE_TEXT);
+  }
+
+  test('does not show the file rule', async () => {
+    await renderFailedConversion();
+    expect(screen.queryByText(FILE_RULE_MESSAGE)).toBeNull();
+  });
+
+  test('uploads the photo after Retry', async () => {
+    await renderFailedConversion();
+    await pressButton('Retry: Family card');
+    expect(await screen.findByText(UPLOADED_TEXT)).toBeOnTheScreen();
+  });
+
+  test('accepts another file', async () => {
+    await renderFailedConversion();
+    await pressButton('PDF: Family card');
+    expect(await screen.findByText(UPLOADED_TEXT)).toBeOnTheScreen();
+  });
+
+  test('is emptied by cancelling', async () => {
+    await renderFailedConversion();
+    await pressButton('Cancel upload: Family card');
+    await pressButton('Remove file');
+    expect(screen.getByText('1 document to go')).toBeOnTheScreen();
+  });
+
+  test('blocks submission', async () => {
+    await renderFailedConversion();
+    await pressButton('Continue');
+    expect(await findButton('Submit application')).toBeDisabled();
   });
 });
 

@@ -9,7 +9,11 @@ import {
   getStatusText,
 } from '../utils/describeSlot';
 
-const colorsByStatus = { failed: 'danger', waiting: 'warning' };
+const colorsByStatus = {
+  conversionFailed: 'danger',
+  failed: 'danger',
+  waiting: 'warning',
+};
 
 /** The slot's label above its status, or above `emptyText` while it has no file. */
 export function SlotSummary({ label, emptyText, slotState }) {

@@ -19,11 +19,17 @@ export function useAttachmentSlot({ slot, attachments, mustReplace }) {
   const { refusalCode } = useSelector(state => selectSlotActivity(state, slot));
 
   return {
-    status: status === 'uploaded' && mustReplace ? 'mustReplace' : status,
+    status: getDisplayStatus(status, upload, mustReplace),
     file: upload ?? findUploadedAttachment(attachments, slot.kind),
     transfer,
     refusalCode,
     cancelUpload: () => dispatch(removeUpload(upload)),
     retryUpload: () => dispatch(retryUpload(upload.id)),
   };
+}
+
+function getDisplayStatus(status, upload, mustReplace) {
+  if (status === 'uploaded' && mustReplace) return 'mustReplace';
+  if (status === 'failed' && upload.needsConversion) return 'conversionFailed';
+  return status;
 }

@@ -5,20 +5,27 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { retryUpload } from '../../../store/slices/uploadActivitySlice';
 import { selectUploads } from '../../../store/slices/uploadsSlice';
 import { storeSlotAttachments } from '../utils/attachmentCache';
+import { convertUpload } from '../utils/convertUpload';
 import { sendUpload } from '../utils/sendUpload';
 import {
+  selectCurrentConversionId,
   selectCurrentUploadId,
   selectRetryTimes,
 } from '../utils/uploadSelectors';
 
-/** Sends the signed-in resident's queued files for as long as it is mounted. */
+/** Converts and sends the signed-in resident's queued files for as long as it is mounted. */
 export function useUploadQueue() {
   const dispatch = useDispatch();
   const store = useStore();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const currentConversionId = useSelector(selectCurrentConversionId);
   const currentUploadId = useSelector(selectCurrentUploadId);
   const retryTimes = useSelector(selectRetryTimes, shallowEqual);
+
+  useEffect(() => {
+    if (currentConversionId) dispatch(convertUpload(currentConversionId));
+  }, [dispatch, currentConversionId]);
 
   // Cancelling or replacing the upload, going offline and signing out all abort the transfer.
   useEffect(() => {
@@ -45,8 +52,8 @@ export function useUploadQueue() {
   // Offline, every upload waits, so a reconnect resumes it without a backoff delay.
   useEffect(() => {
     if (isOnline) return;
-    selectUploads(store.getState()).forEach(({ id }) =>
-      dispatch(retryUpload(id)),
-    );
+    selectUploads(store.getState())
+      .filter(upload => !upload.needsConversion)
+      .forEach(({ id }) => dispatch(retryUpload(id)));
   }, [dispatch, store, isOnline]);
 }

@@ -37,8 +37,10 @@ test('converts and uploads an accepted photo', async () => {
   await pressButton('Use photo');
 
   await waitFor(() => expect(fileStore.uploadFile).toHaveBeenCalledTimes(1));
+  const [uid, fileName, sourceUri] = fileStore.saveFile.mock.calls[0];
+  expect(sourceUri).toBe('file:///cache/camera.jpg');
   expect(adapters.convertPhoto).toHaveBeenCalledWith(
-    'file:///cache/camera.jpg',
+    `file:///uploads/${uid}/${fileName}`,
     2000,
   );
 });

@@ -1,7 +1,7 @@
 import { getApplication } from '../../applications/api/applicationsApi';
 import { createAttachment, uploadAttachment } from '../api/attachmentsApi';
 import { findUploadedAttachment } from './attachmentFiles';
-import { FileError } from './fileRules';
+import { getStoredFileUri } from './prepareFile';
 
 /**
  * Makes one attempt to store `upload` on the server, and returns the attachment.
@@ -14,13 +14,7 @@ export async function transferFile(
   const storedAttachment = await findStoredAttachment(api, upload);
   if (storedAttachment) return storedAttachment;
 
-  const fileUri = await fileStore.getFileUri(uid, upload.fileName);
-  if (!fileUri) {
-    throw new FileError(
-      'file_missing',
-      `file ${upload.fileName} is not in the file store`,
-    );
-  }
+  const fileUri = await getStoredFileUri(fileStore, uid, upload.fileName);
 
   // Creating an attachment voids the slot's unfinished one, which may belong to a newer upload.
   if (signal.aborted) throw new Error(`upload ${upload.id} was aborted`);

@@ -8,13 +8,25 @@ import { selectUploads } from '../../../store/slices/uploadsSlice';
 /** Uploads run one at a time, so on a weak signal each finishes as early as it can. */
 export function selectCurrentUploadId(state) {
   const sendableUploads = selectUploads(state).filter(
-    upload => !selectIsDraftLocalOnly(state, upload.applicationId),
+    upload =>
+      !upload.needsConversion &&
+      !selectIsDraftLocalOnly(state, upload.applicationId),
   );
+  return findCurrentId(state, sendableUploads, 'uploading');
+}
+
+/** Conversions run one at a time, because each holds a decoded photo in memory. */
+export function selectCurrentConversionId(state) {
+  const originals = selectUploads(state).filter(
+    upload => upload.needsConversion,
+  );
+  return findCurrentId(state, originals, 'preparing');
+}
+
+function findCurrentId(state, uploads, activeStatus) {
   const findByStatus = status =>
-    sendableUploads.find(
-      upload => selectTransfer(state, upload.id).status === status,
-    );
-  return (findByStatus('uploading') ?? findByStatus('waiting'))?.id;
+    uploads.find(upload => selectTransfer(state, upload.id).status === status);
+  return (findByStatus(activeStatus) ?? findByStatus('waiting'))?.id;
 }
 
 /** Returns `{ [uploadId]: retryAt }` for the failed uploads that retry automatically. */
@@ -32,9 +44,14 @@ export function selectUnsentStatuses(state, applicationId) {
   return Object.fromEntries([
     ...selectUploads(state)
       .filter(isInApplication)
-      .map(({ id, kind }) => [kind, selectTransfer(state, id).status]),
+      .map(upload => [upload.kind, selectUploadStatus(state, upload)]),
     ...selectPreparingSlots(state)
       .filter(isInApplication)
       .map(({ kind }) => [kind, 'preparing']),
   ]);
+}
+
+function selectUploadStatus(state, { id, needsConversion }) {
+  const { status } = selectTransfer(state, id);
+  return needsConversion && status === 'waiting' ? 'preparing' : status;
 }

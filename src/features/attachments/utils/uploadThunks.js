@@ -8,7 +8,7 @@ import {
 } from '../../../store/slices/uploadsSlice';
 import { playErrorHaptic } from '../../../utils/haptics';
 import { FileError } from './fileRules';
-import { prepareFile } from './prepareFile';
+import { savePickedFile } from './prepareFile';
 
 /** Queues `pickedFile` for `slot`. A refused file leaves the slot as it was. */
 export const attachFile =
@@ -19,7 +19,7 @@ export const attachFile =
 
     let file;
     try {
-      file = await prepareFile(adapters, uid, pickedFile);
+      file = await savePickedFile(adapters, uid, pickedFile);
     } catch (error) {
       dispatch(
         refuseFile(
@@ -30,15 +30,27 @@ export const attachFile =
       return;
     }
 
-    // After a sign-out during the conversion, the queue belongs to another user.
+    // After a sign-out during the copy, the queue belongs to another user.
     if (selectUid(getState()) !== uid) {
       await adapters.fileStore.deleteFile(uid, file.fileName);
       return;
     }
-    const replacedUpload = selectSlotUpload(getState(), slot);
-    dispatch(enqueueUpload({ ...slot, ...file }));
     dispatch(setSlotActivity({ slot, isPreparing: false }));
-    if (replacedUpload) await dispatch(removeUpload(replacedUpload));
+    await dispatch(replaceSlotUpload({ ...slot, ...file }));
+  };
+
+/** Queues `upload`, and deletes the file that was queued for its slot. */
+export const replaceSlotUpload =
+  upload =>
+  async (dispatch, getState, { adapters, userStorage }) => {
+    const uid = selectUid(getState());
+    const replacedUpload = selectSlotUpload(getState(), upload);
+    dispatch(enqueueUpload(upload));
+    if (!replacedUpload) return;
+    dispatch(dequeueUpload(replacedUpload));
+    // Until the new queue is written, a restart loads the one that names the replaced file.
+    await userStorage.waitForWrites();
+    await adapters.fileStore.deleteFile(uid, replacedUpload.fileName);
   };
 
 export const refuseFile = (slot, refusalCode) => dispatch => {
