@@ -25,8 +25,8 @@ type rectangle struct{ x, y, width, height float64 }
 func newCanvas() (*canvas, error) {
 	pdf := &gopdf.GoPdf{}
 	pdf.Start(gopdf.Config{PageSize: gopdf.Rect{W: pageWidth, H: pageHeight}})
-	// The library's default substitute is a space, which would hide that a character is missing.
-	option := gopdf.TtfOption{OnGlyphNotFoundSubstitute: func(rune) rune { return '□' }}
+	// The library's default substitute is a space, which would hide that a name has lost a letter.
+	option := gopdf.TtfOption{OnGlyphNotFoundSubstitute: func(rune) rune { return '?' }}
 	for _, font := range []string{fontRegular, fontItalic, fontSemiBold} {
 		fontData, err := fontFiles.ReadFile(font)
 		if err != nil {

@@ -52,13 +52,30 @@ func (c *canvas) wrapText(text string, style textStyle, width float64) []string 
 	c.applyTextStyle(style)
 	var lines []string
 	for paragraph := range strings.Lines(text) {
-		if paragraph = normalizeText(paragraph); paragraph != "" {
+		if paragraph = c.replaceMissingGlyphs(normalizeText(paragraph)); paragraph != "" {
 			wrappedLines, err := c.pdf.SplitTextWithWordWrap(paragraph, width)
 			c.recordError(err)
 			lines = append(lines, wrappedLines...)
 		}
 	}
 	return lines
+}
+
+// replaceMissingGlyphs rewrites the characters that the current font lacks. A letter or digit takes its
+// compatibility form, so that mathematical bold "𝐒" becomes "S". Any other, such as an emoji, is dropped.
+func (c *canvas) replaceMissingGlyphs(text string) string {
+	var builder strings.Builder
+	for _, character := range text {
+		hasGlyph, err := c.pdf.IsCurrFontContainGlyph(character)
+		c.recordError(err)
+		switch {
+		case hasGlyph:
+			builder.WriteRune(character)
+		case unicode.In(character, unicode.Letter, unicode.Digit):
+			builder.WriteString(norm.NFKC.String(string(character)))
+		}
+	}
+	return normalize.CollapseWhitespace(builder.String())
 }
 
 func (c *canvas) applyTextStyle(style textStyle) {

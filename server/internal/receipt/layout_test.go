@@ -40,9 +40,27 @@ func TestCombiningAccentIsComposed(t *testing.T) {
 	require.Contains(t, readEnglishReceipt(t, submitAs(apitest.NewServer(t), "Andre\u0301 Contoh")), "Andr\u00e9 Contoh")
 }
 
-func TestCharacterMissingFromFontIsDrawnAsPlaceholder(t *testing.T) {
+func TestEmojiIsOmitted(t *testing.T) {
 	t.Parallel()
-	require.Contains(t, readEnglishReceipt(t, submitAs(apitest.NewServer(t), "Siti 🌸\uFE0F Contoh")), "Siti □ Contoh")
+	server := apitest.NewServer(t)
+	for _, emoji := range []string{"🌸", "🌸\uFE0F", "🙏🏽", "🇮🇩", "👩\u200D🏫"} {
+		require.Contains(t, readEnglishReceipt(t, submitAs(server, "Siti "+emoji+" Contoh")), "Siti Contoh")
+	}
+}
+
+func TestNameOfOnlyEmojiIsDrawnAsEmpty(t *testing.T) {
+	t.Parallel()
+	require.NotContains(t, readEnglishReceipt(t, submitAs(apitest.NewServer(t), "🌸🌸")), "?")
+}
+
+func TestStyledLettersAreDrawnAsPlainLetters(t *testing.T) {
+	t.Parallel()
+	require.Contains(t, readEnglishReceipt(t, submitAs(apitest.NewServer(t), "𝐒𝐢𝐭𝐢 Ｃｏｎｔｏｈ")), "Siti Contoh")
+}
+
+func TestLetterMissingFromFontIsDrawnAsQuestionMark(t *testing.T) {
+	t.Parallel()
+	require.Contains(t, readEnglishReceipt(t, submitAs(apitest.NewServer(t), "Siti 李 Contoh")), "Siti ? Contoh")
 }
 
 func TestLongestNameLosesNoCharacter(t *testing.T) {
