@@ -26,10 +26,17 @@ func TestHeaderNamesReferenceAndStateOfEverySubmittedApplication(t *testing.T) {
 		api.StateRejected:        "Rejected",
 		api.StateCancelled:       "Cancelled",
 	} {
-		application := server.NewApplicationInState(state)
+		application := server.NewApplicationInState(state, apitest.WithFee(25_000))
 
 		require.Contains(t, readEnglishReceipt(t, application), *application.Reference+" "+expectedLabel)
 	}
+}
+
+func TestHeaderNamesFreeApplicationInPaidAsApproved(t *testing.T) {
+	t.Parallel()
+	application := apitest.NewServer(t).NewApplicationInState(api.StatePaid, apitest.WithFee(0))
+
+	require.Contains(t, readEnglishReceipt(t, application), *application.Reference+" Approved")
 }
 
 func TestReceiptMasksNIK(t *testing.T) {
@@ -68,6 +75,13 @@ func TestProgressDatesOnlyCompletedSteps(t *testing.T) {
 	text := readEnglishReceipt(t, apitest.NewServer(t).NewApplicationInState(api.StateAwaitingPayment))
 
 	require.Contains(t, text, "4 January 2027 Submission 4 January 2027 Verification Payment Printing Handover")
+}
+
+func TestProgressOfFreeApplicationHasNoPaymentDate(t *testing.T) {
+	t.Parallel()
+	text := readEnglishReceipt(t, apitest.NewServer(t).NewApplicationInState(api.StatePaid, apitest.WithFee(0)))
+
+	require.Contains(t, text, "Verification No charge Payment")
 }
 
 func TestDispatchedReceiptShowsDeliveryDetails(t *testing.T) {

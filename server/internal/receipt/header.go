@@ -36,9 +36,18 @@ func (d document) drawHeader() {
 	titleEndX := d.drawText(d.labels.title+" ", styleTitle, margin, titleTop)
 	d.drawText(d.labels.titleAccent, styleTitleAccent, titleEndX, titleTop)
 	referenceEndX := d.drawText(*d.application.Reference, styleReference, margin, referenceTop)
-	d.drawChip(d.localizeText(locale.StateNames[d.application.State]), getStateTone(d.application.State), referenceEndX+12, referenceTop)
+	state := getDisplayedState(d.application)
+	d.drawChip(d.localizeText(locale.StateNames[state]), getStateTone(state), referenceEndX+12, referenceTop)
 
 	d.y = bottom + headerRuleHeight + rowGap
+}
+
+// getDisplayedState returns Approved for a free application in Paid, because no money was paid.
+func getDisplayedState(application api.Application) api.State {
+	if application.State == api.StatePaid && application.Fee == 0 {
+		return api.StateApproved
+	}
+	return application.State
 }
 
 func getStateTone(state api.State) tone {

@@ -36,11 +36,17 @@ func (d document) drawProgressSection() {
 		})
 		if eventIndex >= 0 {
 			segmentColor, labelColor = colorGold, colorNavy
-			completedAt := d.application.Events[eventIndex].At.In(d.office.Location)
-			d.drawText(locale.FormatDate(completedAt, d.language), styleCaption, x, labelTop+styleValue.lineHeight)
+			d.drawText(d.describeCompletion(d.application.Events[eventIndex]), styleCaption, x, labelTop+styleValue.lineHeight)
 		}
 		d.fillRectangle(rectangle{x, d.y, stepWidth - segmentGap, segmentHeight}, segmentHeight/2, segmentColor)
 		d.drawText(d.labels.steps[step], styleValue.withColor(labelColor), x, labelTop)
 	}
 	d.y += height + rowGap
+}
+
+func (d document) describeCompletion(event api.StageEvent) string {
+	if event.ToState == api.StatePaid && d.application.Fee == 0 {
+		return d.labels.feeZero.status
+	}
+	return locale.FormatDate(event.At.In(d.office.Location), d.language)
 }
