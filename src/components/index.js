@@ -28,7 +28,14 @@ export { CanEditOfflineContext, OfflineBanner } from './feedback/OfflineBanner';
 export { ProgressBar } from './feedback/ProgressBar';
 export { QueryContent } from './feedback/QueryContent';
 export { SegmentedProgress } from './feedback/SegmentedProgress';
-export { Skeleton, SkeletonBlock, SkeletonCards } from './feedback/Skeleton';
+export {
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCards,
+  SkeletonDetailRow,
+  SkeletonLabel,
+  SkeletonListRow,
+} from './feedback/Skeleton';
 export { SuccessMark } from './feedback/SuccessMark';
 export { showToast, showErrorToast, ToastHost } from './feedback/ToastHost';
 export { useAnnouncement } from './feedback/useAnnouncement';

@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getPagedItems } from '../../api/queryOptions';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { Button } from '../buttons/Button';
 import { FadeIn } from '../feedback/FadeIn';
 import { QueryContent } from '../feedback/QueryContent';
-import { SkeletonCards } from '../feedback/Skeleton';
 import { useRefreshControl } from '../screen/useRefreshControl';
 
 /**
@@ -17,6 +16,7 @@ export function PagedList({
   query,
   items = getPagedItems(query),
   renderItem,
+  skeleton,
   emptyState,
   ...listProps
 }) {
@@ -36,7 +36,9 @@ export function PagedList({
       )}
       ListEmptyComponent={
         <View>
-          <QueryContent query={query}>{() => emptyState}</QueryContent>
+          <QueryContent query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryContent>
         </View>
       }
       ListFooterComponent={<NextPageStatus query={query} />}
@@ -54,7 +56,16 @@ export function PagedList({
 
 function NextPageStatus({ query }) {
   const { t } = useTranslation();
-  if (query.isFetchingNextPage) return <SkeletonCards count={1} />;
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.accent}
+        style={styles.spinner}
+      />
+    );
+  }
   if (!query.isFetchNextPageError) return null;
   return (
     <Button
@@ -69,4 +80,5 @@ function NextPageStatus({ query }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   item: { paddingBottom: spacing.md },
+  spinner: { padding: spacing.lg },
 });

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { radius, spacing, useTheme } from '../../theme';
+import { radius, sizes, spacing, useTheme } from '../../theme';
 import { Card } from '../layout/Card';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
@@ -46,6 +46,38 @@ export function SkeletonBlock({
   );
 }
 
+/** The shape of a SectionLabel. */
+export function SkeletonLabel() {
+  return (
+    <View style={styles.label}>
+      <SkeletonBlock width="30%" />
+    </View>
+  );
+}
+
+/** The shape of a ListRow that has an icon and a subtitle. */
+export function SkeletonListRow() {
+  return (
+    <Row>
+      <SkeletonBlock width={sizes.tile} height={sizes.tile} />
+      <Column fill gap="sm">
+        <SkeletonBlock width="50%" height={14} />
+        <SkeletonBlock width="75%" />
+      </Column>
+    </Row>
+  );
+}
+
+/** The shape of a DetailRow. */
+export function SkeletonDetailRow() {
+  return (
+    <Row justify="space-between" style={styles.detailRow}>
+      <SkeletonBlock width="25%" />
+      <SkeletonBlock width="40%" />
+    </Row>
+  );
+}
+
 /** The skeleton of a list of cards that have an illustration and two lines. */
 export function SkeletonCards({ count = 4 }) {
   return (
@@ -65,3 +97,8 @@ export function SkeletonCards({ count = 4 }) {
     </Skeleton>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { marginTop: spacing.md },
+  detailRow: { paddingVertical: spacing.xs },
+});

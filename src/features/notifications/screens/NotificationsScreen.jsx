@@ -7,6 +7,7 @@ import {
   SectionLabel,
 } from '../../../components';
 import { getRowType } from '../../../utils/sectionRows';
+import { InboxSkeleton } from '../components/InboxSkeleton';
 import { NotificationCard } from '../components/NotificationCard';
 import { useInbox } from '../hooks/useInbox';
 
@@ -47,6 +48,7 @@ export function NotificationsScreen({ navigation }) {
         items={rows}
         getItemType={getRowType}
         renderItem={renderRow}
+        skeleton={<InboxSkeleton />}
         emptyState={emptyState}
       />
     </ScreenFrame>
