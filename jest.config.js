@@ -1,3 +1,6 @@
+// A fixed zone that is neither UTC nor the test office's, so that code which confuses them fails.
+process.env.TZ = 'Asia/Makassar';
+
 const transformedPackages = [
   '(jest-)?react-native',
   '@react-native',

@@ -98,23 +98,34 @@ test('shows a hint that does not block for a NIK mismatch', async () => {
   expect(getSubmitButton()).toBeEnabled();
 });
 
-test('computes the age of a child in the time zone of the office', async () => {
-  jest.setSystemTime(new Date('2027-01-07T17:30:00Z'));
-  await renderSummary({
-    documentType: buildChildDocumentType(),
-    formData: { childName: 'Bima', childBirthDate: '2010-01-08' },
+describe('the 17th birthday of a child', () => {
+  function renderChildSummaryAt(instant) {
+    jest.setSystemTime(new Date(instant));
+    return renderSummary({
+      documentType: buildChildDocumentType(),
+      formData: { childName: 'Bima', childBirthDate: '2010-01-08' },
+    });
+  }
+
+  test('shows a hint once it has begun at the office, before it does in UTC', async () => {
+    await renderChildSummaryAt('2027-01-08T00:30+07:00');
+    expect(screen.getByText(/for children under 17/)).toBeOnTheScreen();
   });
-  expect(await screen.findByText(/for children under 17/)).toBeOnTheScreen();
+
+  test('shows no hint while it has begun only in the time zone of the phone', async () => {
+    await renderChildSummaryAt('2027-01-07T23:30+07:00');
+    expect(screen.queryByText(/for children under 17/)).toBeNull();
+  });
 });
 
-test('is disabled offline and says why', async () => {
+test('disables Submit offline and says why', async () => {
   await renderSummary();
   await setOnline(false);
   expect(getSubmitButton()).toBeDisabled();
   expect(screen.getByText(/Connect to the internet/)).toBeOnTheScreen();
 });
 
-test('is disabled until an upload finishes', async () => {
+test('disables Submit while an upload is in flight', async () => {
   const { adapters } = await renderWizardStep(
     'Attachments',
     buildDraft({ attachments: [] }),
@@ -126,7 +137,7 @@ test('is disabled until an upload finishes', async () => {
   expect(screen.getByText('Not uploaded yet: Family card')).toBeOnTheScreen();
 });
 
-test('is reachable but disabled after a failed upload', async () => {
+test('disables Submit after a failed upload', async () => {
   const { adapters } = await renderWizardStep(
     'Attachments',
     buildDraft({ attachments: [] }),
@@ -138,7 +149,7 @@ test('is reachable but disabled after a failed upload', async () => {
   expect(screen.getByText(/A document hasn’t uploaded/)).toBeOnTheScreen();
 });
 
-test('is disabled for a deactivated type and says why', async () => {
+test('disables Submit for a deactivated type and says why', async () => {
   await renderSummary({ documentType: buildDocumentType({ active: false }) });
   expect(getSubmitButton()).toBeDisabled();
   expect(screen.getByText(/isn’t taking applications/)).toBeOnTheScreen();
