@@ -2,7 +2,11 @@ import 'react-native-gesture-handler/jestSetup';
 // It replaces requestAnimationFrame when it loads, so it must load before the assignment below.
 import 'react-native-worklets';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
+import {
+  focusManager,
+  notifyManager,
+  onlineManager,
+} from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
 const FRAME_DURATION_MS = 16;
@@ -36,6 +40,9 @@ configure({ asyncUtilTimeout: 5000 });
 // A constant time also limits React's owner stack traces to 10,000 per file instead of per second.
 performance.now = () => 0;
 
+// React and Reanimated capture a stack trace for each element and worklet. This is Node's default; Jest's is 100.
+Error.stackTraceLimit = 10;
+
 // Timers are fake in every test. findBy and waitFor advance them, so no test waits on real time.
 jest.useFakeTimers();
 notifyManager.setNotifyFunction(notify => act(notify));
@@ -49,5 +56,6 @@ beforeEach(async () => {
   await jest.runOnlyPendingTimersAsync();
   jest.setSystemTime(new Date('2027-01-08T03:00:00Z'));
   onlineManager.setOnline(true);
+  focusManager.setFocused(true);
   await AsyncStorage.clear();
 });
