@@ -1,5 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, render, userEvent, waitFor } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { i18n } from '../src/i18n';
@@ -14,6 +14,9 @@ import {
 } from './factories';
 import { createFakeAdapters } from './fakeAdapters';
 import { createFakeServer } from './fakeServer';
+
+// Longer than the query persister's throttle.
+const CACHE_WRITE_DELAY_MS = 3000;
 
 /** Builds a runtime on a fake server, signed in as `profile` unless it is null. */
 export async function createTestRuntime({
@@ -67,6 +70,14 @@ export function setOnline(isOnline) {
   return act(async () => onlineManager.setOnline(isOnline));
 }
 
+export function setForeground(isForeground) {
+  return act(async () => focusManager.setFocused(isForeground));
+}
+
 export function advanceTime(milliseconds) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+export function waitForCacheWrite() {
+  return advanceTime(CACHE_WRITE_DELAY_MS);
 }
