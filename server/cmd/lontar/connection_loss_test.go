@@ -52,8 +52,8 @@ func rejectApplication(application *apitest.Application) *apitest.Response {
 	return application.Officer.WithHeader("Idempotency-Key", "rejection").Post(application.GetPath("reject"), input)
 }
 
-// retryUntilOK repeats a request, because the pool finds a dropped connection only by using it.
-func (d *deployment) retryUntilOK(sendRequest func() *apitest.Response) api.Application {
+// retryRequestUntilOK repeats a request, because the pool finds a dropped connection only by using it.
+func (d *deployment) retryRequestUntilOK(sendRequest func() *apitest.Response) api.Application {
 	var response *apitest.Response
 	d.WaitUntil(func(collect *assert.CollectT) {
 		response = sendRequest()
@@ -63,36 +63,36 @@ func (d *deployment) retryUntilOK(sendRequest func() *apitest.Response) api.Appl
 }
 
 func startWithSubmittedApplication(t *testing.T) (*deployment, *apitest.Application) {
-	office := newDeployment(t)
-	office.start(connectionNameVariable)
-	return office, office.NewApplicationInState(api.StateSubmitted)
+	deployment := newDeployment(t)
+	deployment.startServer(connectionNameVariable)
+	return deployment, deployment.NewApplicationInState(api.StateSubmitted)
 }
 
-func TestRequestThatLosesItsConnectionGives503(t *testing.T) {
+func TestRequestThatLosesItsConnectionReturns503(t *testing.T) {
 	t.Parallel()
-	office, application := startWithSubmittedApplication(t)
+	deployment, application := startWithSubmittedApplication(t)
 
-	response := office.dropConnectionsDuringRejection(application)
+	response := deployment.dropConnectionsDuringRejection(application)
 
 	response.RequireProblem(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
 }
 
 func TestTransitionThatLosesItsConnectionLeavesAcknowledgedStateUnchanged(t *testing.T) {
 	t.Parallel()
-	office, application := startWithSubmittedApplication(t)
+	deployment, application := startWithSubmittedApplication(t)
 
-	office.dropConnectionsDuringRejection(application)
+	deployment.dropConnectionsDuringRejection(application)
 
-	stored := office.retryUntilOK(func() *apitest.Response { return application.Resident.Get(application.GetPath()) })
+	stored := deployment.retryRequestUntilOK(func() *apitest.Response { return application.Resident.Get(application.GetPath()) })
 	require.Equal(t, application.Application, stored)
 }
 
 func TestNotificationsResumeAfterConnectionsDrop(t *testing.T) {
 	t.Parallel()
-	office, application := startWithSubmittedApplication(t)
-	office.dropDatabaseConnections()
+	deployment, application := startWithSubmittedApplication(t)
+	deployment.dropDatabaseConnections()
 
-	office.retryUntilOK(func() *apitest.Response { return rejectApplication(application) })
+	deployment.retryRequestUntilOK(func() *apitest.Response { return rejectApplication(application) })
 
-	require.Equal(t, []string{application.Resident.Identifier}, office.receiveEmail().Recipients)
+	require.Equal(t, []string{application.Resident.Identifier}, deployment.receiveEmail().Recipients)
 }

@@ -31,8 +31,8 @@ func (d *deployment) killDuringUpload(process *serverProcess, upload api.Attachm
 	require.Error(d.t, err)
 }
 
-// waitUntilPaid reads the database, so the restarted process receives no request.
-func (d *deployment) waitUntilPaid(application *apitest.Application) {
+// waitUntilApplicationIsPaid reads the database, so the restarted process receives no request.
+func (d *deployment) waitUntilApplicationIsPaid(application *apitest.Application) {
 	d.WaitUntil(func(collect *assert.CollectT) {
 		stored, err := d.Applications.GetApplication(d.t.Context(), application.Resident.Actor, application.ID)
 		require.NoError(collect, err)
@@ -42,25 +42,25 @@ func (d *deployment) waitUntilPaid(application *apitest.Application) {
 
 func TestKillDuringReplacementUploadKeepsAcknowledgedFile(t *testing.T) {
 	t.Parallel()
-	office := newDeployment(t)
-	process := office.start()
-	draft := office.NewApplicationInState(api.StateDraft)
+	deployment := newDeployment(t)
+	process := deployment.startServer()
+	draft := deployment.NewApplicationInState(api.StateDraft)
 	acknowledged := draft.Resident.UploadFile(draft.ID, attachmentKind, apitest.NewJPEG("acknowledged"))
 
-	office.killDuringUpload(process, draft.Resident.CreateAttachment(draft.ID, attachmentKind))
-	office.start()
+	deployment.killDuringUpload(process, draft.Resident.CreateAttachment(draft.ID, attachmentKind))
+	deployment.startServer()
 
 	require.Equal(t, apitest.NewJPEG("acknowledged"), draft.Resident.DownloadAttachment(acknowledged.ID))
 }
 
 func TestUploadInterruptedByKillSucceedsOnRetry(t *testing.T) {
 	t.Parallel()
-	office := newDeployment(t)
-	process := office.start()
-	draft := office.NewApplicationInState(api.StateDraft)
+	deployment := newDeployment(t)
+	process := deployment.startServer()
+	draft := deployment.NewApplicationInState(api.StateDraft)
 	upload := draft.Resident.CreateAttachment(draft.ID, attachmentKind)
-	office.killDuringUpload(process, upload)
-	office.start()
+	deployment.killDuringUpload(process, upload)
+	deployment.startServer()
 
 	draft.Resident.Put(upload.UploadURL, apitest.NewJPEG("retried")).RequireStatus(http.StatusOK)
 
@@ -70,30 +70,30 @@ func TestUploadInterruptedByKillSucceedsOnRetry(t *testing.T) {
 func TestChargeCreatedJustBeforeKillIsFoundAndRecordedAsPaid(t *testing.T) {
 	t.Parallel()
 	provider := startPaymentProvider(t)
-	office := newDeployment(t)
-	process := office.start(provider.environ...)
-	application := office.NewApplicationInState(api.StateAwaitingPayment)
+	deployment := newDeployment(t)
+	process := deployment.startServer(provider.environ...)
+	application := deployment.NewApplicationInState(api.StateAwaitingPayment)
 	provider.runBeforeNextResponse(createChargePath, process.kill)
 
-	require.Error(t, office.sendRequest(application.Resident, http.MethodPost, application.GetPath("payments"), nil))
-	office.start(provider.environ...)
+	require.Error(t, deployment.sendRequest(application.Resident, http.MethodPost, application.GetPath("payments"), nil))
+	deployment.startServer(provider.environ...)
 
-	office.waitUntilPaid(application)
+	deployment.waitUntilApplicationIsPaid(application)
 }
 
 func TestPaymentInterruptedByKillDuringStatusQueryIsRecordedAsPaid(t *testing.T) {
 	t.Parallel()
 	provider := startPaymentProvider(t)
-	office := newDeployment(t)
-	process := office.start(provider.environ...)
-	application := office.NewApplicationInState(api.StateAwaitingPayment)
+	deployment := newDeployment(t)
+	process := deployment.startServer(provider.environ...)
+	application := deployment.NewApplicationInState(api.StateAwaitingPayment)
 	// Otherwise the poll that runs at start-up could record the payment before the kill.
-	office.WaitForJobs("poll_payments")
+	deployment.WaitForJobs("poll_payments")
 	payment := application.Resident.StartPayment(application.ID)
 	provider.runBeforeNextResponse(chargeStatusPath, process.kill)
 
-	require.Error(t, office.sendRequest(application.Resident, http.MethodPost, "/payments/"+payment.ID.String()+"/sync", nil))
-	office.start(provider.environ...)
+	require.Error(t, deployment.sendRequest(application.Resident, http.MethodPost, "/payments/"+payment.ID.String()+"/sync", nil))
+	deployment.startServer(provider.environ...)
 
-	office.waitUntilPaid(application)
+	deployment.waitUntilApplicationIsPaid(application)
 }

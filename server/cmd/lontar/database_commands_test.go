@@ -21,7 +21,7 @@ func createEmptyDatabase(t *testing.T) (environ []string, db *database.DB) {
 	return []string{"DATABASE_URL=" + databaseURL}, db
 }
 
-func TestMigrateAsksOnlyForDatabaseURL(t *testing.T) {
+func TestMigrateRequiresOnlyDatabaseURL(t *testing.T) {
 	t.Parallel()
 	result := runLontar(t, nil, "migrate")
 

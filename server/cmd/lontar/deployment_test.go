@@ -28,7 +28,7 @@ import (
 	"lontar/server/testkit/tlstest"
 )
 
-// deployment is the environment of one office. After start, its clients call the new process.
+// deployment is the environment of one office. After startServer, its clients call the new process.
 type deployment struct {
 	*apitest.Server
 	t       *testing.T
@@ -63,11 +63,16 @@ func newDeployment(t *testing.T) *deployment {
 	return &deployment{Server: testServer, t: t, environ: environ, emails: emails}
 }
 
-func (d *deployment) start(overrides ...string) *serverProcess {
+func (d *deployment) startServer(overrides ...string) *serverProcess {
 	d.t.Helper()
 	process := startProcess(d.t, slices.Concat(d.environ, overrides))
 	d.RouteClientsTo("https://"+process.apiAddress, newClientTLSConfig())
 	return process
+}
+
+func (d *deployment) newCleartextClient(address string) *apitest.Client {
+	d.RouteClientsTo("http://"+address, nil)
+	return d.NewAnonymousClient().WithHeader("X-Forwarded-Proto", "https")
 }
 
 // sendRequest is for requests that may get no response, on which an apitest.Client fails the test.

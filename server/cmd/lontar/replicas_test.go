@@ -9,25 +9,25 @@ import (
 )
 
 func startTwoReplicas(t *testing.T) *deployment {
-	office := newDeployment(t)
-	office.start()
-	office.start()
-	return office
+	deployment := newDeployment(t)
+	deployment.startServer()
+	deployment.startServer()
+	return deployment
 }
 
 func TestTwoReplicasSendEachNotificationOnce(t *testing.T) {
 	t.Parallel()
-	office := startTwoReplicas(t)
+	deployment := startTwoReplicas(t)
 
 	var expectedRecipients []string
 	for range 12 {
-		expectedRecipients = append(expectedRecipients, office.NewApplicationInState(api.StateRejected).Resident.Identifier)
+		expectedRecipients = append(expectedRecipients, deployment.NewApplicationInState(api.StateRejected).Resident.Identifier)
 	}
-	office.WaitForJobs("notification")
+	deployment.WaitForJobs("notification")
 
 	var recipients []string
-	for len(office.emails) > 0 {
-		recipients = append(recipients, (<-office.emails).Recipients...)
+	for len(deployment.emails) > 0 {
+		recipients = append(recipients, (<-deployment.emails).Recipients...)
 	}
 	require.ElementsMatch(t, expectedRecipients, recipients)
 }

@@ -28,13 +28,13 @@ func (d *deployment) signInByEmail(identifier string) *apitest.Client {
 
 func TestApplicationGoesFromSignInToPaidOverHTTPSAndWSS(t *testing.T) {
 	t.Parallel()
-	office := newDeployment(t)
-	require.Zero(t, runLontar(t, office.environ, "create-admin", "budi@example.com", "Budi Santoso").exitCode)
-	office.start(startPaymentProvider(t).environ...)
-	officer := office.signInByEmail("budi@example.com")
-	resident := office.signInByEmail("siti@example.com")
+	deployment := newDeployment(t)
+	require.Zero(t, runLontar(t, deployment.environ, "create-admin", "budi@example.com", "Budi Santoso").exitCode)
+	deployment.startServer(startPaymentProvider(t).environ...)
+	officer := deployment.signInByEmail("budi@example.com")
+	resident := deployment.signInByEmail("siti@example.com")
 	resident.Put("/me", apitest.NewProfileInput()).RequireStatus(http.StatusOK)
-	application := office.NewApplicationInState(api.StateAwaitingPayment, apitest.WithResident(resident), apitest.WithOfficer(officer))
+	application := deployment.NewApplicationInState(api.StateAwaitingPayment, apitest.WithResident(resident), apitest.WithOfficer(officer))
 	socket := resident.SubscribeToUpdates()
 
 	resident.SyncPayment(resident.StartPayment(application.ID).ID)
@@ -50,10 +50,10 @@ func TestApplicationGoesFromSignInToPaidOverHTTPSAndWSS(t *testing.T) {
 
 func TestMinimalSettingsOfferEmailSignInAndNoPayments(t *testing.T) {
 	t.Parallel()
-	office := newDeployment(t)
-	office.start()
+	deployment := newDeployment(t)
+	deployment.startServer()
 
-	details := apitest.Decode[api.Office](office.NewAnonymousClient().Get("/office"))
+	details := apitest.Decode[api.Office](deployment.NewAnonymousClient().Get("/office"))
 
 	require.Equal(t, []api.SignInMethod{api.SignInMethodEmail}, details.SignInMethods)
 	require.False(t, details.PaymentsEnabled)
@@ -73,10 +73,10 @@ func startRecordingServer(t *testing.T, status int) (baseURL string, requests <-
 func TestKannelSettingsSendSignInCodesBySMS(t *testing.T) {
 	t.Parallel()
 	kannelURL, requests := startRecordingServer(t, http.StatusAccepted)
-	office := newDeployment(t)
-	office.start("KANNEL_URL="+kannelURL, "KANNEL_USERNAME=lontar", "KANNEL_PASSWORD=secret")
+	deployment := newDeployment(t)
+	deployment.startServer("KANNEL_URL="+kannelURL, "KANNEL_USERNAME=lontar", "KANNEL_PASSWORD=secret")
 
-	response := office.NewAnonymousClient().Post("/auth/request-code", api.CodeRequest{Identifier: "0812-3456-7890"})
+	response := deployment.NewAnonymousClient().Post("/auth/request-code", api.CodeRequest{Identifier: "0812-3456-7890"})
 
 	response.RequireStatus(http.StatusOK)
 	require.Equal(t, "+6281234567890", (<-requests).Header.Get("X-Kannel-To"))
@@ -85,9 +85,9 @@ func TestKannelSettingsSendSignInCodesBySMS(t *testing.T) {
 func TestS3SettingsStoreAttachmentsInBucket(t *testing.T) {
 	t.Parallel()
 	endpoint, requests := startRecordingServer(t, http.StatusOK)
-	office := newDeployment(t)
-	office.start("BLOB_DIRECTORY=", "S3_ENDPOINT="+endpoint, "S3_BUCKET=registry", "S3_ACCESS_KEY_ID=id", "S3_SECRET_ACCESS_KEY=secret")
-	draft := office.NewApplicationInState(api.StateDraft)
+	deployment := newDeployment(t)
+	deployment.startServer("BLOB_DIRECTORY=", "S3_ENDPOINT="+endpoint, "S3_BUCKET=registry", "S3_ACCESS_KEY_ID=id", "S3_SECRET_ACCESS_KEY=secret")
+	draft := deployment.NewApplicationInState(api.StateDraft)
 
 	draft.Resident.UploadAttachment(draft.ID, "familyCard")
 
@@ -97,19 +97,19 @@ func TestS3SettingsStoreAttachmentsInBucket(t *testing.T) {
 
 func TestServeRefusesReplacedEncryptionKey(t *testing.T) {
 	t.Parallel()
-	office := newDeployment(t)
-	office.start().kill()
+	deployment := newDeployment(t)
+	deployment.startServer().kill()
 
-	result := runLontar(t, append(office.environ, "ENCRYPTION_KEYS=1:"+encodeKey("b")), "serve")
+	result := runLontar(t, append(deployment.environ, "ENCRYPTION_KEYS=1:"+encodeKey("b")), "serve")
 
 	result.requireFailure(t, "ENCRYPTION_KEYS does not match the stored data: key 1 differs")
 }
 
 func TestTerminationSignalExitsCleanlyWithOpenWebSocket(t *testing.T) {
 	t.Parallel()
-	office := newDeployment(t)
-	process := office.start()
-	office.NewResident().SubscribeToUpdates()
+	deployment := newDeployment(t)
+	process := deployment.startServer()
+	deployment.NewResident().SubscribeToUpdates()
 
 	require.Zero(t, process.signalAndWait(syscall.SIGTERM))
 }

@@ -8,13 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lontar/server/api"
-	"lontar/server/testkit/apitest"
 )
-
-func (d *deployment) newCleartextClient(address string) *apitest.Client {
-	d.RouteClientsTo("http://"+address, nil)
-	return d.NewAnonymousClient().WithHeader("X-Forwarded-Proto", "https")
-}
 
 func dialWithTLSVersion(process *serverProcess, version uint16) error {
 	tlsConfig := newClientTLSConfig()
@@ -28,29 +22,29 @@ func dialWithTLSVersion(process *serverProcess, version uint16) error {
 
 func TestResponsesCarryHSTS(t *testing.T) {
 	t.Parallel()
-	office := newDeployment(t)
-	office.start()
+	deployment := newDeployment(t)
+	deployment.startServer()
 
-	response := office.NewAnonymousClient().Get("/health")
+	response := deployment.NewAnonymousClient().Get("/health")
 
 	require.Equal(t, "max-age=31536000", response.Header.Get("Strict-Transport-Security"))
 }
 
 func TestTLS12IsAccepted(t *testing.T) {
 	t.Parallel()
-	require.NoError(t, dialWithTLSVersion(newDeployment(t).start(), tls.VersionTLS12))
+	require.NoError(t, dialWithTLSVersion(newDeployment(t).startServer(), tls.VersionTLS12))
 }
 
 func TestTLS11IsRefused(t *testing.T) {
 	t.Parallel()
-	err := dialWithTLSVersion(newDeployment(t).start(), tls.VersionTLS11)
+	err := dialWithTLSVersion(newDeployment(t).startServer(), tls.VersionTLS11)
 
 	require.EqualError(t, err, "remote error: tls: protocol version not supported")
 }
 
 func TestCleartextIsRefusedOnTLSAddress(t *testing.T) {
 	t.Parallel()
-	process := newDeployment(t).start()
+	process := newDeployment(t).startServer()
 
 	response, err := http.Get("http://" + process.apiAddress + "/health")
 
@@ -61,18 +55,18 @@ func TestCleartextIsRefusedOnTLSAddress(t *testing.T) {
 
 func TestCleartextIsServedToTrustedProxy(t *testing.T) {
 	t.Parallel()
-	office := newDeployment(t)
-	process := office.start("TLS_CERT_FILE=", "TLS_KEY_FILE=", "TRUSTED_PROXIES=127.0.0.1")
+	deployment := newDeployment(t)
+	process := deployment.startServer("TLS_CERT_FILE=", "TLS_KEY_FILE=", "TRUSTED_PROXIES=127.0.0.1")
 
-	office.newCleartextClient(process.apiAddress).Get("/office").RequireStatus(http.StatusOK)
+	deployment.newCleartextClient(process.apiAddress).Get("/office").RequireStatus(http.StatusOK)
 }
 
 func TestCleartextIsRefusedFromOtherPeers(t *testing.T) {
 	t.Parallel()
-	office := newDeployment(t)
-	process := office.start("TLS_CERT_FILE=", "TLS_KEY_FILE=", "TRUSTED_PROXIES=127.0.0.2")
+	deployment := newDeployment(t)
+	process := deployment.startServer("TLS_CERT_FILE=", "TLS_KEY_FILE=", "TRUSTED_PROXIES=127.0.0.2")
 
-	response := office.newCleartextClient(process.apiAddress).Get("/office")
+	response := deployment.newCleartextClient(process.apiAddress).Get("/office")
 
 	response.RequireProblem(http.StatusForbidden, api.ErrorCodeHTTPSRequired)
 }
@@ -89,33 +83,4 @@ func TestServeRefusesToStartWithUnreadableCertificate(t *testing.T) {
 	result := runLontar(t, append(newDeployment(t).environ, "TLS_CERT_FILE=missing.pem"), "serve")
 
 	result.requireFailure(t, "load TLS_CERT_FILE and TLS_KEY_FILE: open missing.pem")
-}
-
-func TestMonitoringRoutesAreServedOnMetricsAddress(t *testing.T) {
-	t.Parallel()
-	office := newDeployment(t)
-	client := office.newCleartextClient(office.start("METRICS_ADDR=127.0.0.1:0").metricsAddress)
-
-	for _, path := range []string{"/metrics", "/health", "/ready"} {
-		client.Get(path).RequireStatus(http.StatusOK)
-	}
-}
-
-func TestAPIIsNotServedOnMetricsAddress(t *testing.T) {
-	t.Parallel()
-	process := newDeployment(t).start("METRICS_ADDR=127.0.0.1:0")
-
-	response, err := http.Get("http://" + process.metricsAddress + "/office")
-
-	require.NoError(t, err)
-	defer response.Body.Close()
-	require.Equal(t, http.StatusNotFound, response.StatusCode)
-}
-
-func TestMetricsAreNotServedOnAPIAddress(t *testing.T) {
-	t.Parallel()
-	office := newDeployment(t)
-	office.start("METRICS_ADDR=127.0.0.1:0")
-
-	office.NewAnonymousClient().Get("/metrics").RequireStatus(http.StatusNotFound)
 }

@@ -86,7 +86,7 @@ func TestOutcomeRouteRejectsAnInvalidBody(t *testing.T) {
 	}
 }
 
-func TestUnknownChargeGives404(t *testing.T) {
+func TestUnknownChargeReturns404(t *testing.T) {
 	t.Parallel()
 	gateway := fakes.NewPaymentGateway()
 

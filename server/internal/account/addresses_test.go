@@ -19,7 +19,7 @@ func getAddressPath(address api.Address) string {
 	return "/me/addresses/" + address.ID.String()
 }
 
-func TestListHoldsOwnAddressesOldestFirst(t *testing.T) {
+func TestListContainsOwnAddressesOldestFirst(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.NewResident().CreateAddress()
@@ -66,7 +66,7 @@ func TestDeleteRemovesOnlyThatAddress(t *testing.T) {
 	require.Equal(t, []api.Address{keptAddress}, listAddresses(resident))
 }
 
-func TestAddressOfAnotherResidentGives404(t *testing.T) {
+func TestAddressOfAnotherResidentReturns404(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	path := getAddressPath(server.NewResident().CreateAddress())

@@ -38,7 +38,7 @@ func decodeEntry[T any](t *testing.T, archive *zip.Reader, name string) T {
 	return value
 }
 
-func TestExportHoldsSameRecordsAsAPI(t *testing.T) {
+func TestExportContainsSameRecordsAsAPI(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateDelivered, apitest.WithFee(apitest.DefaultFee))
 	resident := application.Resident
@@ -52,7 +52,7 @@ func TestExportHoldsSameRecordsAsAPI(t *testing.T) {
 	require.Equal(t, application.Payments, decodeEntry[[]api.Payment](t, archive, "payments.json"))
 }
 
-func TestExportHoldsConsentOfEachSubmission(t *testing.T) {
+func TestExportContainsConsentOfEachSubmission(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateSubmitted)
 	application.Resident.CreateDraft(apitest.WithDocumentCode(api.DocumentCodeKK))
@@ -66,7 +66,7 @@ func TestExportHoldsConsentOfEachSubmission(t *testing.T) {
 	}}, decodeEntry[[]map[string]string](t, archive, "consents.json"))
 }
 
-func TestExportHoldsEveryPageOfAccessLog(t *testing.T) {
+func TestExportContainsEveryPageOfAccessLog(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	application := server.NewApplicationInState(api.StateSubmitted)
@@ -80,7 +80,7 @@ func TestExportHoldsEveryPageOfAccessLog(t *testing.T) {
 	require.Equal(t, listAccessLog(application.Resident, "?limit=100").Items, entries)
 }
 
-func TestExportHoldsDecryptedAttachmentsUnderReference(t *testing.T) {
+func TestExportContainsDecryptedAttachmentsUnderReference(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateSubmitted)
 
@@ -93,7 +93,7 @@ func TestExportHoldsDecryptedAttachmentsUnderReference(t *testing.T) {
 	}
 }
 
-func TestExportHoldsOnlyFinishedUploadsOfDraft(t *testing.T) {
+func TestExportContainsOnlyFinishedUploadsOfDraft(t *testing.T) {
 	t.Parallel()
 	draft := apitest.NewServer(t).NewApplicationInState(api.StateDraft)
 	definitions := draft.DocumentType.RequiredAttachments
@@ -106,7 +106,7 @@ func TestExportHoldsOnlyFinishedUploadsOfDraft(t *testing.T) {
 	require.Equal(t, []string{"attachments/draft-" + draft.ID.String() + "/" + definitions[0].Kind + ".pdf"}, entryNames)
 }
 
-func TestExportHoldsNothingOfOtherResidents(t *testing.T) {
+func TestExportContainsNothingOfOtherResidents(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.NewApplicationInState(api.StateDelivered, apitest.WithFee(apitest.DefaultFee))

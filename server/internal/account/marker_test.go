@@ -71,14 +71,14 @@ func TestMarkerSearchFindsUnencryptedBytea(t *testing.T) {
 	require.Equal(t, []string{markerNIK}, findMarkers(dumpDatabase(t, server)))
 }
 
-func TestDatabaseHoldsNoEncryptedValueInCleartext(t *testing.T) {
+func TestDatabaseContainsNoEncryptedValueInCleartext(t *testing.T) {
 	t.Parallel()
 	f := newMarkerFixture(t, markerEmail)
 
 	require.Equal(t, cleartextMarkers, findMarkers(dumpDatabase(t, f.Server)))
 }
 
-func TestBlobsHoldNoCleartext(t *testing.T) {
+func TestBlobsContainNoCleartext(t *testing.T) {
 	t.Parallel()
 	blobs := newMarkerFixture(t, markerEmail).ReadBlobs()
 
@@ -86,7 +86,7 @@ func TestBlobsHoldNoCleartext(t *testing.T) {
 	require.Empty(t, findMarkers(string(bytes.Join(blobs, nil))))
 }
 
-func TestLogsHoldNoPersonalData(t *testing.T) {
+func TestLogsContainNoPersonalData(t *testing.T) {
 	t.Parallel()
 	for _, identifier := range markerIdentifiers {
 		f := newMarkerFixture(t, identifier)

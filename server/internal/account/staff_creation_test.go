@@ -39,7 +39,7 @@ func TestStaffPhoneNumberIsRefusedWithoutSMS(t *testing.T) {
 	response.RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeSignInMethodUnavailable)
 }
 
-func TestStaffListHoldsOnlyStaffByName(t *testing.T) {
+func TestStaffListContainsOnlyStaffByName(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.NewResident()

@@ -21,9 +21,9 @@ func TestEachResponseThatShowsApplicationToStaffIsLogged(t *testing.T) {
 		sendRequest func(*apitest.Application) *apitest.Response
 	}{
 		"detail":        {api.StateSubmitted, func(a *apitest.Application) *apitest.Response { return a.Officer.Get(a.GetPath()) }},
-		"review next":   {api.StateSubmitted, func(a *apitest.Application) *apitest.Response { return requestNext(a.Officer) }},
+		"review next":   {api.StateSubmitted, func(a *apitest.Application) *apitest.Response { return requestNextReview(a.Officer) }},
 		"decision":      {api.StateSubmitted, func(a *apitest.Application) *apitest.Response { return sendAction(a, api.ActionApprove) }},
-		"pickup lookup": {api.StateReadyForPickup, func(a *apitest.Application) *apitest.Response { return lookUpCode(a.Officer, *a.PickupCode) }},
+		"pickup lookup": {api.StateReadyForPickup, func(a *apitest.Application) *apitest.Response { return lookUpPickupCode(a.Officer, *a.PickupCode) }},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()

@@ -56,3 +56,14 @@ func newActionBody(application *apitest.Application, action api.Action) any {
 		return nil
 	}
 }
+
+// performAction sends action with a valid body and stores the response in application.
+func performAction(application *apitest.Application, action api.Action) {
+	application.Application = apitest.Decode[api.Application](sendAction(application, action))
+}
+
+// patchForm replaces the form with an edit that is newer than application.
+func patchForm(application *apitest.Application, formData api.FormData) *apitest.Response {
+	patch := api.DraftPatch{UpdatedAt: application.UpdatedAt.Add(time.Second), FormData: &formData}
+	return application.Resident.Patch(application.GetPath(), patch)
+}

@@ -13,8 +13,6 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-const sharedNIK = "3471015708900001"
-
 type nikCase struct{ nik, birthDate, note string }
 
 func (c nikCase) applyToProfile(profile *api.ProfileInput) {
@@ -60,7 +58,7 @@ func TestNIKThatDiffersFromBirthDateIsFlagged(t *testing.T) {
 	}
 }
 
-func TestNIKWithoutSixteenDigitsNeverReachesCheck(t *testing.T) {
+func TestNIKWithout16DigitsIsProfileFieldError(t *testing.T) {
 	t.Parallel()
 	resident := apitest.NewServer(t).NewUser(api.RoleResident)
 	for _, testCase := range loadNIKCases(t, "field_error") {

@@ -122,7 +122,7 @@ func TestResubmitCopiesVillageWithCorrectedDistrict(t *testing.T) {
 func TestResubmitRunsChecksAgain(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	application := server.NewApplicationInState(api.StateReturned, withFailedCheck(server), apitest.WithReturnedItems("profile:birthDate"))
+	application := server.NewApplicationInState(api.StateReturned, withFailedNIKCheck(server), apitest.WithReturnedItems("profile:birthDate"))
 	application.Resident.Put("/me", apitest.NewProfileInput()).RequireStatus(http.StatusOK)
 
 	performAction(application, api.ActionResubmit)
@@ -144,7 +144,7 @@ func TestResubmitIgnoresLaterEditsOfType(t *testing.T) {
 	require.Equal(t, api.StateResubmitted, application.State)
 }
 
-func TestStaffSeeWhatResubmissionChanged(t *testing.T) {
+func TestStaffSeeChangedItemsWithPreviousValues(t *testing.T) {
 	t.Parallel()
 	application := newReturnedApplication(t, "field:birthPlace", "field:occupation", "profile:nik", "attachment:familyCard")
 	previousNIK := application.Applicant.NIK

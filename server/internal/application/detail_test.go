@@ -11,7 +11,7 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-func TestAnotherResidentsIDReadsLikeUnknownID(t *testing.T) {
+func TestAnotherResidentsIDReturnsSame404AsUnknownID(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	application, otherResident := server.NewApplicationInState(api.StateSubmitted), server.NewResident()

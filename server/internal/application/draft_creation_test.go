@@ -39,7 +39,7 @@ func TestDraftWithoutFormDataHasEmptyForm(t *testing.T) {
 	require.Equal(t, api.FormData{}, draft.FormData)
 }
 
-func TestDraftBegunOfflineKeepsItsEditTime(t *testing.T) {
+func TestDraftCreatedOfflineKeepsItsEditTime(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	input := newDraftInput(server)
@@ -106,7 +106,7 @@ func TestPostRefusesOwnIDWithAnotherType(t *testing.T) {
 	resident.Post("/applications", input).RequireFieldErrors(problem.Fields{"id": api.FieldErrorCodeDuplicate})
 }
 
-func TestPostWithAnotherResidentsIDGives404(t *testing.T) {
+func TestPostWithAnotherResidentsIDReturns404(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	input := newDraftInput(server)

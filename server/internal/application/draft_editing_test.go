@@ -69,14 +69,14 @@ func TestSecondCappedEditIsNotLost(t *testing.T) {
 	require.Equal(t, "Guru", editOccupation(draft, "Guru", day+time.Millisecond).FormData["occupation"])
 }
 
-func TestPatchOfSubmittedApplicationGives409(t *testing.T) {
+func TestPatchOfSubmittedApplicationReturns409(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateSubmitted)
 
 	patchForm(application, api.FormData{}).RequireProblem(http.StatusConflict, api.ErrorCodeApplicationNotEditable)
 }
 
-func TestPatchOfDeletedDraftGives404(t *testing.T) {
+func TestPatchOfDeletedDraftReturns404(t *testing.T) {
 	t.Parallel()
 	draft := apitest.NewServer(t).NewApplicationInState(api.StateDraft)
 	draft.Resident.Delete(draft.GetPath()).RequireStatus(http.StatusNoContent)

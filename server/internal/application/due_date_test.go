@@ -82,7 +82,7 @@ func TestDueDateIsShownOnlyWhileOfficePreparesDocument(t *testing.T) {
 	// Paid is absent because its application has no fulfilment yet, so the office is waiting.
 	statesWithDueDate := []api.State{api.StateSubmitted, api.StateResubmitted, api.StatePrinted}
 
-	for state := range expectedResults {
+	for state := range expectedTransitions {
 		hasDueDate := server.NewApplicationInState(state).DueAt != nil
 
 		require.Equal(t, slices.Contains(statesWithDueDate, state), hasDueDate, state)

@@ -34,7 +34,7 @@ func TestDeliveryRefusesAnotherResidentsAddress(t *testing.T) {
 	response.RequireFieldErrors(problem.Fields{"addressId": api.FieldErrorCodeUnknownOption})
 }
 
-func TestDeliveryAddressOutlivesSavedAddress(t *testing.T) {
+func TestAddressDeletionDoesNotChangeDeliveryAddress(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StatePaid)
 	address := application.Resident.CreateAddress()

@@ -12,7 +12,7 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-func lookUpCode(officer *apitest.Client, code string) *apitest.Response {
+func lookUpPickupCode(officer *apitest.Client, code string) *apitest.Response {
 	return officer.Post("/pickup-codes/lookup", api.PickupCodeInput{PickupCode: code})
 }
 
@@ -22,7 +22,7 @@ func TestLookupAcceptsCodeAsTypedOrScanned(t *testing.T) {
 	code := *application.PickupCode
 
 	for _, input := range []string{code, strings.ToLower(code), " " + code[:4] + " " + code[4:], code[:4] + "-" + code[4:], "LONTAR:PICKUP:" + code} {
-		require.Equal(t, application.ID, apitest.Decode[api.Application](lookUpCode(application.Officer, input)).ID, input)
+		require.Equal(t, application.ID, apitest.Decode[api.Application](lookUpPickupCode(application.Officer, input)).ID, input)
 	}
 }
 
@@ -30,28 +30,28 @@ func TestLookupDoesNotConsumeCode(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateReadyForPickup)
 
-	lookUpCode(application.Officer, *application.PickupCode).RequireStatus(http.StatusOK)
+	lookUpPickupCode(application.Officer, *application.PickupCode).RequireStatus(http.StatusOK)
 
 	require.Equal(t, application.Application, application.GetAs(application.Resident))
 }
 
-func TestLookupOfUnknownCodeGives404(t *testing.T) {
+func TestLookupOfUnknownCodeReturns404(t *testing.T) {
 	t.Parallel()
 	officer := apitest.NewServer(t).NewUser(api.RoleOfficer)
 
 	for _, input := range []string{"7KQ4M9XD", "7KQ4", "WIFI:S:Kantor;;", "7KQ4M9X\x00"} {
-		lookUpCode(officer, input).RequireProblem(http.StatusNotFound, api.ErrorCodePickupCodeUnknown)
+		lookUpPickupCode(officer, input).RequireProblem(http.StatusNotFound, api.ErrorCodePickupCodeUnknown)
 	}
 }
 
-func TestLookupOfUsedCodeSaysWhenAndByWhom(t *testing.T) {
+func TestLookupOfUsedCodeReturnsCollectionTimeAndOfficer(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	application := server.NewApplicationInState(api.StateReadyForPickup)
 	server.Clock.Advance(5 * time.Minute)
 	sendAction(application, api.ActionCollect).RequireStatus(http.StatusOK)
 
-	response := lookUpCode(application.Officer, *application.PickupCode)
+	response := lookUpPickupCode(application.Officer, *application.PickupCode)
 
 	require.Equal(t, &map[string]string{
 		"applicationId": application.ID.String(),
@@ -81,7 +81,7 @@ func TestCollectRefusesCodeOfAnotherApplication(t *testing.T) {
 	response.RequireProblem(http.StatusNotFound, api.ErrorCodePickupCodeUnknown)
 }
 
-func TestCollectRecordsWhoCollectedForResident(t *testing.T) {
+func TestCollectStoresTrimmedCollectedBy(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateReadyForPickup)
 	input := api.CollectInput{PickupCode: *application.PickupCode, CollectedBy: new(" Agus Ma’ruf ")}

@@ -22,7 +22,7 @@ func newLeasedApplication(server *apitest.Server) *apitest.Application {
 	return application
 }
 
-func TestQueueShowsWhoIsReviewing(t *testing.T) {
+func TestQueueItemNamesLeaseHolder(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	application := newLeasedApplication(server)

@@ -21,19 +21,19 @@ func requireSummaries(t *testing.T, page api.ApplicationPage, expected ...*apite
 	for _, item := range page.Items {
 		actualIDs = append(actualIDs, item.ID)
 	}
-	require.Equal(t, listIDs(expected), actualIDs)
+	require.Equal(t, listApplicationIDs(expected), actualIDs)
 }
 
-// history is one resident's applications, oldest first.
-type history struct {
+// applicationHistory is one resident's applications, oldest first.
+type applicationHistory struct {
 	resident                              *apitest.Client
 	draft, rejected, cancelled, submitted *apitest.Application
 }
 
-func newHistory(t *testing.T) history {
+func newApplicationHistory(t *testing.T) applicationHistory {
 	server := apitest.NewServer(t)
 	resident := server.NewResident()
-	return history{
+	return applicationHistory{
 		resident:  resident,
 		draft:     newLaterApplication(server, api.StateDraft, apitest.WithResident(resident)),
 		rejected:  newLaterApplication(server, api.StateRejected, apitest.WithResident(resident)),
@@ -44,32 +44,32 @@ func newHistory(t *testing.T) history {
 
 func TestListShowsUnfinishedFirstThenNewestFirst(t *testing.T) {
 	t.Parallel()
-	h := newHistory(t)
+	history := newApplicationHistory(t)
 
-	requireSummaries(t, listApplications(h.resident, ""), h.submitted, h.draft, h.cancelled, h.rejected)
+	requireSummaries(t, listApplications(history.resident, ""), history.submitted, history.draft, history.cancelled, history.rejected)
 }
 
 func TestListCursorContinuesFromUnfinishedToFinished(t *testing.T) {
 	t.Parallel()
-	h := newHistory(t)
-	firstPage := listApplications(h.resident, "limit=2")
+	history := newApplicationHistory(t)
+	firstPage := listApplications(history.resident, "limit=2")
 
-	secondPage := listApplications(h.resident, "limit=2&cursor="+*firstPage.NextCursor)
+	secondPage := listApplications(history.resident, "limit=2&cursor="+*firstPage.NextCursor)
 
-	requireSummaries(t, secondPage, h.cancelled, h.rejected)
+	requireSummaries(t, secondPage, history.cancelled, history.rejected)
 	require.Nil(t, secondPage.NextCursor)
 }
 
 func TestListFiltersByStates(t *testing.T) {
 	t.Parallel()
-	h := newHistory(t)
+	history := newApplicationHistory(t)
 
-	requireSummaries(t, listApplications(h.resident, "state=Draft&state=Rejected"), h.draft, h.rejected)
+	requireSummaries(t, listApplications(history.resident, "state=Draft&state=Rejected"), history.draft, history.rejected)
 }
 
 func TestStateCountsIgnoreFilter(t *testing.T) {
 	t.Parallel()
-	page := listApplications(newHistory(t).resident, "state=Draft")
+	page := listApplications(newApplicationHistory(t).resident, "state=Draft")
 
 	require.Equal(t, map[string]int{"Draft": 1, "Rejected": 1, "Cancelled": 1, "Submitted": 1}, page.StateCounts)
 }

@@ -14,10 +14,10 @@ func listQueue(officer *apitest.Client, query string) api.QueuePage {
 	return apitest.Decode[api.QueuePage](officer.Get("/queue?" + query))
 }
 
-func TestEachSegmentHoldsItsStates(t *testing.T) {
+func TestEachSegmentContainsItsStates(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	for state := range expectedResults {
+	for state := range expectedTransitions {
 		server.NewApplicationInState(state)
 	}
 
@@ -34,10 +34,10 @@ func TestEachSegmentHoldsItsStates(t *testing.T) {
 	}
 }
 
-func TestCountsCoverWholeOfficeWhateverFilter(t *testing.T) {
+func TestCountsCoverWholeOfficeRegardlessOfFilter(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	for state := range expectedResults {
+	for state := range expectedTransitions {
 		server.NewApplicationInState(state)
 	}
 	readyToPrint := server.NewApplicationInState(api.StatePaid, apitest.WithFulfilment(api.FulfilmentPickup))
@@ -99,14 +99,14 @@ func TestFlaggedFilterFindsEachFailedCheck(t *testing.T) {
 	server := apitest.NewServer(t)
 	unflagged := newLaterApplication(server, api.StateSubmitted, withNIK(server, sharedNIK))
 	duplicate := newLaterApplication(server, api.StateSubmitted, withNIK(server, sharedNIK))
-	mismatched := newLaterApplication(server, api.StateSubmitted, withFailedCheck(server))
+	mismatched := newLaterApplication(server, api.StateSubmitted, withFailedNIKCheck(server))
 	tooOld := newLaterApplication(server, api.StateSubmitted,
 		apitest.WithDocumentCode(api.DocumentCodeKIA), apitest.WithFormData(api.FormData{"childBirthDate": "2005-01-01"}))
 
 	requireQueueItems(t, listQueue(unflagged.Officer, "flagged=true").Items, duplicate, mismatched, tooOld)
 }
 
-func TestQueueShowsNameAsResidentWroteIt(t *testing.T) {
+func TestQueueReturnsEitherApostropheUnchanged(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	names := []string{"Nur'aini Contoh", "Nur’aini Contoh"}

@@ -14,7 +14,7 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-func requestNext(officer *apitest.Client) *apitest.Response {
+func requestNextReview(officer *apitest.Client) *apitest.Response {
 	return officer.Post("/queue/next", api.NextReviewInput{})
 }
 
@@ -24,7 +24,7 @@ func TestReviewNextLeasesOldestApplication(t *testing.T) {
 	oldest := newLaterApplication(server, api.StateResubmitted)
 	newLaterApplication(server, api.StateSubmitted)
 
-	next := apitest.Decode[api.Application](requestNext(oldest.Officer))
+	next := apitest.Decode[api.Application](requestNextReview(oldest.Officer))
 
 	require.Equal(t, oldest.ID, next.ID)
 	require.Equal(t, oldest.Officer.Actor.UID, next.Lease.OfficerUID)
@@ -36,7 +36,7 @@ func TestReviewNextSkipsColleaguesLease(t *testing.T) {
 	newLeasedApplication(server)
 	unleased := newLaterApplication(server, api.StateSubmitted)
 
-	require.Equal(t, unleased.ID, apitest.Decode[api.Application](requestNext(unleased.Officer)).ID)
+	require.Equal(t, unleased.ID, apitest.Decode[api.Application](requestNextReview(unleased.Officer)).ID)
 }
 
 func TestReviewNextReopensOwnLease(t *testing.T) {
@@ -45,7 +45,7 @@ func TestReviewNextReopensOwnLease(t *testing.T) {
 	leased := newLeasedApplication(server)
 	newLaterApplication(server, api.StateSubmitted)
 
-	require.Equal(t, leased.ID, apitest.Decode[api.Application](requestNext(leased.Officer)).ID)
+	require.Equal(t, leased.ID, apitest.Decode[api.Application](requestNextReview(leased.Officer)).ID)
 }
 
 func TestReviewNextTakesExpiredLease(t *testing.T) {
@@ -54,26 +54,26 @@ func TestReviewNextTakesExpiredLease(t *testing.T) {
 	leased := newLeasedApplication(server)
 	server.Clock.Advance(10 * time.Minute)
 
-	require.Equal(t, leased.ID, apitest.Decode[api.Application](requestNext(server.NewUser(api.RoleOfficer))).ID)
+	require.Equal(t, leased.ID, apitest.Decode[api.Application](requestNextReview(server.NewUser(api.RoleOfficer))).ID)
 }
 
 func TestReviewNextAppliesQueueFilters(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	newLaterApplication(server, api.StateSubmitted, withFailedCheck(server))
+	newLaterApplication(server, api.StateSubmitted, withFailedNIKCheck(server))
 	newLaterApplication(server, api.StateSubmitted, apitest.WithDocumentCode(api.DocumentCodeKK))
-	expected := newLaterApplication(server, api.StateSubmitted, apitest.WithDocumentCode(api.DocumentCodeKK), withFailedCheck(server))
+	expected := newLaterApplication(server, api.StateSubmitted, apitest.WithDocumentCode(api.DocumentCodeKK), withFailedNIKCheck(server))
 
 	response := expected.Officer.Post("/queue/next", api.NextReviewInput{TypeID: &expected.TypeID, Flagged: new(true)})
 
 	require.Equal(t, expected.ID, apitest.Decode[api.Application](response).ID)
 }
 
-func TestReviewNextGives204WhenNothingIsWaiting(t *testing.T) {
+func TestReviewNextReturns204WhenNothingIsWaiting(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateReturned)
 
-	requestNext(application.Officer).RequireStatus(http.StatusNoContent)
+	requestNextReview(application.Officer).RequireStatus(http.StatusNoContent)
 }
 
 func TestSixOfficersDecide300ApplicationsExactlyOnce(t *testing.T) {
@@ -92,14 +92,14 @@ func TestSixOfficersDecide300ApplicationsExactlyOnce(t *testing.T) {
 	}
 	officers.Wait()
 
-	require.ElementsMatch(t, listIDs(applications), slices.Concat(decidedIDsByOfficer...))
+	require.ElementsMatch(t, listApplicationIDs(applications), slices.Concat(decidedIDsByOfficer...))
 }
 
 // approveUntilQueueIsEmpty fails the test when a colleague has decided the leased application first.
 func approveUntilQueueIsEmpty(officer *apitest.Client) []uuid.UUID {
 	var approvedIDs []uuid.UUID
 	for {
-		response := requestNext(officer)
+		response := requestNextReview(officer)
 		if response.Status == http.StatusNoContent {
 			return approvedIDs
 		}

@@ -132,7 +132,7 @@ func TestRejectRequiresReason(t *testing.T) {
 	rejectWithReason(application, " ").RequireFieldErrors(problem.Fields{"rejectReason": api.FieldErrorCodeRequired})
 }
 
-func TestNoteWithNULCharacterGives400(t *testing.T) {
+func TestNoteWithNULCharacterReturns400(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateSubmitted)
 

@@ -25,7 +25,7 @@ func requireOnlyMatch(t *testing.T, expected *apitest.Application, terms ...stri
 	}
 }
 
-func TestSearchFindsReferenceHoweverItIsTyped(t *testing.T) {
+func TestSearchByReferenceIgnoresCaseSeparatorsAndPadding(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.NewApplicationInState(api.StateSubmitted)
@@ -43,7 +43,7 @@ func TestSearchFindsNIKWithSeparators(t *testing.T) {
 	requireOnlyMatch(t, application, "3471015708900001", "3471 0157 0890 0001", "34.71.01.570890-0001")
 }
 
-func TestSearchFindsPartOfNameHoweverItIsTyped(t *testing.T) {
+func TestSearchByPartOfNameIgnoresCaseAccentsAndPunctuation(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.NewApplicationInState(api.StateSubmitted)

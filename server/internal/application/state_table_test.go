@@ -12,8 +12,8 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-// expectedResults holds the state after each allowed action. No application rests in Approved.
-var expectedResults = map[api.State]map[api.Action]api.State{
+// expectedTransitions holds the state after each allowed action. Approved is transient, so it is absent.
+var expectedTransitions = map[api.State]map[api.Action]api.State{
 	api.StateDraft: {api.ActionEdit: api.StateDraft, api.ActionDelete: "", api.ActionSubmit: api.StateSubmitted},
 	api.StateSubmitted: {
 		api.ActionCancel: api.StateCancelled, api.ActionApprove: api.StatePaid,
@@ -43,7 +43,7 @@ func TestExpectationsCoverEveryStateAndActionOfContract(t *testing.T) {
 	spec, err := api.LoadSpec()
 	require.NoError(t, err)
 
-	states := append(slices.Collect(maps.Keys(expectedResults)), api.StateApproved)
+	states := append(slices.Collect(maps.Keys(expectedTransitions)), api.StateApproved)
 	require.Len(t, states, len(spec.Components.Schemas["State"].Value.Enum))
 	require.Len(t, slices.Concat(residentActions, staffActions), len(spec.Components.Schemas["Action"].Value.Enum))
 }
@@ -51,7 +51,7 @@ func TestExpectationsCoverEveryStateAndActionOfContract(t *testing.T) {
 func TestEachAllowedActionReachesItsState(t *testing.T) {
 	t.Parallel()
 	runForEachState(t, func(t *testing.T, server *apitest.Server, state api.State) {
-		for action, expectedState := range expectedResults[state] {
+		for action, expectedState := range expectedTransitions[state] {
 			application := newActionableApplication(server, state)
 
 			response := sendAction(application, action)
@@ -69,7 +69,7 @@ func TestEveryOtherActionIsRefusedAndChangesNothing(t *testing.T) {
 	runForEachState(t, func(t *testing.T, server *apitest.Server, state api.State) {
 		application := newActionableApplication(server, state)
 		for _, action := range slices.Concat(residentActions, staffActions) {
-			if isAllowed(state, action) {
+			if isActionAllowed(state, action) {
 				continue
 			}
 			expectedStatus := http.StatusConflict
@@ -82,14 +82,14 @@ func TestEveryOtherActionIsRefusedAndChangesNothing(t *testing.T) {
 	})
 }
 
-func TestAllowedActionsListWhatCallerMayDo(t *testing.T) {
+func TestAllowedActionsDependOnStateAndRole(t *testing.T) {
 	t.Parallel()
 	runForEachState(t, func(t *testing.T, server *apitest.Server, state api.State) {
 		application := newActionableApplication(server, state)
 
-		require.ElementsMatch(t, selectAllowed(state, residentActions), application.AllowedActions)
+		require.ElementsMatch(t, selectAllowedActions(state, residentActions), application.AllowedActions)
 		if state != api.StateDraft {
-			require.ElementsMatch(t, selectAllowed(state, staffActions), application.GetAs(application.Officer).AllowedActions)
+			require.ElementsMatch(t, selectAllowedActions(state, staffActions), application.GetAs(application.Officer).AllowedActions)
 		}
 	})
 }
@@ -97,7 +97,7 @@ func TestAllowedActionsListWhatCallerMayDo(t *testing.T) {
 func TestEventsFormUnbrokenChainToCurrentState(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	for state := range expectedResults {
+	for state := range expectedTransitions {
 		reachedState := api.StateDraft
 		for _, event := range server.NewApplicationInState(state).Events {
 			require.Equal(t, reachedState, event.FromState)
@@ -108,7 +108,7 @@ func TestEventsFormUnbrokenChainToCurrentState(t *testing.T) {
 }
 
 func runForEachState(t *testing.T, test func(t *testing.T, server *apitest.Server, state api.State)) {
-	for state := range expectedResults {
+	for state := range expectedTransitions {
 		t.Run(string(state), func(t *testing.T) {
 			t.Parallel()
 			test(t, apitest.NewServer(t), state)
@@ -116,22 +116,11 @@ func runForEachState(t *testing.T, test func(t *testing.T, server *apitest.Serve
 	}
 }
 
-func isAllowed(state api.State, action api.Action) bool {
-	_, ok := expectedResults[state][action]
+func isActionAllowed(state api.State, action api.Action) bool {
+	_, ok := expectedTransitions[state][action]
 	return ok
 }
 
-func selectAllowed(state api.State, actions []api.Action) []api.Action {
-	return slices.DeleteFunc(slices.Clone(actions), func(action api.Action) bool { return !isAllowed(state, action) })
-}
-
-// newActionableApplication returns an application on which only the state can refuse an action.
-func newActionableApplication(server *apitest.Server, state api.State) *apitest.Application {
-	application := server.NewApplicationInState(state,
-		apitest.WithReturnedItems("field:birthPlace"), apitest.WithFulfilment(api.FulfilmentPickup))
-	if state == api.StateDraft {
-		application.UploadRequiredAttachments()
-		application.Application = application.GetAs(application.Resident)
-	}
-	return application
+func selectAllowedActions(state api.State, actions []api.Action) []api.Action {
+	return slices.DeleteFunc(slices.Clone(actions), func(action api.Action) bool { return !isActionAllowed(state, action) })
 }

@@ -38,7 +38,7 @@ func TestSubmitRequiresProfile(t *testing.T) {
 	sendAction(draft, api.ActionSubmit).RequireProblem(http.StatusConflict, api.ErrorCodeProfileRequired)
 }
 
-func TestSubmitRefusesTypeDeactivatedAfterDraftWasBegun(t *testing.T) {
+func TestSubmitRefusesTypeDeactivatedAfterDraftCreation(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	draft := newActionableApplication(server, api.StateDraft)
@@ -92,7 +92,7 @@ func TestTypeEditDoesNotChangeSubmittedApplication(t *testing.T) {
 	require.Equal(t, application.Application, application.GetAs(application.Resident))
 }
 
-func TestReferencesCountUpForEachDocumentCode(t *testing.T) {
+func TestEachDocumentCodeHasItsOwnReferenceSequence(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 

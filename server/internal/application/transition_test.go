@@ -12,8 +12,8 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-// copyWithKey returns a copy of application whose users send key with each request.
-func copyWithKey(application *apitest.Application, key string) *apitest.Application {
+// copyWithIdempotencyKey returns a copy of application whose users send key with each request.
+func copyWithIdempotencyKey(application *apitest.Application, key string) *apitest.Application {
 	return &apitest.Application{
 		Application: application.Application,
 		Resident:    application.Resident.WithHeader("Idempotency-Key", key),
@@ -23,7 +23,7 @@ func copyWithKey(application *apitest.Application, key string) *apitest.Applicat
 
 func TestFiveParallelSubmitsWithOneKeyWriteOneEvent(t *testing.T) {
 	t.Parallel()
-	draft := copyWithKey(newActionableApplication(apitest.NewServer(t), api.StateDraft), "submit-1")
+	draft := copyWithIdempotencyKey(newActionableApplication(apitest.NewServer(t), api.StateDraft), "submit-1")
 
 	responses := apitest.SendConcurrently(5, func(int) *apitest.Response { return sendAction(draft, api.ActionSubmit) })
 
@@ -40,7 +40,7 @@ func TestRepeatOfEachActionReturnsSameApplication(t *testing.T) {
 		api.ActionFulfilment: api.StatePaid, api.ActionPrinted: api.StatePaid, api.ActionCollect: api.StateReadyForPickup,
 		api.ActionDispatch: api.StatePrinted, api.ActionTracking: api.StateDispatched, api.ActionDeliver: api.StateDispatched,
 	} {
-		application := copyWithKey(newActionableApplication(server, state), "key-1")
+		application := copyWithIdempotencyKey(newActionableApplication(server, state), "key-1")
 		first := apitest.Decode[api.Application](sendAction(application, action))
 
 		repeat := apitest.Decode[api.Application](sendAction(application, action))
@@ -53,10 +53,10 @@ func TestRepeatOfEachActionReturnsSameApplication(t *testing.T) {
 func TestRepeatAfterLaterTransitionReturnsCurrentState(t *testing.T) {
 	t.Parallel()
 	application := newActionableApplication(apitest.NewServer(t), api.StatePaid)
-	sendAction(copyWithKey(application, "fulfilment-1"), api.ActionFulfilment).RequireStatus(http.StatusOK)
+	sendAction(copyWithIdempotencyKey(application, "fulfilment-1"), api.ActionFulfilment).RequireStatus(http.StatusOK)
 	performAction(application, api.ActionPrinted)
 
-	repeat := apitest.Decode[api.Application](sendAction(copyWithKey(application, "fulfilment-1"), api.ActionFulfilment))
+	repeat := apitest.Decode[api.Application](sendAction(copyWithIdempotencyKey(application, "fulfilment-1"), api.ActionFulfilment))
 
 	require.Equal(t, api.StateReadyForPickup, repeat.State)
 }
@@ -64,22 +64,22 @@ func TestRepeatAfterLaterTransitionReturnsCurrentState(t *testing.T) {
 func TestSecondSubmitWithAnotherKeyIsIllegal(t *testing.T) {
 	t.Parallel()
 	draft := newActionableApplication(apitest.NewServer(t), api.StateDraft)
-	sendAction(copyWithKey(draft, "submit-1"), api.ActionSubmit).RequireStatus(http.StatusOK)
+	sendAction(copyWithIdempotencyKey(draft, "submit-1"), api.ActionSubmit).RequireStatus(http.StatusOK)
 
-	response := sendAction(copyWithKey(draft, "submit-2"), api.ActionSubmit)
+	response := sendAction(copyWithIdempotencyKey(draft, "submit-2"), api.ActionSubmit)
 
 	document := response.RequireProblem(http.StatusConflict, api.ErrorCodeIllegalTransition)
 	require.Equal(t, "Submitted", (*document.Params)["state"])
 }
 
-func TestKeyAbove100CharactersIsRefused(t *testing.T) {
+func TestIdempotencyKeyAbove100CharactersIsRefused(t *testing.T) {
 	t.Parallel()
-	application := copyWithKey(apitest.NewServer(t).NewApplicationInState(api.StateSubmitted), strings.Repeat("k", 101))
+	application := copyWithIdempotencyKey(apitest.NewServer(t).NewApplicationInState(api.StateSubmitted), strings.Repeat("k", 101))
 
 	sendAction(application, api.ActionCancel).RequireFieldErrors(problem.Fields{"Idempotency-Key": api.FieldErrorCodeTooLong})
 }
 
-func TestDecisionOnStaleVersionGives409(t *testing.T) {
+func TestDecisionOnStaleVersionReturns409(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateResubmitted)
 	application.Version--
@@ -103,7 +103,7 @@ func TestOneOfTwoSimultaneousDecisionsSucceeds(t *testing.T) {
 	requireOneSuccess(t, responses, api.ErrorCodeVersionConflict)
 }
 
-func TestLosingDecisionIsToldCurrentState(t *testing.T) {
+func TestVersionConflictNamesCurrentState(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateSubmitted)
 	sendAction(application, api.ActionApprove).RequireStatus(http.StatusOK)
@@ -113,7 +113,7 @@ func TestLosingDecisionIsToldCurrentState(t *testing.T) {
 	require.Equal(t, "Paid", (*document.Params)["state"])
 }
 
-func TestEventRecordsWhoActed(t *testing.T) {
+func TestEventRecordsActorUID(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StatePaid, apitest.WithFee(25_000))
 

@@ -81,7 +81,7 @@ func TestUploadRetrySucceedsAfterOutage(t *testing.T) {
 	require.Equal(t, apitest.NewJPEG("replacement"), slot.downloadFile())
 }
 
-func TestDownloadDuringOutageGives503(t *testing.T) {
+func TestDownloadDuringOutageReturns503(t *testing.T) {
 	t.Parallel()
 	slot, _ := newSlotInOutage(t)
 	downloadURL := slot.Resident.GetAttachmentURL(slot.listAttachments(api.AttachmentStatusUploaded)[0].ID)

@@ -11,7 +11,7 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-func (s slot) countRows() (rowCount int) {
+func (s slot) countAttachmentRows() (rowCount int) {
 	s.t.Helper()
 	require.NoError(s.t, s.server.DB.Pool.QueryRow(s.t.Context(), "SELECT count(*) FROM attachments").Scan(&rowCount))
 	return rowCount
@@ -27,7 +27,7 @@ func TestCleanupErasesEveryReplacedFile(t *testing.T) {
 	slot.runCleanup()
 
 	require.Len(t, slot.server.ReadBlobs(), 1)
-	require.Equal(t, 1, slot.countRows())
+	require.Equal(t, 1, slot.countAttachmentRows())
 }
 
 func TestCleanupKeepsOldUploadedFile(t *testing.T) {
@@ -50,7 +50,7 @@ func TestCleanupDeletesUploadAbandonedForAnHour(t *testing.T) {
 
 	slot.runCleanup()
 
-	require.Zero(t, slot.countRows())
+	require.Zero(t, slot.countAttachmentRows())
 }
 
 func TestCleanupContinuesPastOneBatch(t *testing.T) {
@@ -64,7 +64,7 @@ func TestCleanupContinuesPastOneBatch(t *testing.T) {
 
 	slot.runCleanup()
 
-	require.Zero(t, slot.countRows())
+	require.Zero(t, slot.countAttachmentRows())
 }
 
 func TestBackgroundWorkErasesFilesOfDeletedDraft(t *testing.T) {

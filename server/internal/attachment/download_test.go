@@ -42,7 +42,7 @@ func TestDownloadURLCannotUpload(t *testing.T) {
 	slot.putFile(downloadURL, apitest.NewJPEG("other")).RequireProblem(http.StatusForbidden, api.ErrorCodeSignedURLInvalid)
 }
 
-func TestDownloadURLOfReplacedFileGives404(t *testing.T) {
+func TestDownloadURLOfReplacedFileReturns404(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
 	downloadURL := slot.Resident.GetAttachmentURL(slot.uploadFile(apitest.NewJPEG("previous")).ID)

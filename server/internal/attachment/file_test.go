@@ -19,7 +19,7 @@ func TestFileAtSizeLimitIsStored(t *testing.T) {
 	require.Equal(t, maxFileBytes, uploaded.SizeBytes)
 }
 
-func TestDeclaredSizeAboveLimitGives413(t *testing.T) {
+func TestDeclaredSizeAboveLimitReturns413(t *testing.T) {
 	t.Parallel()
 	response := newSlot(t, api.StateDraft).postAttachment("image/jpeg", maxFileBytes+1)
 
@@ -27,7 +27,7 @@ func TestDeclaredSizeAboveLimitGives413(t *testing.T) {
 	require.Equal(t, "File must be JPEG, PNG or PDF under 5 MB", document.Detail)
 }
 
-func TestContentAboveLimitGives413WhateverTheDeclaredSize(t *testing.T) {
+func TestContentAboveLimitReturns413RegardlessOfDeclaredSize(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
 
@@ -36,7 +36,7 @@ func TestContentAboveLimitGives413WhateverTheDeclaredSize(t *testing.T) {
 	response.RequireProblem(http.StatusRequestEntityTooLarge, api.ErrorCodeFileTooLarge)
 }
 
-func TestUnsupportedDeclaredTypeGives415(t *testing.T) {
+func TestUnsupportedDeclaredTypeReturns415(t *testing.T) {
 	t.Parallel()
 	response := newSlot(t, api.StateDraft).postAttachment("image/heic", 100)
 
@@ -48,7 +48,7 @@ func TestDeclaredTypeIgnoresCaseSpacesAndParameters(t *testing.T) {
 	newSlot(t, api.StateDraft).postAttachment(" Application/PDF; name=kk.pdf", 100).RequireStatus(http.StatusCreated)
 }
 
-func TestUnsupportedContentDeclaredAsJPEGGives415(t *testing.T) {
+func TestUnsupportedContentDeclaredAsJPEGReturns415(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
 	for _, content := range [][]byte{heicContent, []byte("GIF89a"), []byte("<html>%PDF-1.7"), {}} {

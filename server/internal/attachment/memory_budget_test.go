@@ -18,7 +18,7 @@ func newBudgetWithLargestFiles(t *testing.T, fileCount int) *memoryBudget {
 	return budget
 }
 
-func TestBudgetAdmitsTransferBeside200OfTheLargestSize(t *testing.T) {
+func TestBudgetAllowsMoreThan200TransfersOfMaximumSize(t *testing.T) {
 	t.Parallel()
 	budget := newBudgetWithLargestFiles(t, 200)
 
@@ -42,7 +42,7 @@ func TestOwnerAtTheLimitDoesNotAffectAnotherOwner(t *testing.T) {
 	require.NoError(t, budget.newReservation(uuid.New()).addBytes(maxFileBytes))
 }
 
-func TestReleaseReturnsOnlyItsOwnBytes(t *testing.T) {
+func TestReleaseFreesOnlyItsOwnBytes(t *testing.T) {
 	t.Parallel()
 	var budget memoryBudget
 	ownerUID := uuid.New()

@@ -11,7 +11,7 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-func TestCreateRefusesKindThatTypeLacks(t *testing.T) {
+func TestCreateRefusesKindThatTypeDoesNotDefine(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
 	slot.kind = "passport"
@@ -19,7 +19,7 @@ func TestCreateRefusesKindThatTypeLacks(t *testing.T) {
 	slot.postAttachment("image/jpeg", 100).RequireFieldErrors(problem.Fields{"kind": api.FieldErrorCodeUnknownOption})
 }
 
-func TestCreateInDraftOfOtherResidentGives404(t *testing.T) {
+func TestCreateInDraftOfOtherResidentReturns404(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
 	slot.Resident = slot.server.NewResident()
@@ -27,14 +27,14 @@ func TestCreateInDraftOfOtherResidentGives404(t *testing.T) {
 	slot.postAttachment("image/jpeg", 100).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
-func TestCreateInSubmittedApplicationGives409(t *testing.T) {
+func TestCreateInSubmittedApplicationReturns409(t *testing.T) {
 	t.Parallel()
 	response := newSlot(t, api.StateSubmitted).postAttachment("image/jpeg", 100)
 
 	response.RequireProblem(http.StatusConflict, api.ErrorCodeApplicationNotEditable)
 }
 
-func TestCreateVoidsEarlierUnfinishedUpload(t *testing.T) {
+func TestCreateInvalidatesEarlierUnfinishedUpload(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
 	earlierURL := slot.createUpload().UploadURL
@@ -81,7 +81,7 @@ func TestDeleteEmptiesSlotOfDraft(t *testing.T) {
 	require.Empty(t, slot.GetAs(slot.Resident).Attachments)
 }
 
-func TestDeleteOutsideDraftGives409(t *testing.T) {
+func TestDeleteOutsideDraftReturns409(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateReturned)
 	flagged := slot.listAttachments(api.AttachmentStatusUploaded)[0]
@@ -91,7 +91,7 @@ func TestDeleteOutsideDraftGives409(t *testing.T) {
 	response.RequireProblem(http.StatusConflict, api.ErrorCodeApplicationNotEditable)
 }
 
-func TestDeleteByOtherResidentGives404(t *testing.T) {
+func TestDeleteByOtherResidentReturns404(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
 	uploaded := slot.uploadFile(apitest.NewJPEG("photo"))

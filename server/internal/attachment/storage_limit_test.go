@@ -22,7 +22,7 @@ func newSlotNearStorageLimit(t *testing.T) slot {
 	return slot
 }
 
-func TestDeclaredSizePastStorageLimitGives422WithLimit(t *testing.T) {
+func TestDeclaredSizePastStorageLimitReturns422WithLimit(t *testing.T) {
 	t.Parallel()
 	response := newSlotNearStorageLimit(t).postAttachment("image/jpeg", freeBytes+1)
 
@@ -30,7 +30,7 @@ func TestDeclaredSizePastStorageLimitGives422WithLimit(t *testing.T) {
 	require.Equal(t, &map[string]string{"limit": "200"}, document.Params)
 }
 
-func TestContentPastStorageLimitGives422WhateverTheDeclaredSize(t *testing.T) {
+func TestContentPastStorageLimitReturns422RegardlessOfDeclaredSize(t *testing.T) {
 	t.Parallel()
 	slot := newSlotNearStorageLimit(t)
 

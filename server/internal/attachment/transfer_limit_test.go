@@ -23,7 +23,7 @@ func (s slot) startLargestDownloads(downloadCount int) (attachmentID uuid.UUID) 
 	return uploaded.ID
 }
 
-func TestUploadAboveResidentTransferLimitGives429WithRetryAfter(t *testing.T) {
+func TestUploadAboveResidentTransferLimitReturns429WithRetryAfter(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
 	slot.startLargestDownloads(maxLargestTransferCount)
@@ -34,7 +34,7 @@ func TestUploadAboveResidentTransferLimitGives429WithRetryAfter(t *testing.T) {
 	require.Equal(t, "30", response.Header.Get("Retry-After"))
 }
 
-func TestDownloadAboveResidentTransferLimitGives429(t *testing.T) {
+func TestDownloadAboveResidentTransferLimitReturns429(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
 	attachmentID := slot.startLargestDownloads(maxLargestTransferCount)

@@ -73,7 +73,7 @@ func TestUploadURLExpiresAfterFiveMinutes(t *testing.T) {
 	slot.putFile(uploadURL, apitest.NewJPEG("photo")).RequireProblem(http.StatusForbidden, api.ErrorCodeSignedURLExpired)
 }
 
-func TestUploadURLOfDeletedDraftGives404(t *testing.T) {
+func TestUploadURLOfDeletedDraftReturns404(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
 	uploadURL := slot.createUpload().UploadURL
@@ -83,7 +83,7 @@ func TestUploadURLOfDeletedDraftGives404(t *testing.T) {
 	slot.putFile(uploadURL, apitest.NewJPEG("photo")).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
-func TestUploadURLOfCancelledApplicationGives409(t *testing.T) {
+func TestUploadURLOfCancelledApplicationReturns409(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateReturned)
 	uploadURL := slot.createUpload().UploadURL

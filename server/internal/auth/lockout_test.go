@@ -68,7 +68,7 @@ func TestLockoutDoesNotAffectOtherIdentifiers(t *testing.T) {
 	s.SignIn(phoneNumber).RequireStatus(http.StatusOK)
 }
 
-func TestCodeFromBeforeLockoutIsVoid(t *testing.T) {
+func TestCodeFromBeforeLockoutIsRefusedAfterIt(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
 	code := s.receiveCode(emailAddress)

@@ -11,7 +11,7 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-func (s signInServer) requireRevoked(tokens api.TokenPair) {
+func (s signInServer) requireTokensRevoked(tokens api.TokenPair) {
 	s.getProfile(tokens).RequireProblem(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
 	s.refreshTokens(tokens).RequireProblem(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
 }
@@ -45,7 +45,7 @@ func TestStolenTokenUsedAfterTwoRotationsRevokesFamily(t *testing.T) {
 
 	s.refreshTokens(stolenTokens).RequireStatus(http.StatusUnauthorized)
 
-	s.requireRevoked(ownerTokens)
+	s.requireTokensRevoked(ownerTokens)
 }
 
 func TestStolenTokenRotatedByBothPartiesRevokesFamily(t *testing.T) {
@@ -57,7 +57,7 @@ func TestStolenTokenRotatedByBothPartiesRevokesFamily(t *testing.T) {
 
 	s.refreshTokens(ownerTokens).RequireStatus(http.StatusUnauthorized)
 
-	s.requireRevoked(attackerTokens)
+	s.requireTokensRevoked(attackerTokens)
 }
 
 func TestConcurrentRefreshesDoNotRevokeFamily(t *testing.T) {
@@ -99,7 +99,7 @@ func TestFamilyLifetimeDependsOnRole(t *testing.T) {
 
 		s.Clock.Advance(time.Second)
 
-		s.requireRevoked(tokens)
+		s.requireTokensRevoked(tokens)
 	}
 }
 
@@ -119,7 +119,7 @@ func TestSignOutRevokesBothTokensImmediately(t *testing.T) {
 
 	s.signOut(tokens).RequireStatus(http.StatusNoContent)
 
-	s.requireRevoked(tokens)
+	s.requireTokensRevoked(tokens)
 }
 
 func TestSignOutKeepsOtherDevicesSignedIn(t *testing.T) {

@@ -71,7 +71,7 @@ func TestCodeIsSentInRequestedLanguageOrIndonesian(t *testing.T) {
 	}
 }
 
-func TestFailedDeliveryGives503(t *testing.T) {
+func TestFailedDeliveryReturns503(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t, withSMSSender(failFirstDeliveries(1)))
 

@@ -21,7 +21,7 @@ func (s signInServer) reachHourlyCap(identifier string) string {
 	return s.receiveCode(identifier)
 }
 
-func TestResendDuringCooldownGivesRemainingTime(t *testing.T) {
+func TestResendDuringCooldownReturnsRemainingTime(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
 	s.receiveCode(phoneNumber)

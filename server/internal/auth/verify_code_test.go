@@ -96,7 +96,7 @@ func TestEarlierCodeStaysValidAfterResend(t *testing.T) {
 	s.verifyCode(phoneNumber, earlierCode).RequireStatus(http.StatusOK)
 }
 
-func TestSignInVoidsUnusedCodes(t *testing.T) {
+func TestSignInInvalidatesUnusedCodes(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
 	unusedCode := s.receiveCode(phoneNumber)

@@ -12,57 +12,57 @@ import (
 
 func TestUpdateOfficeLogsTheActor(t *testing.T) {
 	t.Parallel()
-	var log apitest.LogRecorder
-	admin := newAdmin(t, apitest.WithLogRecorder(&log))
+	var logs apitest.LogRecorder
+	admin := newAdmin(t, apitest.WithLogRecorder(&logs))
 
 	updateOffice(admin, newOfficeInput())
 
-	assert.Equal(t, []map[string]any{{"actorUid": admin.Actor.UID.String()}}, log.FindRecords(t, "office updated"))
+	assert.Equal(t, []map[string]any{{"actorUid": admin.Actor.UID.String()}}, logs.FindRecords(t, "office updated"))
 }
 
 func TestCreateTypeLogsTheActor(t *testing.T) {
 	t.Parallel()
-	var log apitest.LogRecorder
-	admin := newAdmin(t, apitest.WithLogRecorder(&log))
+	var logs apitest.LogRecorder
+	admin := newAdmin(t, apitest.WithLogRecorder(&logs))
 
 	created := createDocumentType(admin, newTypeInput())
 
 	assert.Equal(t, []map[string]any{{
 		"actorUid": admin.Actor.UID.String(), "typeId": created.ID.String(), "fee": 0.0, "active": true,
-	}}, log.FindRecords(t, "document type created"))
+	}}, logs.FindRecords(t, "document type created"))
 }
 
 func TestUpdateTypeLogsTheActorAndTheRevision(t *testing.T) {
 	t.Parallel()
-	var log apitest.LogRecorder
-	admin := newAdmin(t, apitest.WithLogRecorder(&log))
+	var logs apitest.LogRecorder
+	admin := newAdmin(t, apitest.WithLogRecorder(&logs))
 
 	updated := saveFirstTypeWithFee(admin, 0)
 
 	assert.Equal(t, []map[string]any{{
 		"actorUid": admin.Actor.UID.String(), "typeId": updated.ID.String(), "revision": 2.0, "active": true,
-	}}, log.FindRecords(t, "document type updated"))
+	}}, logs.FindRecords(t, "document type updated"))
 }
 
 func TestFeeChangeLogsTheActorAndBothAmounts(t *testing.T) {
 	t.Parallel()
-	var log apitest.LogRecorder
-	admin := newAdmin(t, apitest.WithLogRecorder(&log))
+	var logs apitest.LogRecorder
+	admin := newAdmin(t, apitest.WithLogRecorder(&logs))
 
 	updated := saveFirstTypeWithFee(admin, 25_000)
 
 	assert.Equal(t, []map[string]any{{
 		"actorUid": admin.Actor.UID.String(), "typeId": updated.ID.String(), "previousFee": 0.0, "fee": 25_000.0,
-	}}, log.FindRecords(t, "fee changed"))
+	}}, logs.FindRecords(t, "fee changed"))
 }
 
 func TestUnchangedFeeLogsNoFeeChange(t *testing.T) {
 	t.Parallel()
-	var log apitest.LogRecorder
+	var logs apitest.LogRecorder
 
-	saveFirstTypeWithFee(newAdmin(t, apitest.WithLogRecorder(&log)), 0)
+	saveFirstTypeWithFee(newAdmin(t, apitest.WithLogRecorder(&logs)), 0)
 
-	assert.Empty(t, log.FindRecords(t, "fee changed"))
+	assert.Empty(t, logs.FindRecords(t, "fee changed"))
 }
 
 func saveFirstTypeWithFee(admin *apitest.Client, fee int) api.DocumentType {

@@ -66,11 +66,11 @@ func TestIdentityCardRequiresAttachmentsByReason(t *testing.T) {
 	} {
 		attachments := catalog.SelectAttachments(identityCard.RequiredAttachments, reason)
 
-		assert.Equal(t, expectedKinds, listKinds(attachments), reason)
+		assert.Equal(t, expectedKinds, listAttachmentKinds(attachments), reason)
 	}
 }
 
-func TestOnlyAnAmendmentAsksForTheAmendmentFields(t *testing.T) {
+func TestOnlyAnAmendmentIncludesTheAmendmentFields(t *testing.T) {
 	t.Parallel()
 	childCard := apitest.NewServer(t).GetDocumentType(api.DocumentCodeKIA)
 
@@ -78,7 +78,7 @@ func TestOnlyAnAmendmentAsksForTheAmendmentFields(t *testing.T) {
 		api.ReasonNew:       {"childName", "birthCertificateNumber", "childBirthDate"},
 		api.ReasonAmendment: {"childName", "birthCertificateNumber", "childBirthDate", "amendedField", "newValue"},
 	} {
-		assert.Equal(t, expectedKeys, listKeys(catalog.SelectFields(childCard, reason)), reason)
+		assert.Equal(t, expectedKeys, listFieldKeys(catalog.SelectFields(childCard, reason)), reason)
 	}
 }
 

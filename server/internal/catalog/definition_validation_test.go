@@ -100,7 +100,7 @@ func TestFieldLimitCountsTheAppendedProtectedFields(t *testing.T) {
 
 	response := newAdmin(t).Post("/document-types", newTypeInput(newTextFields(29)...))
 
-	requireTooMany(t, response, "formFields", "30")
+	requireTooManyError(t, response, "formFields", "30")
 }
 
 func TestAttachmentLimitCountsRequiredAndOptionalTogether(t *testing.T) {
@@ -111,10 +111,10 @@ func TestAttachmentLimitCountsRequiredAndOptionalTogether(t *testing.T) {
 
 	response := newAdmin(t).Post("/document-types", input)
 
-	requireTooMany(t, response, "requiredAttachments", "10")
+	requireTooManyError(t, response, "requiredAttachments", "10")
 }
 
-func requireTooMany(t *testing.T, response *apitest.Response, expectedPath, expectedLimit string) {
+func requireTooManyError(t *testing.T, response *apitest.Response, expectedPath, expectedLimit string) {
 	t.Helper()
 	response.RequireFieldErrors(problem.Fields{expectedPath: api.FieldErrorCodeTooMany})
 	document := response.RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeValidationFailed)

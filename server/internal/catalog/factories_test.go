@@ -70,14 +70,14 @@ func listTypeNames(documentTypes []api.DocumentType) (names []string) {
 	return names
 }
 
-func listKeys(fields []api.FieldDef) (keys []string) {
+func listFieldKeys(fields []api.FieldDef) (keys []string) {
 	for _, field := range fields {
 		keys = append(keys, field.Key)
 	}
 	return keys
 }
 
-func listKinds(attachments []api.AttachmentDef) (kinds []string) {
+func listAttachmentKinds(attachments []api.AttachmentDef) (kinds []string) {
 	for _, attachment := range attachments {
 		kinds = append(kinds, attachment.Kind)
 	}

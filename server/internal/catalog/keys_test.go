@@ -34,7 +34,7 @@ func TestGeneratedFieldKeyAvoidsTheKeysOfLaterFields(t *testing.T) {
 
 	created := createDocumentType(newAdmin(t), newTypeInput(newTextField("Amended field")))
 
-	assert.Equal(t, []string{"amendedField2", "amendedField", "newValue"}, listKeys(created.FormFields))
+	assert.Equal(t, []string{"amendedField2", "amendedField", "newValue"}, listFieldKeys(created.FormFields))
 }
 
 func TestGeneratedKindsAreUniqueAcrossRequiredAndOptionalAttachments(t *testing.T) {
@@ -45,8 +45,8 @@ func TestGeneratedKindsAreUniqueAcrossRequiredAndOptionalAttachments(t *testing.
 
 	created := createDocumentType(newAdmin(t), input)
 
-	assert.Equal(t, []string{"suratRtRw"}, listKinds(created.RequiredAttachments))
-	assert.Equal(t, []string{"suratRtRw2"}, listKinds(created.OptionalAttachments))
+	assert.Equal(t, []string{"suratRtRw"}, listAttachmentKinds(created.RequiredAttachments))
+	assert.Equal(t, []string{"suratRtRw2"}, listAttachmentKinds(created.OptionalAttachments))
 }
 
 func TestOptionValuesAreGeneratedFromTheLabels(t *testing.T) {

@@ -29,7 +29,7 @@ func TestCreateTypeAppendsTheProtectedFieldsOfItsCode(t *testing.T) {
 		input := newTypeInput(newTextField("Catatan"))
 		input.Code, input.Name = code, api.LocalizedText{ID: string(code)}
 
-		assert.Equal(t, expectedKeys, listKeys(createDocumentType(admin, input).FormFields))
+		assert.Equal(t, expectedKeys, listFieldKeys(createDocumentType(admin, input).FormFields))
 	}
 }
 
@@ -70,7 +70,7 @@ func TestUnprotectedFieldCanBeRemoved(t *testing.T) {
 
 	response := sendTypeEdit(t, api.DocumentCodeKTP, func(input *api.DocumentTypeInput) { removeField(input, "occupation") })
 
-	keys := listKeys(apitest.Decode[api.DocumentType](response).FormFields)
+	keys := listFieldKeys(apitest.Decode[api.DocumentType](response).FormFields)
 	assert.Equal(t, []string{"birthPlace", "maritalStatus", "amendedField", "newValue"}, keys)
 }
 
@@ -119,7 +119,7 @@ func TestProtectedFieldsCanBeReordered(t *testing.T) {
 
 	response := sendTypeEdit(t, api.DocumentCodeKTP, func(input *api.DocumentTypeInput) { slices.Reverse(input.FormFields) })
 
-	keys := listKeys(apitest.Decode[api.DocumentType](response).FormFields)
+	keys := listFieldKeys(apitest.Decode[api.DocumentType](response).FormFields)
 	assert.Equal(t, []string{"newValue", "amendedField", "occupation", "maritalStatus", "birthPlace"}, keys)
 }
 

@@ -42,7 +42,7 @@ func TestImportReadsCSVAsSpreadsheetsSaveIt(t *testing.T) {
 	}
 }
 
-func TestImportNamesTheFaultOfAHeader(t *testing.T) {
+func TestImportErrorDescribesAnInvalidHeader(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
@@ -57,7 +57,7 @@ func TestImportNamesTheFaultOfAHeader(t *testing.T) {
 	}
 }
 
-func TestImportNamesTheLineAndTheFaultOfARow(t *testing.T) {
+func TestImportErrorNamesTheLineAndCauseOfAnInvalidRow(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
@@ -77,7 +77,7 @@ func TestImportNamesTheLineAndTheFaultOfARow(t *testing.T) {
 	}
 }
 
-func TestImportRefusesMoreVillagesThanARegencyHas(t *testing.T) {
+func TestImportRefusesMoreThan2000Villages(t *testing.T) {
 	t.Parallel()
 
 	err := importRegions(t, apitest.NewServer(t), regionsHeader+strings.Repeat(regionsBody, 667))

@@ -58,7 +58,7 @@ func TestDraftCanBeSubmittedAfterTheTypeDropsSomeOfItsItems(t *testing.T) {
 	assert.Equal(t, api.StateSubmitted, apitest.Decode[api.Application](response).State)
 }
 
-func TestDraftLacksOnlyTheFieldThatAnEditAdded(t *testing.T) {
+func TestSubmitRequiresAFieldAddedAfterDraftCreation(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	draft := server.NewApplicationInState(api.StateDraft)

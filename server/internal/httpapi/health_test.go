@@ -13,7 +13,7 @@ func TestReadinessSucceedsWithDatabase(t *testing.T) {
 	apitest.NewServer(t).NewAnonymousClient().Get("/ready").RequireStatus(http.StatusOK)
 }
 
-func TestReadinessGives503WithoutDatabase(t *testing.T) {
+func TestReadinessReturns503WithoutDatabase(t *testing.T) {
 	t.Parallel()
 	testServer := apitest.NewServer(t)
 	testServer.DB.Pool.Close()

@@ -29,7 +29,7 @@ func TestHTTPSForwardedByTrustedProxyIsServedWithHSTS(t *testing.T) {
 	require.Equal(t, "max-age=31536000", response.Header().Get("Strict-Transport-Security"))
 }
 
-func TestOtherCleartextGivesHTTPSRequired(t *testing.T) {
+func TestOtherCleartextReturnsHTTPSRequired(t *testing.T) {
 	t.Parallel()
 	testCases := map[string]struct{ peerAddress, forwardedProto string }{
 		"untrusted peer claims HTTPS":  {"192.0.2.99:50000", "https"},

@@ -25,7 +25,7 @@ func sendForwardedRequest(client *apitest.Client, forwardedFor string) *apitest.
 	return client.WithHeader("X-Forwarded-For", forwardedFor).Get("/health")
 }
 
-func TestRequestAboveIPLimitGives429WithRetryAfter(t *testing.T) {
+func TestRequestAboveIPLimitReturns429WithRetryAfter(t *testing.T) {
 	t.Parallel()
 	client := newLimitedClient(t, 1)
 	client.Get("/health").RequireStatus(http.StatusOK)

@@ -21,14 +21,14 @@ func TestProblemCarriesRequestID(t *testing.T) {
 	require.Equal(t, response.Header.Get("X-Request-Id"), document.RequestID)
 }
 
-func TestMalformedJSONGives400(t *testing.T) {
+func TestMalformedJSONReturns400(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewServer(t).NewAnonymousClient()
 
 	client.Post("/auth/verify", []byte("{")).RequireProblem(http.StatusBadRequest, api.ErrorCodeBadRequest)
 }
 
-func TestJSONBodyAbove64KBGives413(t *testing.T) {
+func TestJSONBodyAbove64KBReturns413(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewServer(t).NewAnonymousClient()
 

@@ -40,11 +40,11 @@ func TestSecondReplicaDoesNotRepeatPeriodicTaskWithinItsInterval(t *testing.T) {
 	server := apitest.NewServer(t)
 	var runCount atomic.Int32
 	countRun := func(context.Context) error { runCount.Add(1); return nil }
-	doNothing := func(context.Context) error { return nil }
+	noOpTask := func(context.Context) error { return nil }
 	stopFirstReplica := startQueue(t, server.DB, map[string]func(context.Context) error{"counted": countRun})
 	server.WaitForJobs("counted")
 
-	startQueue(t, server.DB, map[string]func(context.Context) error{"counted": countRun, "second_replica_leads": doNothing})
+	startQueue(t, server.DB, map[string]func(context.Context) error{"counted": countRun, "second_replica_leads": noOpTask})
 	stopFirstReplica()
 	server.WaitForJobs("second_replica_leads")
 	server.WaitForJobs("counted")

@@ -125,7 +125,7 @@ func TestConnectionWithoutRequestIsClosed(t *testing.T) {
 	})
 }
 
-func TestShutdownLetsActiveRequestFinish(t *testing.T) {
+func TestShutdownWaitsForActiveRequest(t *testing.T) {
 	t.Parallel()
 	synctest.Test(t, func(t *testing.T) {
 		ctx, startShutdown := context.WithCancel(t.Context())

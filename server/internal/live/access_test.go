@@ -29,7 +29,7 @@ func TestSocketWithOriginHeaderReceivesUpdates(t *testing.T) {
 	require.Equal(t, draft.ID, socket.ReadUpdate().ApplicationID)
 }
 
-func TestRequestWithoutUpgradeGives400(t *testing.T) {
+func TestRequestWithoutUpgradeReturns400(t *testing.T) {
 	t.Parallel()
 	response := apitest.NewServer(t).NewAnonymousClient().Get("/application-updates")
 

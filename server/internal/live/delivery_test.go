@@ -11,27 +11,6 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-func newRunningServer(t *testing.T, options ...apitest.Option) *apitest.Server {
-	server := apitest.NewServer(t, options...)
-	server.StartBackgroundWork()
-	return server
-}
-
-// startWithApplication creates the application before the server listens, so no socket receives
-// the updates of its creation.
-func startWithApplication(t *testing.T, state api.State) (*apitest.Server, *apitest.Application) {
-	server := apitest.NewServer(t)
-	application := server.NewApplicationInState(state)
-	server.StartBackgroundWork()
-	return server, application
-}
-
-// cancelApplication returns the update that the cancellation announces.
-func cancelApplication(application *apitest.Application) apitest.Update {
-	cancelled := apitest.Decode[api.Application](application.Resident.Post(application.GetPath("cancel"), nil))
-	return apitest.Update{ApplicationID: cancelled.ID, Version: cancelled.Version}
-}
-
 func TestTransitionReachesEachSocketOfOwnerAndStaff(t *testing.T) {
 	t.Parallel()
 	server, application := startWithApplication(t, api.StateSubmitted)
@@ -70,7 +49,7 @@ func TestDraftDeletionReachesOwnersOtherDevice(t *testing.T) {
 }
 
 // Updates arrive in commit order, so receiving a later one first shows that the earlier was withheld.
-func TestTransitionIsWithheldFromOtherResidents(t *testing.T) {
+func TestTransitionIsNotSentToOtherResidents(t *testing.T) {
 	t.Parallel()
 	server, application := startWithApplication(t, api.StateSubmitted)
 	otherResident := server.NewResident()
@@ -82,7 +61,7 @@ func TestTransitionIsWithheldFromOtherResidents(t *testing.T) {
 	require.Equal(t, ownDraft.ID, socket.ReadUpdate().ApplicationID)
 }
 
-func TestDraftIsWithheldFromStaff(t *testing.T) {
+func TestDraftIsNotSentToStaff(t *testing.T) {
 	t.Parallel()
 	server, application := startWithApplication(t, api.StateSubmitted)
 	socket := application.Officer.SubscribeToUpdates()
@@ -93,7 +72,7 @@ func TestDraftIsWithheldFromStaff(t *testing.T) {
 	require.Equal(t, laterUpdate, socket.ReadUpdate())
 }
 
-func TestLeaseIsWithheldFromOwner(t *testing.T) {
+func TestLeaseIsNotSentToOwner(t *testing.T) {
 	t.Parallel()
 	_, application := startWithApplication(t, api.StateSubmitted)
 	socket := application.Resident.SubscribeToUpdates()

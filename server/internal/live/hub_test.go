@@ -32,7 +32,7 @@ func TestTransitionOnOneReplicaReachesSocketOnAnother(t *testing.T) {
 	require.Equal(t, expectedUpdate, socket.ReadUpdate())
 }
 
-func TestLostListenConnectionTellsClientsToReconnect(t *testing.T) {
+func TestLostListenConnectionClosesSocketsWithTryAgainLater(t *testing.T) {
 	t.Parallel()
 	replica := newRunningServer(t)
 	socket := replica.NewResident().SubscribeToUpdates()

@@ -15,7 +15,7 @@ func getInbox(resident *apitest.Client) api.NotificationPage {
 	return apitest.Decode[api.NotificationPage](resident.Get("/notifications"))
 }
 
-func markRead(resident *apitest.Client, lastID string) {
+func markNotificationsRead(resident *apitest.Client, lastID string) {
 	resident.Post("/notifications/read", api.NotificationReadInput{LastID: lastID}).RequireStatus(http.StatusNoContent)
 }
 
@@ -115,7 +115,7 @@ func TestMarkReadAppliesToEntryAndOlderOnes(t *testing.T) {
 	t.Parallel()
 	resident := newResidentWithDelivery(t)
 
-	markRead(resident, getInbox(resident).Items[1].ID)
+	markNotificationsRead(resident, getInbox(resident).Items[1].ID)
 
 	page := getInbox(resident)
 	require.Equal(t, 1, page.UnreadCount)
@@ -128,9 +128,9 @@ func TestMarkReadWithOlderIDKeepsNewerEntriesRead(t *testing.T) {
 	t.Parallel()
 	resident := newResidentWithDelivery(t)
 	items := getInbox(resident).Items
-	markRead(resident, items[0].ID)
+	markNotificationsRead(resident, items[0].ID)
 
-	markRead(resident, items[3].ID)
+	markNotificationsRead(resident, items[3].ID)
 
 	require.Zero(t, getInbox(resident).UnreadCount)
 }
@@ -139,7 +139,7 @@ func TestMarkReadWithFutureIDLeavesLaterEntriesUnread(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateDispatched)
 
-	markRead(application.Resident, "999999999")
+	markNotificationsRead(application.Resident, "999999999")
 	application.Officer.Post(application.GetPath("deliver"), nil).RequireStatus(http.StatusOK)
 
 	require.Equal(t, 1, getInbox(application.Resident).UnreadCount)

@@ -70,7 +70,7 @@ func TestSMSFitsOneASCIISegment(t *testing.T) {
 	}
 }
 
-func TestMessageHoldsNoConfidentialValue(t *testing.T) {
+func TestMessageContainsNoConfidentialValue(t *testing.T) {
 	t.Parallel()
 	for _, delivery := range deliverMessageOfEachState(t, api.LanguageID, api.SignInMethodEmail) {
 		for _, value := range listConfidentialValues(delivery.application.Application) {

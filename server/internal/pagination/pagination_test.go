@@ -10,7 +10,7 @@ import (
 	"lontar/server/internal/problem"
 )
 
-func trimToTwoRows(t *testing.T, rows ...int) *string {
+func getCursorAfterTwoRows(t *testing.T, rows ...int) *string {
 	t.Helper()
 	request, err := pagination.ParseRequest(nil, new(2), 0)
 	require.NoError(t, err)
@@ -20,13 +20,13 @@ func trimToTwoRows(t *testing.T, rows ...int) *string {
 }
 
 func TestCursorResumesAfterLastRow(t *testing.T) {
-	request, err := pagination.ParseRequest(trimToTwoRows(t, 10, 20, 30), nil, 0)
+	request, err := pagination.ParseRequest(getCursorAfterTwoRows(t, 10, 20, 30), nil, 0)
 	require.NoError(t, err)
 	require.Equal(t, 20, request.After)
 }
 
 func TestLastPageHasNoCursor(t *testing.T) {
-	require.Nil(t, trimToTwoRows(t, 10, 20))
+	require.Nil(t, getCursorAfterTwoRows(t, 10, 20))
 }
 
 func TestLimitOutsideRangeIsRejected(t *testing.T) {
@@ -36,7 +36,7 @@ func TestLimitOutsideRangeIsRejected(t *testing.T) {
 	}
 }
 
-func FuzzParseRequest(f *testing.F) {
+func FuzzCursorIsAcceptedOrFailsValidation(f *testing.F) {
 	f.Add("MjA")
 	f.Add("not base64")
 	f.Fuzz(func(t *testing.T, cursor string) {

@@ -11,8 +11,8 @@ import (
 	"lontar/server/internal/payment"
 )
 
-// requireAnnounced starts listening only now, so no earlier change can satisfy the assertion.
-func (f *fixture) requireAnnounced(changePayment func()) {
+// requireUpdateAnnounced starts listening only now, so no earlier change can satisfy the assertion.
+func (f *fixture) requireUpdateAnnounced(changePayment func()) {
 	f.t.Helper()
 	f.server.StartBackgroundWork()
 	socket := f.resident.SubscribeToUpdates()
@@ -26,7 +26,7 @@ func TestNewPaymentIsAnnouncedToTheOwner(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	f.requireAnnounced(func() { f.startPayment() })
+	f.requireUpdateAnnounced(func() { f.startPayment() })
 }
 
 func TestOutcomeIsAnnouncedToTheOwner(t *testing.T) {
@@ -37,7 +37,7 @@ func TestOutcomeIsAnnouncedToTheOwner(t *testing.T) {
 			f := newFixture(t)
 			pendingPayment := f.startPayment()
 
-			f.requireAnnounced(func() { f.syncOutcome(pendingPayment, outcome) })
+			f.requireUpdateAnnounced(func() { f.syncOutcome(pendingPayment, outcome) })
 		})
 	}
 }
@@ -48,7 +48,7 @@ func TestExpiryIsAnnouncedToTheOwner(t *testing.T) {
 	f.startPayment()
 	f.advanceClock(24*time.Hour - time.Minute)
 
-	f.requireAnnounced(func() {
+	f.requireUpdateAnnounced(func() {
 		f.advanceClock(time.Minute)
 		f.pollPayments()
 	})
@@ -60,7 +60,7 @@ func TestRefundDueIsAnnouncedToTheOwner(t *testing.T) {
 	pendingPayment := f.startPayment()
 	f.cancelApplication()
 
-	f.requireAnnounced(func() { f.syncOutcome(pendingPayment, payment.OutcomePaid) })
+	f.requireUpdateAnnounced(func() { f.syncOutcome(pendingPayment, payment.OutcomePaid) })
 }
 
 func TestCompletedRefundIsAnnouncedToTheOwner(t *testing.T) {
@@ -68,5 +68,5 @@ func TestCompletedRefundIsAnnouncedToTheOwner(t *testing.T) {
 	f := newFixture(t)
 	administrator, paymentID := f.server.NewUser(api.RoleAdmin), f.createRefundDue().ID
 
-	f.requireAnnounced(func() { postRefund(administrator, paymentID, refundNote).RequireStatus(http.StatusOK) })
+	f.requireUpdateAnnounced(func() { postRefund(administrator, paymentID, refundNote).RequireStatus(http.StatusOK) })
 }

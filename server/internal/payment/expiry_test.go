@@ -53,11 +53,3 @@ func TestPayAfterExpiryCreatesAnotherPayment(t *testing.T) {
 
 	f.requireState(api.StateAwaitingPayment, api.PaymentStatusExpired, api.PaymentStatusPending)
 }
-
-// getStoredStatus reads the row, because the API derives expiry from the time.
-func (f *fixture) getStoredStatus(target api.Payment) api.PaymentStatus {
-	f.t.Helper()
-	row, err := f.server.DB.GetPayment(f.t.Context(), target.ID)
-	require.NoError(f.t, err)
-	return row.Status
-}

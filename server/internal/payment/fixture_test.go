@@ -94,6 +94,14 @@ func (f *fixture) getApplication() api.Application {
 	return f.application.GetAs(f.resident)
 }
 
+// getStoredStatus reads the row, because the API derives expiry from the time.
+func (f *fixture) getStoredStatus(target api.Payment) api.PaymentStatus {
+	f.t.Helper()
+	row, err := f.server.DB.GetPayment(f.t.Context(), target.ID)
+	require.NoError(f.t, err)
+	return row.Status
+}
+
 // requireState checks the application's state and the status of each Payment, oldest first.
 func (f *fixture) requireState(expectedState api.State, expectedStatuses ...api.PaymentStatus) {
 	f.t.Helper()

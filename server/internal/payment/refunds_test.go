@@ -48,7 +48,7 @@ func TestRefundIsLoggedWithItsActorButNotItsNote(t *testing.T) {
 	require.NotContains(t, logs.String(), refundNote)
 }
 
-func TestSecondRefundGives409AndKeepsTheFirstNote(t *testing.T) {
+func TestSecondRefundReturns409AndKeepsTheFirstNote(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	administrator, paymentID := f.server.NewUser(api.RoleAdmin), f.createRefundDue().ID
@@ -59,7 +59,7 @@ func TestSecondRefundGives409AndKeepsTheFirstNote(t *testing.T) {
 	require.Equal(t, new(refundNote), f.getApplication().Payments[0].RefundNote)
 }
 
-func TestRefundOfAPaidPaymentGives409(t *testing.T) {
+func TestRefundOfAPaidPaymentReturns409(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	paidPayment := f.resident.PayApplication(f.application.ID)
@@ -69,7 +69,7 @@ func TestRefundOfAPaidPaymentGives409(t *testing.T) {
 	response.RequireProblem(http.StatusConflict, api.ErrorCodeRefundNotDue)
 }
 
-func TestRefundOfAnUnknownPaymentGives404(t *testing.T) {
+func TestRefundOfAnUnknownPaymentReturns404(t *testing.T) {
 	t.Parallel()
 
 	response := postRefund(apitest.NewServer(t).NewUser(api.RoleAdmin), uuid.New(), refundNote)

@@ -1,13 +1,11 @@
 package payment_test
 
 import (
-	"context"
 	"net/http"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"lontar/server/api"
@@ -68,7 +66,7 @@ func TestPayAfterAFailedPaymentCreatesAnother(t *testing.T) {
 	f.requireState(api.StateAwaitingPayment, api.PaymentStatusFailed, api.PaymentStatusPending)
 }
 
-func TestPayOutsideAwaitingPaymentGives409(t *testing.T) {
+func TestPayOutsideAwaitingPaymentReturns409(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, state := range []api.State{api.StateDraft, api.StateSubmitted, api.StatePaid, api.StateCancelled} {
@@ -80,7 +78,7 @@ func TestPayOutsideAwaitingPaymentGives409(t *testing.T) {
 	}
 }
 
-func TestPayGives404ForAnotherResidentsOrAnUnknownApplication(t *testing.T) {
+func TestPayReturns404ForAnotherResidentsOrAnUnknownApplication(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	otherResident := f.server.NewResident()
@@ -89,35 +87,4 @@ func TestPayGives404ForAnotherResidentsOrAnUnknownApplication(t *testing.T) {
 
 		response.RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 	}
-}
-
-// runDuringGatewayCalls runs inspect inside the gateway call of Pay, reopen, sync and poll.
-func (f *fixture) runDuringGatewayCalls(inspect func(ctx context.Context)) {
-	f.t.Helper()
-	hook := func(ctx context.Context) error {
-		inspect(ctx)
-		return nil
-	}
-	f.gateway.setHooks(gatewayHooks{afterCreate: hook, afterStatus: hook})
-	f.startPayment()
-	f.resident.SyncPayment(f.startPayment().ID)
-	require.Len(f.t, f.pollPayments(), 1)
-}
-
-func TestGatewayCallsHoldNoDatabaseConnection(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t)
-
-	f.runDuringGatewayCalls(func(context.Context) {
-		assert.Zero(t, f.server.DB.Pool.Stat().AcquiredConns())
-	})
-}
-
-func TestGatewayCallsHaveADeadline(t *testing.T) {
-	t.Parallel()
-
-	newFixture(t).runDuringGatewayCalls(func(ctx context.Context) {
-		_, hasDeadline := ctx.Deadline()
-		assert.True(t, hasDeadline)
-	})
 }

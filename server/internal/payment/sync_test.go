@@ -101,7 +101,7 @@ func TestDelayedFailureReportDoesNotUndoASettlement(t *testing.T) {
 	f.requireState(api.StatePaid, api.PaymentStatusPaid)
 }
 
-func TestSyncGives404ForAnotherResidentsOrAnUnknownPayment(t *testing.T) {
+func TestSyncReturns404ForAnotherResidentsOrAnUnknownPayment(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	otherResident := f.server.NewResident()

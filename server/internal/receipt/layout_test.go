@@ -11,7 +11,7 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-func submitAs(server *apitest.Server, fullName string) *apitest.Application {
+func submitWithFullName(server *apitest.Server, fullName string) *apitest.Application {
 	resident := server.NewResident(func(profile *api.ProfileInput) { profile.FullName = fullName })
 	return server.NewApplicationInState(api.StateSubmitted, apitest.WithResident(resident))
 }
@@ -27,45 +27,45 @@ func requireTextInsideMargins(t *testing.T, content []byte) {
 	}
 }
 
-func TestNameIsUnchanged(t *testing.T) {
+func TestReceiptShowsNameUnchanged(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, fullName := range []string{"Nur'aini Contoh", "Nur\u2019aini Contoh", "Désirée Nguyễn, S.Pd.", `Ani (Tj) \ <b> 100%s`} {
-		require.Contains(t, readEnglishReceipt(t, submitAs(server, fullName)), fullName)
+		require.Contains(t, readEnglishReceipt(t, submitWithFullName(server, fullName)), fullName)
 	}
 }
 
 func TestCombiningAccentIsComposed(t *testing.T) {
 	t.Parallel()
-	require.Contains(t, readEnglishReceipt(t, submitAs(apitest.NewServer(t), "Andre\u0301 Contoh")), "Andr\u00e9 Contoh")
+	require.Contains(t, readEnglishReceipt(t, submitWithFullName(apitest.NewServer(t), "Andre\u0301 Contoh")), "Andr\u00e9 Contoh")
 }
 
 func TestEmojiIsOmitted(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, emoji := range []string{"🌸", "🌸\uFE0F", "🙏🏽", "🇮🇩", "👩\u200D🏫"} {
-		require.Contains(t, readEnglishReceipt(t, submitAs(server, "Siti "+emoji+" Contoh")), "Siti Contoh")
+		require.Contains(t, readEnglishReceipt(t, submitWithFullName(server, "Siti "+emoji+" Contoh")), "Siti Contoh")
 	}
 }
 
 func TestNameOfOnlyEmojiIsDrawnAsEmpty(t *testing.T) {
 	t.Parallel()
-	require.NotContains(t, readEnglishReceipt(t, submitAs(apitest.NewServer(t), "🌸🌸")), "?")
+	require.NotContains(t, readEnglishReceipt(t, submitWithFullName(apitest.NewServer(t), "🌸🌸")), "?")
 }
 
 func TestStyledLettersAreDrawnAsPlainLetters(t *testing.T) {
 	t.Parallel()
-	require.Contains(t, readEnglishReceipt(t, submitAs(apitest.NewServer(t), "𝐒𝐢𝐭𝐢 Ｃｏｎｔｏｈ")), "Siti Contoh")
+	require.Contains(t, readEnglishReceipt(t, submitWithFullName(apitest.NewServer(t), "𝐒𝐢𝐭𝐢 Ｃｏｎｔｏｈ")), "Siti Contoh")
 }
 
 func TestLetterMissingFromFontIsDrawnAsQuestionMark(t *testing.T) {
 	t.Parallel()
-	require.Contains(t, readEnglishReceipt(t, submitAs(apitest.NewServer(t), "Siti 李 Contoh")), "Siti ? Contoh")
+	require.Contains(t, readEnglishReceipt(t, submitWithFullName(apitest.NewServer(t), "Siti 李 Contoh")), "Siti ? Contoh")
 }
 
 func TestLongestNameLosesNoCharacter(t *testing.T) {
 	t.Parallel()
-	text := readEnglishReceipt(t, submitAs(apitest.NewServer(t), strings.Repeat("Ŵ", 500)))
+	text := readEnglishReceipt(t, submitWithFullName(apitest.NewServer(t), strings.Repeat("Ŵ", 500)))
 
 	require.Equal(t, 500, strings.Count(text, "Ŵ"))
 }
@@ -78,7 +78,7 @@ func TestLongestValuesStayInsideMargins(t *testing.T) {
 		office.Name.ID, office.Regency.ID, office.Address, office.Phone = longText, longText, longText, &longText
 	})
 
-	requireTextInsideMargins(t, downloadEnglishReceipt(submitAs(server, longText)))
+	requireTextInsideMargins(t, downloadEnglishReceipt(submitWithFullName(server, longText)))
 }
 
 func TestRefundNoteWithManyLinesStaysInsideMargins(t *testing.T) {

@@ -26,7 +26,7 @@ func TestReceiptDefaultsToLanguageOfResident(t *testing.T) {
 	}
 }
 
-func TestUnknownLanguageGives422(t *testing.T) {
+func TestUnknownLanguageReturns422(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateSubmitted)
 
@@ -35,14 +35,14 @@ func TestUnknownLanguageGives422(t *testing.T) {
 	response.RequireFieldErrors(problem.Fields{"language": api.FieldErrorCodeInvalid})
 }
 
-func TestReceiptOfDraftGives404(t *testing.T) {
+func TestReceiptOfDraftReturns404(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StateDraft)
 
 	application.Resident.Get(application.GetPath("receipt")).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
-func TestReceiptOfOtherResidentGives404(t *testing.T) {
+func TestReceiptOfOtherResidentReturns404(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	application := server.NewApplicationInState(api.StateSubmitted)

@@ -42,7 +42,7 @@ func TestExportSummaryShowsTheReport(t *testing.T) {
 	})
 }
 
-func TestExportHoldsNoApplicantDataOrNote(t *testing.T) {
+func TestExportContainsNoApplicantDataOrNote(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	delivered := server.NewApplicationInState(api.StateDelivered,
@@ -62,13 +62,13 @@ func TestExportHoldsNoApplicantDataOrNote(t *testing.T) {
 
 func TestExportLogsTheActor(t *testing.T) {
 	t.Parallel()
-	var log apitest.LogRecorder
-	admin := apitest.NewServer(t, apitest.WithLogRecorder(&log)).NewUser(api.RoleAdmin)
+	var logs apitest.LogRecorder
+	admin := apitest.NewServer(t, apitest.WithLogRecorder(&logs)).NewUser(api.RoleAdmin)
 
 	admin.Get("/reports/office/export?period=year").RequireStatus(http.StatusOK)
 
 	expectedRecords := []map[string]any{{"actorUid": admin.Actor.UID.String(), "period": "year"}}
-	assert.Equal(t, expectedRecords, log.FindRecords(t, "office report exported"))
+	assert.Equal(t, expectedRecords, logs.FindRecords(t, "office report exported"))
 }
 
 func exportWeek(t *testing.T, server *apitest.Server, language api.Language) *excelize.File {

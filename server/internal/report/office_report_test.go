@@ -106,7 +106,7 @@ func TestFeesPaidSumsOnlyPaidPayments(t *testing.T) {
 	assert.Equal(t, 2, report.PaidCount)
 }
 
-func TestRefundsDueAreCountedWhateverThePeriod(t *testing.T) {
+func TestRefundsDueAreCountedRegardlessOfPeriod(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	createRefundDue(t, server)

@@ -18,7 +18,7 @@ func TestStatusCountsStaffAndNoResident(t *testing.T) {
 	server.NewUser(api.RoleOfficer)
 	server.NewUser(api.RoleResident)
 
-	assert.Equal(t, 2, getStatus(admin).StaffCount)
+	assert.Equal(t, 2, getOfficeStatus(admin).StaffCount)
 }
 
 func TestStatusCountsImportedVillages(t *testing.T) {
@@ -28,7 +28,7 @@ func TestStatusCountsImportedVillages(t *testing.T) {
 		"district_code,district_name,village_code,village_name,postal_code\n34.04.07,Depok,34.04.07.2001,Caturtunggal,55281"))
 	require.NoError(t, err)
 
-	assert.Equal(t, 1, getStatus(server.NewUser(api.RoleAdmin)).VillageCount)
+	assert.Equal(t, 1, getOfficeStatus(server.NewUser(api.RoleAdmin)).VillageCount)
 }
 
 func TestStatusCountsRefundsDue(t *testing.T) {
@@ -36,9 +36,9 @@ func TestStatusCountsRefundsDue(t *testing.T) {
 	server := apitest.NewServer(t)
 	createRefundDue(t, server)
 
-	assert.Equal(t, 1, getStatus(server.NewUser(api.RoleAdmin)).RefundDueCount)
+	assert.Equal(t, 1, getOfficeStatus(server.NewUser(api.RoleAdmin)).RefundDueCount)
 }
 
-func getStatus(admin *apitest.Client) api.OfficeStatus {
+func getOfficeStatus(admin *apitest.Client) api.OfficeStatus {
 	return apitest.Decode[api.OfficeStatus](admin.Get("/office/status"))
 }

@@ -66,7 +66,7 @@ func TestAccessTableListsEveryRoute(t *testing.T) {
 	require.ElementsMatch(t, slices.Collect(maps.Keys(accessTable)), routes)
 }
 
-func TestEachRouteAnswersEachCallerAsListed(t *testing.T) {
+func TestEachRouteReturnsListedStatusToEachCaller(t *testing.T) {
 	t.Parallel()
 	for route, row := range accessTable {
 		t.Run(route, func(t *testing.T) {

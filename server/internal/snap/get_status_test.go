@@ -79,7 +79,7 @@ func TestGetStatusRejectsAPaidAmountThatIsNotWholeRupiah(t *testing.T) {
 	}
 }
 
-func TestGetStatusFailsOnAResponseThatGivesNoOutcome(t *testing.T) {
+func TestGetStatusFailsOnAResponseThatReturnsNoOutcome(t *testing.T) {
 	t.Parallel()
 	testCases := map[string]struct {
 		httpStatus    int

@@ -37,7 +37,7 @@ func TestEachTransactionHasItsOwnExternalID(t *testing.T) {
 	require.NotEqual(t, transactions[0].header.Get("X-EXTERNAL-ID"), transactions[1].header.Get("X-EXTERNAL-ID"))
 }
 
-func TestWrongClientSecretGivesTheProvidersRefusal(t *testing.T) {
+func TestWrongClientSecretReturnsTheProvidersRefusal(t *testing.T) {
 	t.Parallel()
 	gateway := startProvider(t).newGateway(func(config *snap.Config) { config.ClientSecret = "other-secret" })
 

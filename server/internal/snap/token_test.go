@@ -83,7 +83,7 @@ func TestConcurrentRequestsShareOneRenewal(t *testing.T) {
 	require.Len(t, provider.listTokenRequests(), 2)
 }
 
-func TestWrongPrivateKeyGivesTheProvidersRefusal(t *testing.T) {
+func TestWrongPrivateKeyReturnsTheProvidersRefusal(t *testing.T) {
 	t.Parallel()
 	gateway := startProvider(t).newGateway(func(config *snap.Config) { config.PrivateKey = providerKey })
 
