@@ -6,8 +6,8 @@ import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import {
-  invalidateApplication,
   invalidateApplicationLists,
+  invalidateUpdatedApplication,
 } from '../utils/applicationCache';
 
 // Staff receive every change in the office, so a burst of updates shares one list refetch.
@@ -38,8 +38,8 @@ export function useLiveUpdates() {
       api,
       createWebSocket: adapters.createWebSocket,
       onReady: refetchMissedChanges,
-      onUpdate: ({ applicationId }) => {
-        invalidateApplication(queryClient, applicationId);
+      onUpdate: update => {
+        invalidateUpdatedApplication(queryClient, update);
         listRefetchTimer ??= setTimeout(refetchLists, LIST_REFETCH_DELAY_MS);
       },
     });

@@ -17,6 +17,22 @@ export function invalidateApplication(queryClient, applicationId) {
   });
 }
 
+/** While the user holds the lease, a live update of the cached `version` reports only that lease. */
+export function invalidateUpdatedApplication(
+  queryClient,
+  { applicationId, version },
+) {
+  const application = queryClient.getQueryData(
+    getApplicationKey(applicationId),
+  );
+  const isOwnLeaseUpdate =
+    application?.version === version &&
+    application.lease !== undefined &&
+    application.lease.officerUid ===
+      queryClient.getQueryData(queryKeys.profile).uid;
+  if (!isOwnLeaseUpdate) invalidateApplication(queryClient, applicationId);
+}
+
 /** Caches an application that a mutation returned and refreshes the lists that show it. */
 export function storeApplication(queryClient, application) {
   const queryKey = getApplicationKey(application.id);
