@@ -23,6 +23,7 @@ export function buildOffice(overrides) {
     signInMethods: ['email', 'phone'],
     paymentsEnabled: true,
     privacyNoticeVersion: '1',
+    revision: 1,
     ...overrides,
   };
 }
@@ -110,6 +111,7 @@ export function buildStaffProfile(overrides) {
 export function buildDocumentType(overrides) {
   return {
     id: 'type-ktp',
+    revision: 1,
     code: 'KTP',
     name: { id: 'KTP-el', en: 'Identity card' },
     fee: 25000,

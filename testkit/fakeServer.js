@@ -68,6 +68,7 @@ export function createFakeServer(initialRoutes) {
   return {
     httpAdapter,
     setRoutes: newRoutes => Object.assign(routes, newRoutes),
+    listRequestedRoutes: () => requests.map(request => request.route),
     getRequests: route => requests.filter(request => request.route === route),
   };
 }

@@ -7,12 +7,13 @@ import {
 import { useApi } from '../../../runtime/RuntimeContext';
 import { getOffice } from '../api/catalogApi';
 
-export function useOffice() {
+export function useOffice(queryOptions) {
   const api = useApi();
   return useQuery({
     ...persistedQueryOptions,
     ...sharedQueryOptions,
     queryKey: queryKeys.office,
     queryFn: () => getOffice(api),
+    ...queryOptions,
   });
 }
