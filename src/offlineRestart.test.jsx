@@ -4,9 +4,8 @@ import {
   buildApplicationRoutes,
 } from '../testkit/applications';
 import { NETWORK_FAILURE } from '../testkit/fakeServer';
-import { advanceTime, renderApp, setOnline } from '../testkit/renderApp';
-
-const CACHE_WRITE_DELAY_MS = 3000;
+import { pressButton, pressControl } from '../testkit/interactions';
+import { renderApp, setOnline, waitForCacheWrite } from '../testkit/renderApp';
 
 /** Visits only Home online, then starts the app again with no connection. */
 async function restartOffline() {
@@ -14,7 +13,7 @@ async function restartOffline() {
     routes: buildApplicationRoutes([buildApplicationInState('ReadyForPickup')]),
   });
   await screen.findByText('Ready for pickup');
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+  await waitForCacheWrite();
   screen.unmount();
   await setOnline(false);
   return renderApp({
@@ -33,17 +32,17 @@ test.each([
   ['Apply', /^Identity card/],
   ['Applications', 'Identity card'],
 ])('the %s tab shows cached data', async (tabName, expectedText) => {
-  const { user } = await restartOffline();
+  await restartOffline();
 
-  await user.press(screen.getByRole('tab', { name: tabName }));
+  await pressControl('tab', tabName);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('the pickup code opens although it was never opened online', async () => {
-  const { user } = await restartOffline();
+  await restartOffline();
 
-  await user.press(await screen.findByRole('button', { name: /Show code/ }));
+  await pressButton(/Show code/);
 
   expect(await screen.findByText('7KQ4 M9XD')).toBeOnTheScreen();
 });

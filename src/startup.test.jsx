@@ -7,11 +7,14 @@ import {
 import { buildApplication } from '../testkit/factories';
 import { PENDING_RESPONSE } from '../testkit/fakeServer';
 import { pressButton } from '../testkit/interactions';
-import { advanceTime, renderApp } from '../testkit/renderApp';
+import {
+  advanceTime,
+  renderApp,
+  waitForCacheWrite,
+} from '../testkit/renderApp';
 import { renderReview } from '../testkit/renderAsOfficer';
 import { QUERY_CACHE_ITEM } from './store/userStorage';
 
-const CACHE_WRITE_DELAY_MS = 3000;
 const LIST_ROUTE = 'GET /applications';
 const DETAIL_ROUTE = 'GET /applications/application-1';
 const submittedRoutes = buildApplicationRoutes([buildApplication()]);
@@ -27,11 +30,11 @@ async function renderHome() {
 
 async function restartApp({ routes, closedDurationMs = 60_000 }) {
   const { adapters } = await renderHome();
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+  await waitForCacheWrite();
   screen.unmount();
   await advanceTime(closedDurationMs);
   const app = await renderApp({ adapters, routes });
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+  await waitForCacheWrite();
   return app;
 }
 
@@ -40,7 +43,7 @@ test.each([LIST_ROUTE, DETAIL_ROUTE, 'GET /notifications'])(
   async route => {
     const { server } = await renderHome();
 
-    await advanceTime(CACHE_WRITE_DELAY_MS);
+    await waitForCacheWrite();
 
     expect(server.getRequests(route)).toHaveLength(1);
   },
@@ -99,7 +102,7 @@ test.each([
   async (_description, expectedCount, routes) => {
     const { server } = await restartApp({ routes });
 
-    await advanceTime(CACHE_WRITE_DELAY_MS);
+    await waitForCacheWrite();
 
     expect(server.getRequests(DETAIL_ROUTE)).toHaveLength(expectedCount);
   },
@@ -108,7 +111,7 @@ test.each([
 test('stores no query or mutation for an officer', async () => {
   const { runtime } = await renderReview();
 
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+  await waitForCacheWrite();
 
   const storage = runtime.userStorage.openStorage('officer-1');
   const storedCache = JSON.parse(await storage.getItem(QUERY_CACHE_ITEM));

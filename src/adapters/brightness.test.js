@@ -42,7 +42,7 @@ test('restores the original level when a raise follows a restore at once', async
   expect(levels.at(-1)).toBe(SYSTEM_LEVEL);
 });
 
-test('ignores a phone that refuses the change', async () => {
+test('resolves when the native module rejects the change', async () => {
   setBrightnessAsync.mockRejectedValue(new Error('unavailable'));
   restoreSystemBrightnessAsync.mockRejectedValue(new Error('unavailable'));
   const restoreBrightness = raiseBrightness();

@@ -65,7 +65,7 @@ test('rejects with the problem document of a refused request', async () => {
   });
 });
 
-test('rejects with a network error when the body is cut off', async () => {
+test('rejects with a network error when the body is truncated', async () => {
   const body = new ReadableStream({
     start: controller => controller.error(new Error('connection reset')),
   });

@@ -4,19 +4,19 @@ import { qrScanner } from './qrScanner';
 
 jest.mock('expo-camera', () => ({ CameraView: jest.fn(() => null) }));
 
-function renderCameraProps(scannerProps) {
+function renderAndGetCameraProps(scannerProps) {
   render(<qrScanner.QrScanner {...scannerProps} />);
   return CameraView.mock.lastCall[0];
 }
 
 test('scans QR codes only', () => {
-  expect(renderCameraProps().barcodeScannerSettings).toEqual({
+  expect(renderAndGetCameraProps().barcodeScannerSettings).toEqual({
     barcodeTypes: ['qr'],
   });
 });
 
 test('enables the torch', () => {
-  expect(renderCameraProps({ isTorchOn: true }).enableTorch).toBe(true);
+  expect(renderAndGetCameraProps({ isTorchOn: true }).enableTorch).toBe(true);
 });
 
 test.each([
@@ -24,6 +24,6 @@ test.each([
   [undefined, ''],
 ])('reports the data %j as the payload %j', (data, expectedPayload) => {
   const onScan = jest.fn();
-  renderCameraProps({ onScan }).onBarcodeScanned({ type: 'qr', data });
+  renderAndGetCameraProps({ onScan }).onBarcodeScanned({ type: 'qr', data });
   expect(onScan).toHaveBeenCalledWith(expectedPayload);
 });

@@ -8,13 +8,15 @@ const renewedCredentials = buildCredentials({
   accessToken: 'access-2',
   refreshToken: 'refresh-2',
 });
-const unauthorized = buildProblem(401, 'unauthorized');
+const unauthorizedProblem = buildProblem(401, 'unauthorized');
 
 async function createRuntimeWithExpiredToken(refreshResult) {
   const { runtime, server } = await createTestRuntime({
     routes: {
       'GET /me': ({ headers }) =>
-        headers.Authorization === 'Bearer access-1' ? unauthorized : 'profile',
+        headers.Authorization === 'Bearer access-1'
+          ? unauthorizedProblem
+          : 'profile',
       'POST /auth/refresh': refreshResult,
     },
   });
@@ -57,7 +59,8 @@ test.each([
 );
 
 test('signs out when the server refuses the refresh', async () => {
-  const { api, store } = await createRuntimeWithExpiredToken(unauthorized);
+  const { api, store } =
+    await createRuntimeWithExpiredToken(unauthorizedProblem);
 
   await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
 

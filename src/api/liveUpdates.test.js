@@ -1,3 +1,4 @@
+import { getLatestSocket } from '../../testkit/applications';
 import { buildCredentials } from '../../testkit/factories';
 import { createTestRuntime } from '../../testkit/renderApp';
 import { subscribeToUpdates } from './liveUpdates';
@@ -14,7 +15,7 @@ async function openSubscription() {
     onReady: jest.fn(),
     onUpdate: jest.fn(),
   };
-  const getSocket = () => adapters.createWebSocket.mock.results.at(-1).value;
+  const getSocket = () => getLatestSocket(adapters);
   return { ...options, getSocket, unsubscribe: subscribeToUpdates(options) };
 }
 
@@ -42,15 +43,17 @@ test('reports readiness after reconnecting', async () => {
   expect(onReady).toHaveBeenCalledTimes(1);
 });
 
-test('waits longer after a second failure', async () => {
+test('reconnects one to two seconds after a second failure', async () => {
   const { createWebSocket, getSocket } = await openSubscription();
   getSocket().onclose({ code: 1006 });
   await jest.advanceTimersByTimeAsync(1000);
 
   getSocket().onclose({ code: 1006 });
   await jest.advanceTimersByTimeAsync(999);
-
   expect(createWebSocket).toHaveBeenCalledTimes(2);
+
+  await jest.advanceTimersByTimeAsync(1001);
+  expect(createWebSocket).toHaveBeenCalledTimes(3);
 });
 
 test('renews a refused token before reconnecting', async () => {

@@ -1,14 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildDraft } from '../../testkit/draftFactories';
-import { buildCredentials } from '../../testkit/factories';
 import { buildProblem, NETWORK_FAILURE } from '../../testkit/fakeServer';
 import { createTestRuntime } from '../../testkit/renderApp';
-import {
-  expireSignIn,
-  restoreApp,
-  signInWithCode,
-  signOut,
-} from './authThunks';
+import { signInAs } from '../../testkit/signInAs';
+import { expireSignIn, restoreApp, signOut } from './authThunks';
 import { selectUid } from './slices/authSlice';
 import { saveLocalDraft, selectLocalDraft } from './slices/draftsSlice';
 
@@ -16,20 +11,14 @@ const draft = buildDraft();
 const { uid: OWNER_UID } = draft;
 
 async function startApp(adapters) {
-  const { runtime, server } = await createTestRuntime({
-    adapters,
-    routes: {
-      'POST /auth/verify': ({ body }) =>
-        buildCredentials({ uid: body.identifier }),
-    },
-  });
+  const { runtime, server } = await createTestRuntime({ adapters });
   const { dispatch, getState } = runtime.store;
   await dispatch(restoreApp());
   return {
     ...runtime,
     server,
     dispatch,
-    signInAs: uid => dispatch(signInWithCode({ identifier: uid })),
+    signInAs: uid => signInAs({ runtime, server }, uid),
     getDraft: () => selectLocalDraft(getState(), draft.id),
   };
 }

@@ -4,7 +4,7 @@ import {
 } from '../../../../testkit/factories';
 import { buildHistorySteps, buildResidentSteps } from './timelineSteps';
 
-function buildWithHistory(states, overrides) {
+function buildApplicationWithHistory(states, overrides) {
   return buildApplication({
     state: states.at(-1),
     events: states.map(toState => buildStageEvent({ toState })),
@@ -16,7 +16,7 @@ const listStatuses = application =>
   buildResidentSteps(application).map(step => `${step.status}: ${step.title}`);
 
 test('a submitted application waits for the review', () => {
-  expect(listStatuses(buildWithHistory(['Submitted']))).toEqual([
+  expect(listStatuses(buildApplicationWithHistory(['Submitted']))).toEqual([
     'done: Submitted',
     'current: Officer’s review',
     'upcoming: Payment',
@@ -28,7 +28,7 @@ test('a submitted application waits for the review', () => {
 test('an event that waits for the resident is the current step', () => {
   const states = ['Submitted', 'Approved', 'AwaitingPayment'];
 
-  expect(listStatuses(buildWithHistory(states))).toEqual([
+  expect(listStatuses(buildApplicationWithHistory(states))).toEqual([
     'done: Submitted',
     'done: Approved',
     'current: Awaiting payment',
@@ -40,15 +40,15 @@ test('an event that waits for the resident is the current step', () => {
 test('a corrected return stays in the history as done', () => {
   const states = ['Submitted', 'Returned', 'Resubmitted'];
 
-  expect(listStatuses(buildWithHistory(states))).toContain(
+  expect(listStatuses(buildApplicationWithHistory(states))).toContain(
     'done: Returned for correction',
   );
 });
 
-test('a payment replaces the wait for it', () => {
+test('the history omits AwaitingPayment once the application is paid', () => {
   const states = ['Submitted', 'Approved', 'AwaitingPayment', 'Paid'];
 
-  const steps = buildHistorySteps(buildWithHistory(states));
+  const steps = buildHistorySteps(buildApplicationWithHistory(states));
 
   expect(steps.map(({ title }) => title)).toEqual([
     'Submitted',
@@ -60,7 +60,9 @@ test('a payment replaces the wait for it', () => {
 test.each([[['Submitted']], [['Submitted', 'Approved', 'Paid']]])(
   'a free application has no payment step after %j',
   states => {
-    const statuses = listStatuses(buildWithHistory(states, { fee: 0 }));
+    const statuses = listStatuses(
+      buildApplicationWithHistory(states, { fee: 0 }),
+    );
 
     expect(statuses.join()).not.toMatch(/paid|payment/i);
   },
@@ -70,20 +72,21 @@ test.each([
   ['pickup', 'upcoming: Pickup at the office'],
   ['delivery', 'upcoming: Delivery to your address'],
 ])('the last step names the chosen %s', (fulfilment, expectedStatus) => {
-  const application = buildWithHistory(['Paid'], { fulfilment });
+  const application = buildApplicationWithHistory(['Paid'], { fulfilment });
 
   expect(listStatuses(application).at(-1)).toBe(expectedStatus);
 });
 
 test('a rejection ends the timeline', () => {
-  expect(listStatuses(buildWithHistory(['Submitted', 'Rejected']))).toEqual([
-    'done: Submitted',
-    'failed: Rejected',
-  ]);
+  expect(
+    listStatuses(buildApplicationWithHistory(['Submitted', 'Rejected'])),
+  ).toEqual(['done: Submitted', 'failed: Rejected']);
 });
 
 test('names who collected on the resident’s behalf', () => {
-  const application = buildWithHistory(['Collected'], { collectedBy: 'Agus' });
+  const application = buildApplicationWithHistory(['Collected'], {
+    collectedBy: 'Agus',
+  });
 
   expect(buildHistorySteps(application)[0].description).toBe(
     'Collected by Agus',

@@ -7,20 +7,23 @@ import {
   summarizeDraft,
 } from './draftMerging';
 
-const older = buildDraft({ reason: 'new', updatedAt: '2027-01-08T03:00:00Z' });
-const newer = buildDraft({
+const olderDraft = buildDraft({
+  reason: 'new',
+  updatedAt: '2027-01-08T03:00:00Z',
+});
+const newerDraft = buildDraft({
   reason: 'lost',
   updatedAt: '2027-01-08T03:00:00.001Z',
 });
 
-function mergeRows({ onServer = [], localDrafts = [], deletedIds = [] }) {
-  const serverRows = onServer.map(summarizeDraft);
+function mergeRows({ serverDrafts = [], localDrafts = [], deletedIds = [] }) {
+  const serverRows = serverDrafts.map(summarizeDraft);
   return mergeDraftRows({ serverRows, localDrafts, deletedIds });
 }
 
 describe.each([
-  ['local', older, newer],
-  ['server', newer, older],
+  ['local', olderDraft, newerDraft],
+  ['server', newerDraft, olderDraft],
 ])('when the %s copy is newer', (_side, application, localDraft) => {
   test('mergeDraft returns its content', () => {
     expect(mergeDraft(application, localDraft).reason).toBe('lost');
@@ -28,40 +31,42 @@ describe.each([
 
   test('mergeDraftRows lists it once', () => {
     expect(
-      mergeRows({ onServer: [application], localDrafts: [localDraft] }),
+      mergeRows({ serverDrafts: [application], localDrafts: [localDraft] }),
     ).toMatchObject([{ reason: 'lost' }]);
   });
 });
 
 test('lists the most recently edited draft first', () => {
   const rows = mergeRows({
-    onServer: [older],
-    localDrafts: [{ ...newer, id: 'local-draft' }],
+    serverDrafts: [olderDraft],
+    localDrafts: [{ ...newerDraft, id: 'local-draft' }],
   });
-  expect(rows.map(row => row.id)).toEqual(['local-draft', older.id]);
+  expect(rows.map(row => row.id)).toEqual(['local-draft', olderDraft.id]);
 });
 
 test('hides a draft whose deletion is queued', () => {
-  expect(mergeRows({ onServer: [older], deletedIds: [older.id] })).toEqual([]);
+  expect(
+    mergeRows({ serverDrafts: [olderDraft], deletedIds: [olderDraft.id] }),
+  ).toEqual([]);
 });
 
 test('hides the local edit of a draft that another device submitted', () => {
-  const onServer = [{ ...older, state: 'Submitted' }];
-  expect(mergeRows({ onServer, localDrafts: [newer] })).toEqual([]);
+  const serverDrafts = [{ ...olderDraft, state: 'Submitted' }];
+  expect(mergeRows({ serverDrafts, localDrafts: [newerDraft] })).toEqual([]);
 });
 
 test('does not list the correction of a returned application', () => {
-  const localDrafts = [{ ...newer, state: 'Returned' }];
+  const localDrafts = [{ ...newerDraft, state: 'Returned' }];
   expect(mergeRows({ localDrafts })).toEqual([]);
 });
 
 test('applies an edited type to a local draft', () => {
-  const draft = applyCurrentType(older, [buildDocumentType({ fee: 0 })]);
+  const draft = applyCurrentType(olderDraft, [buildDocumentType({ fee: 0 })]);
   expect(draft.documentType.fee).toBe(0);
 });
 
 test('marks the type of a local draft inactive when the catalogue lacks it', () => {
-  expect(applyCurrentType(older, []).documentType).toEqual(
+  expect(applyCurrentType(olderDraft, []).documentType).toEqual(
     buildDocumentType({ active: false }),
   );
 });

@@ -29,10 +29,7 @@ const serverDraft = buildDraft();
 const newDraft = buildDraft({ isLocalOnly: true, updatedAt: undefined });
 
 let stopSync;
-afterEach(() => {
-  stopSync();
-  focusManager.setFocused(true);
-});
+afterEach(() => stopSync());
 
 async function startTestSync(application, routes) {
   const backend = createDraftBackend(application);
@@ -56,7 +53,7 @@ async function startTestSync(application, routes) {
   };
 }
 
-const runSync = () => jest.advanceTimersByTimeAsync(1000);
+const waitForSync = () => jest.advanceTimersByTimeAsync(1000);
 
 /** Applies each request to `route` at once, and holds its response until the returned function is called. */
 function holdResponses({ backend, server }, route) {
@@ -75,7 +72,7 @@ describe('sending', () => {
   test('sends a burst of edits as one request', async () => {
     const { server, editBirthPlace } = await startTestSync(serverDraft);
     ['B', 'Ba', 'Bantul'].forEach(text => editBirthPlace(text));
-    await runSync();
+    await waitForSync();
     expect(server.getRequests(PATCH_ROUTE)).toMatchObject([
       { body: { formData: { birthPlace: 'Bantul' } } },
     ]);
@@ -84,7 +81,7 @@ describe('sending', () => {
   test('moves a confirmed edit to the query cache', async () => {
     const context = await startTestSync(serverDraft);
     context.editBirthPlace('Bantul');
-    await runSync();
+    await waitForSync();
     expect(context.getLocalDraft()).toBeUndefined();
     expect(context.getCachedDraft().formData.birthPlace).toBe('Bantul');
   });
@@ -93,11 +90,11 @@ describe('sending', () => {
     const { backend, editBirthPlace } = await startTestSync();
     onlineManager.setOnline(false);
     editBirthPlace('Bantul', newDraft);
-    await runSync();
+    await waitForSync();
     expect(backend.application).toBeUndefined();
 
     onlineManager.setOnline(true);
-    await runSync();
+    await waitForSync();
     expect(backend.application.formData.birthPlace).toBe('Bantul');
   });
 
@@ -120,15 +117,15 @@ describe('sending', () => {
     ['POST /applications', undefined, newDraft],
   ])(
     'sends an edit made while %s is in flight',
-    async (route, stored, draft) => {
-      const context = await startTestSync(stored);
+    async (route, storedDraft, draft) => {
+      const context = await startTestSync(storedDraft);
       const releaseResponses = holdResponses(context, route);
       context.editBirthPlace('Ban', draft);
-      await runSync();
+      await waitForSync();
 
       context.editBirthPlace('Bantul', draft);
       releaseResponses();
-      await runSync();
+      await waitForSync();
 
       expect(context.backend.application.formData.birthPlace).toBe('Bantul');
     },
@@ -144,10 +141,10 @@ describe('sending', () => {
         .mockReturnValueOnce(staleFetch.response),
     });
     context.editBirthPlace('Bantul');
-    await runSync();
+    await waitForSync();
 
     staleFetch.resolveResponse(serverDraft);
-    await runSync();
+    await waitForSync();
 
     expect(context.getCachedDraft().formData.birthPlace).toBe('Bantul');
   });
@@ -171,7 +168,7 @@ describe('sending', () => {
     const { server, editBirthPlace } = await startTestSync(serverDraft);
     editBirthPlace('Bantul');
     stopSync();
-    await runSync();
+    await waitForSync();
     expect(server.getRequests(PATCH_ROUTE)).toEqual([]);
   });
 });
@@ -188,7 +185,7 @@ describe('conflicts', () => {
 
     editBirthPlace('Bantul');
     onlineManager.setOnline(true);
-    await runSync();
+    await waitForSync();
 
     expect(backend.application.formData.birthPlace).toBe('Bantul');
   });
@@ -207,7 +204,7 @@ describe('conflicts', () => {
       formData: { birthPlace: 'Klaten' },
       updatedAt: new Date(Date.now() + 500).toISOString(),
     });
-    await runSync();
+    await waitForSync();
     expect(context.getLocalDraft()).toBeUndefined();
     expect(context.getCachedDraft().formData.birthPlace).toBe('Klaten');
   });
@@ -220,7 +217,7 @@ describe('conflicts', () => {
       [PATCH_ROUTE]: buildProblem(status, code),
     });
     editBirthPlace('Bantul');
-    await runSync();
+    await waitForSync();
     expect(getLocalDraft()).toBeUndefined();
   });
 
@@ -229,7 +226,7 @@ describe('conflicts', () => {
       'POST /applications': buildProblem(409, 'open_application_exists'),
     });
     editBirthPlace('Bantul', newDraft);
-    await runSync();
+    await waitForSync();
     expect(getLocalDraft()).toMatchObject({
       formData: { birthPlace: 'Bantul' },
       syncError: { code: 'open_application_exists' },
@@ -242,11 +239,11 @@ describe('deleting', () => {
     const context = await startTestSync();
     const releaseResponses = holdResponses(context, 'POST /applications');
     context.editBirthPlace('Bantul', newDraft);
-    await runSync();
+    await waitForSync();
 
     context.sync.deleteDraft(DRAFT_ID);
     releaseResponses();
-    await runSync();
+    await waitForSync();
 
     expect(context.backend.application).toBeUndefined();
     expect(context.getCachedDraft()).toBeUndefined();
@@ -260,7 +257,7 @@ describe('deleting', () => {
       [`DELETE ${DRAFT_PATH}`]: result,
     });
     sync.deleteDraft(DRAFT_ID);
-    await runSync();
+    await waitForSync();
     expect(selectDeletedIds(store.getState())).toEqual(expectedIds);
   });
 });

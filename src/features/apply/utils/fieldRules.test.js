@@ -1,7 +1,7 @@
 import { buildField } from '../../../../testkit/draftFactories';
 import { findFieldError } from './fieldRules';
 
-const select = { type: 'select', options: [{ value: 'single' }] };
+const selectOverrides = { type: 'select', options: [{ value: 'single' }] };
 
 test.each([
   [{}, 'Guru', null],
@@ -15,8 +15,8 @@ test.each([
   [{ type: 'date' }, '2021-02-29', 'invalid'],
   [{ type: 'date' }, '2027-01-07', null],
   [{ type: 'date' }, '2027-01-09', 'future_date'],
-  [select, 'single', null],
-  [select, 'removed', 'unknown_option'],
+  [selectOverrides, 'single', null],
+  [selectOverrides, 'removed', 'unknown_option'],
 ])(
   'a field with %j and the value %j gives %s',
   (overrides, value, expected) => {

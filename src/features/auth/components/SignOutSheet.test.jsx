@@ -1,21 +1,21 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildDraft } from '../../../../testkit/draftFactories';
-import { buildCredentials, buildProfile } from '../../../../testkit/factories';
-import { pressButton } from '../../../../testkit/interactions';
+import { fillInput, pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
   renderWithDraftBackend,
   renderWizardStep,
   waitForAutosave,
 } from '../../../../testkit/renderWizard';
-import { expireSignIn, signInWithCode } from '../../../store/authThunks';
+import { signInAs } from '../../../../testkit/signInAs';
+import { expireSignIn } from '../../../store/authThunks';
 
 const storedDraft = buildDraft({ attachments: [] });
 
 async function renderWithUnsyncedWork() {
   const app = await renderWizardStep('Form', storedDraft);
   await setOnline(false);
-  await app.user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
+  await fillInput('Place of birth', 'Bantul');
   await pressButton('Continue');
   await pressButton(/^Gallery/);
   await pressButton('Close');
@@ -24,13 +24,9 @@ async function renderWithUnsyncedWork() {
   return app;
 }
 
-async function signInOnline({ runtime, server }, uid) {
-  server.setRoutes({
-    'POST /auth/verify': buildCredentials({ uid }),
-    'GET /me': buildProfile({ uid }),
-  });
+async function signInOnline(app, uid) {
   await setOnline(true);
-  await act(() => runtime.store.dispatch(signInWithCode({})));
+  await act(() => signInAs(app, uid));
   await screen.findByRole('tab', { name: 'Apply' });
   await waitForAutosave();
 }
@@ -60,8 +56,9 @@ test('lists a deletion that the server has not received', async () => {
   expect(screen.getByText('Deletion of 1 draft')).toBeOnTheScreen();
 });
 
-test('withdraws the warning once the work is synced', async () => {
+test('removes the warning once the work is synced', async () => {
   await renderWithUnsyncedWork();
+  await screen.findByText('Not synced yet');
   await setOnline(true);
   await waitForAutosave();
   expect(screen.queryByText('Not synced yet')).toBeNull();

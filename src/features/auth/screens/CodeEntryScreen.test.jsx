@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCredentials } from '../../../../testkit/factories';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import { fillInput, pressButton } from '../../../../testkit/interactions';
 import { advanceTime, renderApp } from '../../../../testkit/renderApp';
 import { selectUid } from '../../../store/slices/authSlice';
 
@@ -27,9 +28,9 @@ test('signs in with a pasted code that contains a space', async () => {
 });
 
 test('clears a wrong code and says why', async () => {
-  const { user } = await renderCodeEntry(buildProblem(400, 'invalid_code'));
+  await renderCodeEntry(buildProblem(400, 'invalid_code'));
 
-  await user.paste(screen.getByLabelText('6-digit code'), '000000');
+  await fillInput('6-digit code', '000000');
 
   expect(
     await screen.findByText('That code is wrong or has expired.'),
@@ -38,12 +39,12 @@ test('clears a wrong code and says why', async () => {
 });
 
 test('counts down the wait after too many attempts', async () => {
-  const { user } = await renderCodeEntry(
+  await renderCodeEntry(
     buildProblem(429, 'too_many_attempts', {
       headers: { 'retry-after': '900' },
     }),
   );
-  await user.paste(screen.getByLabelText('6-digit code'), '000000');
+  await fillInput('6-digit code', '000000');
   await screen.findByText(/Try again in 15:00/);
 
   await advanceTime(60_000);
@@ -51,8 +52,25 @@ test('counts down the wait after too many attempts', async () => {
   expect(screen.getByText(/Try again in 14:00/)).toBeOnTheScreen();
 });
 
+test('offers no resend during the cooldown', async () => {
+  await renderCodeEntry();
+  await advanceTime(59_000);
+  expect(screen.getByText('Resend in 0:01')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Resend code' })).toBeNull();
+});
+
 test('offers a resend after the cooldown', async () => {
   await renderCodeEntry();
   await advanceTime(61_000);
   expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
+});
+
+test('restarts the cooldown after a resend', async () => {
+  const { server } = await renderCodeEntry();
+  server.setRoutes({ 'POST /auth/request-code': { resendAfterSeconds: 60 } });
+  await advanceTime(61_000);
+
+  await pressButton('Resend code');
+
+  expect(await screen.findByText('Resend in 1:00')).toBeOnTheScreen();
 });

@@ -1,6 +1,11 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildOffice } from '../../../../testkit/factories';
 import { buildProblem, NETWORK_FAILURE } from '../../../../testkit/fakeServer';
+import {
+  fillInput,
+  pressButton,
+  pressControl,
+} from '../../../../testkit/interactions';
 import { renderApp } from '../../../../testkit/renderApp';
 
 const lockoutProblem = buildProblem(429, 'too_many_attempts', {
@@ -8,13 +13,13 @@ const lockoutProblem = buildProblem(429, 'too_many_attempts', {
 });
 
 async function requestCodeWithResult(result) {
-  const { server, user } = await renderApp({
+  const app = await renderApp({
     profile: null,
     routes: { 'POST /auth/request-code': result },
   });
-  await user.paste(screen.getByLabelText('Phone number'), '0812-0000-0001');
-  await user.press(screen.getByRole('button', { name: 'Send code' }));
-  return { server, user };
+  await fillInput('Phone number', '0812-0000-0001');
+  await pressButton('Send code');
+  return app;
 }
 
 test('leads to code entry once the code is sent', async () => {
@@ -47,9 +52,9 @@ test('shows a refused number as a field error', async () => {
 });
 
 test('shows a field error for an empty number', async () => {
-  const { user } = await renderApp({ profile: null });
+  await renderApp({ profile: null });
 
-  await user.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Send code');
 
   expect(
     await screen.findByText(/Enter an Indonesian mobile number/),
@@ -57,14 +62,14 @@ test('shows a field error for an empty number', async () => {
 });
 
 test('sends a trimmed email address although the number is empty', async () => {
-  const { server, user } = await renderApp({
+  const { server } = await renderApp({
     profile: null,
     routes: { 'POST /auth/request-code': { resendAfterSeconds: 60 } },
   });
-  await user.press(screen.getByRole('tab', { name: 'Email' }));
-  await user.paste(screen.getByLabelText('Email'), ' siti@example.com ');
+  await pressControl('tab', 'Email');
+  await fillInput('Email', ' siti@example.com ');
 
-  await user.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Send code');
 
   await screen.findByLabelText('6-digit code');
   const [{ body }] = server.getRequests('POST /auth/request-code');
@@ -72,11 +77,11 @@ test('sends a trimmed email address although the number is empty', async () => {
 });
 
 test('keeps the typed number after switching to email and back', async () => {
-  const { user } = await renderApp({ profile: null });
-  await user.paste(screen.getByLabelText('Phone number'), '0812');
+  await renderApp({ profile: null });
+  await fillInput('Phone number', '0812');
 
-  await user.press(screen.getByRole('tab', { name: 'Email' }));
-  await user.press(screen.getByRole('tab', { name: 'Phone number' }));
+  await pressControl('tab', 'Email');
+  await pressControl('tab', 'Phone number');
 
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('0812');
 });
@@ -91,10 +96,10 @@ test('ignores the Send key while the number is locked out', async () => {
 });
 
 test('allows another number while the first is locked out', async () => {
-  const { user } = await requestCodeWithResult(lockoutProblem);
+  await requestCodeWithResult(lockoutProblem);
   await screen.findByText(/Try again in/);
 
-  await user.paste(screen.getByLabelText('Phone number'), '0812-0000-0002');
+  await fillInput('Phone number', '0812-0000-0002');
 
   expect(screen.getByRole('button', { name: 'Send code' })).toBeEnabled();
 });
@@ -109,16 +114,16 @@ test('offers email only when the office has no SMS gateway', async () => {
 });
 
 test('switches the language', async () => {
-  const { user } = await renderApp({ profile: null });
-  await user.press(screen.getByRole('button', { name: 'Language' }));
-  await user.press(screen.getByRole('radio', { name: 'Bahasa Indonesia' }));
+  await renderApp({ profile: null });
+  await pressButton('Language');
+  await pressControl('radio', 'Bahasa Indonesia');
   expect(
     await screen.findByRole('button', { name: 'Kirim kode' }),
   ).toBeOnTheScreen();
 });
 
 test('opens the privacy notice, which names the office', async () => {
-  const { user } = await renderApp({ profile: null });
-  await user.press(screen.getByRole('button', { name: 'Privacy notice' }));
+  await renderApp({ profile: null });
+  await pressButton('Privacy notice');
   expect(await screen.findByText('Jl. Merdeka 1')).toBeOnTheScreen();
 });

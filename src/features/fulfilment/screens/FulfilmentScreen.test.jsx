@@ -11,7 +11,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/interactions';
+import { pressButton, pressControl } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 
 const SAVE_ROUTE = 'POST /applications/application-1/fulfilment';
@@ -37,10 +37,6 @@ function renderFulfilment({ addresses, application, routes } = {}) {
   );
 }
 
-async function chooseOption(user, name) {
-  await user.press(await screen.findByRole('radio', { name }));
-}
-
 async function continueAndGetBody({ user, server }) {
   await pressButton('Continue');
   await screen.findByText(/^(Pickup|Delivery) chosen$/);
@@ -56,22 +52,29 @@ test('disables Continue until an option is chosen, and says why', async () => {
 });
 
 test('shows the office address and hours for pickup', async () => {
-  const { user } = await renderFulfilment();
-  await chooseOption(user, /Pick up/);
+  await renderFulfilment();
+  await pressControl('radio', /Pick up/);
   expect(screen.getByText('Jl. Merdeka 1')).toBeOnTheScreen();
   expect(screen.getByText('Mon–Fri 08:00–15:00')).toBeOnTheScreen();
 });
 
-test('saves pickup without an address and leaves the screen', async () => {
+test('saves pickup without an address', async () => {
   const app = await renderFulfilment({ addresses: twoAddresses });
-  await chooseOption(app.user, /Pick up/);
+  await pressControl('radio', /Pick up/);
   expect(await continueAndGetBody(app)).toEqual({ fulfilment: 'pickup' });
-  expect(screen.queryByText('How will you get it?')).toBeNull();
+});
+
+test('leaves the screen after saving', async () => {
+  const { navigation } = await renderFulfilment();
+  await pressControl('radio', /Pick up/);
+  await pressButton('Continue');
+  await screen.findByText('Pickup chosen');
+  expect(navigation.getCurrentRoute().name).not.toBe('Fulfilment');
 });
 
 test('disables Continue for delivery without a saved address', async () => {
-  const { user } = await renderFulfilment();
-  await chooseOption(user, /Deliver to me/);
+  await renderFulfilment();
+  await pressControl('radio', /Deliver to me/);
   expect(
     await screen.findByText(/You have no saved address yet/),
   ).toBeOnTheScreen();
@@ -80,8 +83,8 @@ test('disables Continue for delivery without a saved address', async () => {
 
 test('saves delivery to the chosen address', async () => {
   const app = await renderFulfilment({ addresses: twoAddresses });
-  await chooseOption(app.user, /Deliver to me/);
-  await chooseOption(app.user, /Work/);
+  await pressControl('radio', /Deliver to me/);
+  await pressControl('radio', /Work/);
   expect(await continueAndGetBody(app)).toEqual({
     fulfilment: 'delivery',
     addressId: 'address-2',
@@ -93,7 +96,7 @@ test.each([
   ['a further address', twoAddresses],
 ])('selects %s once it is added', async (_name, addresses) => {
   const app = await renderFulfilment({ addresses });
-  await chooseOption(app.user, /Deliver to me/);
+  await pressControl('radio', /Deliver to me/);
   await pressButton('Add an address');
   await pressButton('Use my home address');
   await pressButton('Save address');
@@ -103,9 +106,9 @@ test.each([
 });
 
 test('keeps the chosen address when adding another is abandoned', async () => {
-  const { user } = await renderFulfilment({ addresses: twoAddresses });
-  await chooseOption(user, /Deliver to me/);
-  await chooseOption(user, /Work/);
+  await renderFulfilment({ addresses: twoAddresses });
+  await pressControl('radio', /Deliver to me/);
+  await pressControl('radio', /Work/);
   await pressButton('Add an address');
   await pressButton('Back');
   expect(await screen.findByRole('radio', { name: /Work/ })).toBeChecked();
@@ -123,28 +126,28 @@ test('allows pickup when the addresses fail to load', async () => {
   const app = await renderFulfilment({
     routes: { 'GET /me/addresses': buildProblem(503, 'service_unavailable') },
   });
-  await chooseOption(app.user, /Pick up/);
+  await pressControl('radio', /Pick up/);
   expect(await continueAndGetBody(app)).toEqual({ fulfilment: 'pickup' });
 });
 
 test('keeps the choice when saving fails', async () => {
-  const { user } = await renderFulfilment({
+  await renderFulfilment({
     routes: { [SAVE_ROUTE]: NETWORK_FAILURE },
   });
-  await chooseOption(user, /Pick up/);
+  await pressControl('radio', /Pick up/);
   await pressButton('Continue');
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /Pick up/ })).toBeChecked();
 });
 
 test('disables Continue while offline', async () => {
-  const { user } = await renderFulfilment();
-  await chooseOption(user, /Pick up/);
+  await renderFulfilment();
+  await pressControl('radio', /Pick up/);
   await setOnline(false);
   expect(getContinueButton()).toBeDisabled();
 });
 
-test('closes the choice when the document is printed meanwhile', async () => {
+test('replaces the form when a live update reports the document printed', async () => {
   const app = await renderFulfilment({ application: { fulfilment: 'pickup' } });
   await screen.findByRole('radio', { name: /Pick up/ });
   await publishApplication(app, buildApplicationInState('ReadyForPickup'));

@@ -9,7 +9,11 @@ import {
 import { buildDraft } from '../../../../testkit/draftFactories';
 import { buildApplication, buildOffice } from '../../../../testkit/factories';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
-import { findButton } from '../../../../testkit/interactions';
+import {
+  findButton,
+  pressButton,
+  pressControl,
+} from '../../../../testkit/interactions';
 import { advanceTime, renderApp } from '../../../../testkit/renderApp';
 
 function renderHome(application, routes) {
@@ -33,28 +37,28 @@ test('masks the NIK', async () => {
 });
 
 test('reveals the NIK on request', async () => {
-  const { user } = await renderApp();
+  await renderApp();
 
-  await user.press(await findButton('Show national ID number'));
+  await pressButton('Show national ID number');
 
   expect(screen.getByText('3404 0752 0390 9001')).toBeOnTheScreen();
 });
 
 test('masks the NIK again after a visit to another tab', async () => {
-  const { user } = await renderApp();
-  await user.press(await findButton('Show national ID number'));
+  await renderApp();
+  await pressButton('Show national ID number');
 
-  await user.press(screen.getByRole('tab', { name: 'Applications' }));
-  await user.press(screen.getByRole('tab', { name: 'Home' }));
+  await pressControl('tab', 'Applications');
+  await pressControl('tab', 'Home');
 
   expect(screen.getByText('3404 •••• •••• 9001')).toBeOnTheScreen();
 });
 
 test('leads from the empty state to the Apply tab', async () => {
-  const { user } = await renderApp();
+  await renderApp();
   await screen.findByText('No applications yet');
 
-  await user.press(await findButton('Apply'));
+  await pressButton('Apply');
 
   expect(screen.getByRole('tab', { name: 'Apply' })).toBeSelected();
 });
@@ -101,7 +105,7 @@ test.each([
   },
 );
 
-test('says so when the expected date has passed', async () => {
+test('marks an application delayed when its expected date has passed', async () => {
   await renderHome(buildApplication({ dueAt: '2027-01-06T08:00:00Z' }));
 
   expect(
@@ -115,9 +119,9 @@ test.each([
   ['Paid', 'Choose', 'Fulfilment'],
   ['ReadyForPickup', 'Show code', 'Pickup'],
 ])('the %s banner’s %s button opens %s', async (state, label, routeName) => {
-  const { navigation, user } = await renderHome(buildApplicationInState(state));
+  const { navigation } = await renderHome(buildApplicationInState(state));
 
-  await user.press(await findButton(`${label}: Identity card`));
+  await pressButton(`${label}: Identity card`);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: routeName,
@@ -141,9 +145,9 @@ test('shows several actions in one banner', async () => {
 });
 
 test('opens the screen of a row in the banner', async () => {
-  const { navigation, user } = await renderHomeWithTwoActions();
+  const { navigation } = await renderHomeWithTwoActions();
 
-  await user.press(await findButton(/Pay the Rp25.000 fee/));
+  await pressButton(/Pay the Rp25.000 fee/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'Payment',
@@ -164,7 +168,7 @@ test('lists a draft to continue', async () => {
   expect(await findButton(/Edited 5 Jan/)).toBeOnTheScreen();
 });
 
-test('keeps a recent rejection in view', async () => {
+test('lists a recently rejected application', async () => {
   await renderHome(buildApplicationInState('Rejected'));
 
   expect(await findButton(/Rejected/)).toBeOnTheScreen();
@@ -187,7 +191,7 @@ test('shows an approval as it arrives over the WebSocket', async () => {
   expect(await screen.findByText('Action needed')).toBeOnTheScreen();
 });
 
-test('refetches what it missed after the WebSocket reconnects', async () => {
+test('refetches the applications after the WebSocket reconnects', async () => {
   const { adapters, server } = await renderHome(buildApplication());
   await screen.findByText('Submitted');
   await act(async () => getLatestSocket(adapters).onclose({ code: 1006 }));

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildProblem } from '../../../../testkit/fakeServer';
-import { findButton } from '../../../../testkit/interactions';
+import { findButton, pressButton } from '../../../../testkit/interactions';
 import {
   advanceTime,
   renderApp,
@@ -42,17 +42,17 @@ function renderHome(initialItems) {
 
 async function renderInbox(items) {
   const app = await renderHome(items);
-  await app.user.press(await findButton(/Inbox/));
+  await pressButton(/Inbox/);
   return app;
 }
 
-test('the bell counts unread notifications', async () => {
+test('the inbox button counts unread notifications', async () => {
   await renderHome([buildNotification({ id: '8' }), buildNotification()]);
 
   expect(await findButton('Inbox, 2 unread')).toBeOnTheScreen();
 });
 
-test('a visit marks everything up to the newest notification as read', async () => {
+test('opening the inbox marks everything up to the newest notification as read', async () => {
   const { server } = await renderInbox([
     buildNotification({ id: '8' }),
     buildNotification(),
@@ -65,15 +65,15 @@ test('a visit marks everything up to the newest notification as read', async () 
   );
 });
 
-test('a visit clears the bell’s count', async () => {
-  const { user } = await renderInbox([buildNotification()]);
+test('opening the inbox clears the unread count', async () => {
+  await renderInbox([buildNotification()]);
 
-  await user.press(await findButton('Back'));
+  await pressButton('Back');
 
   expect(await findButton('Inbox')).toBeOnTheScreen();
 });
 
-test('keeps a notification under New for the rest of the visit', async () => {
+test('keeps a notification under New while the inbox stays open', async () => {
   await renderInbox([buildNotification()]);
 
   await advanceTime(1000);
@@ -81,11 +81,11 @@ test('keeps a notification under New for the rest of the visit', async () => {
   expect(screen.getByText('New')).toBeOnTheScreen();
 });
 
-test('marks an offline visit as read after reconnecting', async () => {
+test('marks notifications opened offline as read after reconnecting', async () => {
   const { server, user } = await renderHome([buildNotification()]);
-  const bell = await findButton('Inbox, 1 unread');
+  const inboxButton = await findButton('Inbox, 1 unread');
   await setOnline(false);
-  await user.press(bell);
+  await user.press(inboxButton);
   expect(server.getRequests(READ_ROUTE)).toHaveLength(0);
 
   await setOnline(true);
@@ -122,9 +122,9 @@ test('quotes the officer’s note', async () => {
 });
 
 test('opens the application of a notification', async () => {
-  const { navigation, user } = await renderInbox([buildNotification()]);
+  const { navigation } = await renderInbox([buildNotification()]);
 
-  await user.press(await findButton(/Approved/));
+  await pressButton(/Approved/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'ApplicationDetail',
@@ -133,9 +133,9 @@ test('opens the application of a notification', async () => {
 });
 
 test('leads from the empty state to the Applications tab', async () => {
-  const { user } = await renderInbox([]);
+  await renderInbox([]);
 
-  await user.press(await findButton('View applications'));
+  await pressButton('View applications');
 
   expect(screen.getByRole('tab', { name: 'Applications' })).toBeSelected();
 });

@@ -7,8 +7,8 @@ import { ApiError } from '../../../api/ApiError';
 const BUTTON_NAME = 'Download ZIP file';
 
 async function renderDownload() {
-  const { user, adapters } = await renderApp({ route: ['DownloadData'] });
-  return { user, downloadAndShare: adapters.downloads.downloadAndShare };
+  const { adapters } = await renderApp({ route: ['DownloadData'] });
+  return adapters.downloads;
 }
 
 test('downloads the export with the access token and offers it to save', async () => {
@@ -17,7 +17,7 @@ test('downloads the export with the access token and offers it to save', async (
   expect(downloadAndShare).toHaveBeenCalledWith({
     url: 'https://lontar.example/me/export',
     headers: { Authorization: 'Bearer access-1' },
-    fileName: expect.stringMatching(/^lontar-data-2027-01-\d\d\.zip$/),
+    fileName: 'lontar-data-2027-01-08.zip',
   });
 });
 
