@@ -161,6 +161,19 @@ paths:
           description: No content
         default: { $ref: '#/components/responses/Error' }
 
+  /startup:
+    get:
+      operationId: getStartupData
+      summary: Get everything that the caller's first screen shows, in one response.
+      x-roles: [resident, officer, admin]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StartupData' }
+        default: { $ref: '#/components/responses/Error' }
+
   /me:
     get:
       operationId: getProfile
@@ -1099,7 +1112,9 @@ paths:
         'The client first sends `{ accessToken }`. The server answers `{ ready: true }`, then
         sends `{ applicationId, version }` for each change that the caller may read. It closes with
         code 4401 when the token is refused, expired or revoked. After any other close the client
-        reconnects and refetches. A change to a lease, an attachment or a payment repeats the version.'
+        reconnects and refetches. A change to a lease, an attachment or a payment repeats the version.
+        The first message may also hold the `changeCursor` of `/startup`. The ready message then has
+        `unchanged: true` if the server knows that the caller missed no change, and the client need not refetch.'
 
 components:
   securitySchemes:
@@ -1545,6 +1560,33 @@ components:
         refreshToken:
           type: string
           x-oapi-codegen-extra-tags: { validate: 'required,max=2000' }
+
+    StartupData:
+      type: object
+      description: A resident gets `home`. Staff get `queue`, the first page of the review segment.
+      required: [changeCursor, profile, office, documentTypes]
+      properties:
+        changeCursor:
+          type: string
+          description: An opaque position in the stream of `/application-updates`. The response includes every earlier change.
+        profile: { $ref: '#/components/schemas/UserProfile' }
+        office: { $ref: '#/components/schemas/Office' }
+        documentTypes: { $ref: '#/components/schemas/DocumentTypeList' }
+        home: { $ref: '#/components/schemas/HomeData' }
+        queue: { $ref: '#/components/schemas/QueuePage' }
+
+    HomeData:
+      type: object
+      description: '`applications` and `notifications` are first pages. The limit of `applications` is 100.'
+      required: [applications, applicationDetails, notifications]
+      properties:
+        applications: { $ref: '#/components/schemas/ApplicationPage' }
+        applicationDetails:
+          type: array
+          description: The newest drafts and open applications.
+          maxItems: 5
+          items: { $ref: '#/components/schemas/Application' }
+        notifications: { $ref: '#/components/schemas/NotificationPage' }
 
     UserProfile:
       type: object

@@ -22,6 +22,7 @@ import (
 	"lontar/server/internal/problem"
 	"lontar/server/internal/receipt"
 	"lontar/server/internal/report"
+	"lontar/server/internal/startup"
 )
 
 // Services are the domain services behind the API.
@@ -36,6 +37,7 @@ type Services struct {
 	Receipts      *receipt.Service
 	Reports       *report.Service
 	LiveUpdates   *live.Hub
+	Startup       *startup.Service
 }
 
 // Handlers implements api.StrictServerInterface, with one file per resource.

@@ -60,6 +60,12 @@ func (h *Hub) Run(ctx context.Context) {
 	}
 }
 
+// GetChangeCursor returns the current position in the stream of changes. A client that reads its
+// data after this call sends the cursor when it connects, to learn whether it must refetch.
+func (h *Hub) GetChangeCursor() string {
+	return h.registry.getChangeCursor()
+}
+
 // relayNotifications returns when ctx is cancelled or the connection fails. The connection is
 // outside the pool because it is never released; TCP keepalive detects a silent failure.
 func (h *Hub) relayNotifications(ctx context.Context) error {

@@ -25,10 +25,14 @@ func (e *closeError) Error() string { return e.text }
 
 type authenticationMessage struct {
 	AccessToken string `json:"accessToken"`
+	// ChangeCursor is a result of Hub.GetChangeCursor, or empty.
+	ChangeCursor string `json:"changeCursor"`
 }
 
 type readyMessage struct {
 	Ready bool `json:"ready"`
+	// Unchanged is true when the client has missed no change since its ChangeCursor.
+	Unchanged bool `json:"unchanged,omitempty"`
 }
 
 type updateMessage struct {

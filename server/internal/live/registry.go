@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"lontar/server/internal/application"
+	"lontar/server/internal/auth"
 )
 
 // registry finds the subscribers of a notification. It is open while the hub is listening.
@@ -19,19 +20,23 @@ type registry struct {
 	byUID       map[uuid.UUID][]*subscriber
 	staff       map[*subscriber]struct{}
 	subscribers sync.WaitGroup
+	changeLog   *changeLog
 }
 
 func newRegistry() *registry {
 	return &registry{
-		opened: make(chan struct{}),
-		byUID:  map[uuid.UUID][]*subscriber{},
-		staff:  map[*subscriber]struct{}{},
+		opened:    make(chan struct{}),
+		byUID:     map[uuid.UUID][]*subscriber{},
+		staff:     map[*subscriber]struct{}{},
+		changeLog: newChangeLog(),
 	}
 }
 
 func (r *registry) open() {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
+	// The previous log lacks the changes made while the registry was closed.
+	r.changeLog = newChangeLog()
 	r.isOpen = true
 	close(r.opened)
 }
@@ -98,6 +103,7 @@ func (r *registry) publishChange(change application.Change) {
 	message := &updateMessage{ApplicationID: change.ApplicationID, Version: change.Version}
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
+	r.changeLog.appendChange(change)
 	if change.OwnerUID != nil {
 		for _, subscriber := range r.byUID[*change.OwnerUID] {
 			subscriber.enqueueUpdate(message)
@@ -108,6 +114,18 @@ func (r *registry) publishChange(change application.Change) {
 			subscriber.enqueueUpdate(message)
 		}
 	}
+}
+
+func (r *registry) getChangeCursor() string {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	return r.changeLog.getCursor()
+}
+
+func (r *registry) isUnchangedSince(changeCursor string, actor auth.Actor) bool {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	return r.changeLog.isUnchangedSince(changeCursor, actor)
 }
 
 func (r *registry) requestAccessCheck(uid uuid.UUID) {

@@ -22,20 +22,20 @@ type socket struct {
 	conn *websocket.Conn
 }
 
-func (s socket) readAccessToken() (string, error) {
+func (s socket) readAuthentication() (authenticationMessage, error) {
+	var message authenticationMessage
 	s.conn.SetReadLimit(maxMessageBytes)
 	if err := s.conn.SetReadDeadline(time.Now().Add(authenticationTimeout)); err != nil {
-		return "", err
+		return message, err
 	}
 	_, payload, err := s.conn.ReadMessage()
 	if err != nil {
-		return "", err
+		return message, err
 	}
-	var message authenticationMessage
 	if err := json.Unmarshal(payload, &message); err != nil {
-		return "", errUnauthorized
+		return message, errUnauthorized
 	}
-	return message.AccessToken, nil
+	return message, nil
 }
 
 // readUntilClosed processes control frames and discards messages. It returns when the client

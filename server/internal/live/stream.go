@@ -16,7 +16,12 @@ const databaseTimeout = 10 * time.Second
 // StreamUpdates authenticates conn and sends it updates. It closes conn before it returns.
 func (h *Hub) StreamUpdates(conn *websocket.Conn) {
 	socket := socket{conn}
-	subscriber, err := h.subscribe(socket)
+	authentication, err := socket.readAuthentication()
+	if err != nil {
+		socket.close(err)
+		return
+	}
+	subscriber, err := h.subscribe(authentication.AccessToken)
 	if err != nil {
 		socket.close(err)
 		return
@@ -28,14 +33,12 @@ func (h *Hub) StreamUpdates(conn *websocket.Conn) {
 		socket.close(err)
 		return
 	}
-	socket.close(h.forwardUpdates(socket, subscriber))
+	// subscriber is already registered, so a change that is not yet in the log arrives as an update.
+	isUnchanged := h.registry.isUnchangedSince(authentication.ChangeCursor, subscriber.actor)
+	socket.close(h.forwardUpdates(socket, subscriber, readyMessage{Ready: true, Unchanged: isUnchanged}))
 }
 
-func (h *Hub) subscribe(socket socket) (*subscriber, error) {
-	accessToken, err := socket.readAccessToken()
-	if err != nil {
-		return nil, err
-	}
+func (h *Hub) subscribe(accessToken string) (*subscriber, error) {
 	expiresAt, err := h.auth.GetAccessTokenExpiry(accessToken)
 	if err != nil {
 		return nil, errUnauthorized
@@ -51,12 +54,12 @@ func (h *Hub) subscribe(socket socket) (*subscriber, error) {
 }
 
 // forwardUpdates returns the reason to close the socket.
-func (h *Hub) forwardUpdates(socket socket, subscriber *subscriber) error {
+func (h *Hub) forwardUpdates(socket socket, subscriber *subscriber, ready readyMessage) error {
 	go func() { subscriber.disconnect(socket.readUntilClosed()) }()
 	pingTicker := time.NewTicker(pingInterval)
 	defer pingTicker.Stop()
 
-	err := socket.writeMessage(readyMessage{Ready: true})
+	err := socket.writeMessage(ready)
 	for err == nil {
 		select {
 		case err = <-subscriber.closeReason:

@@ -28,6 +28,7 @@ var accessTable = map[string]struct {
 	snapNotificationRoute:           {statuses{401, 401, 401, 401, 401}, withBody(object{})},
 	"GET /application-updates":      {statuses{400, 400, 400, 400, 400}, withoutInput},
 
+	"GET /startup":        {statuses{401, 200, 200, 200, 200}, withoutInput},
 	"GET /me":             {statuses{401, 200, 200, 200, 200}, withoutInput},
 	"PUT /me/language":    {statuses{401, 204, 204, 204, 204}, withBody(object{"language": "en"})},
 	"GET /regions":        {statuses{401, 200, 200, 200, 200}, withoutInput},

@@ -29,6 +29,7 @@ import (
 	"lontar/server/internal/receipt"
 	"lontar/server/internal/report"
 	"lontar/server/internal/snap"
+	"lontar/server/internal/startup"
 )
 
 // Dependencies are the resources and adapters that differ between entry points.
@@ -136,5 +137,9 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
 	}
 	services.LiveUpdates = live.NewHub(deps.DB, services.Auth, deps.Clock, deps.Logger)
+	services.Startup = &startup.Service{
+		Accounts: services.Accounts, Catalog: services.Catalog, Applications: services.Applications,
+		Notifications: services.Notifications, LiveUpdates: services.LiveUpdates,
+	}
 	return services
 }
