@@ -73,7 +73,7 @@ func TestImportRegionsStoresVillages(t *testing.T) {
 
 func TestImportRegionsNamesFileAndInvalidLine(t *testing.T) {
 	t.Parallel()
-	environ, _ := createEmptyDatabase(t)
+	environ := []string{"DATABASE_URL=" + testdb.AcquireDatabase(t)}
 	path := writeTemporaryFile(t, []byte(regionsHeader+"34.04.07,Depok,34.04.07.2001,,55281\n"))
 
 	runLontar(t, environ, "import-regions", path).requireFailure(t, path+": line 2")

@@ -10,7 +10,7 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-func listAccessLog(resident *apitest.Client, query string) api.AccessLogPage {
+func getAccessLogPage(resident *apitest.Client, query string) api.AccessLogPage {
 	return apitest.Decode[api.AccessLogPage](resident.Get("/me/access-log" + query))
 }
 
@@ -28,7 +28,7 @@ func TestAccessLogNamesOfficerApplicationAndTime(t *testing.T) {
 		TypeName:      application.DocumentType.Name,
 		OfficerName:   getProfile(application.Officer).FullName,
 		At:            apitest.StartTime,
-	}}, listAccessLog(application.Resident, "").Items)
+	}}, application.Resident.ListAccessLog())
 }
 
 func TestAccessLogLabelsAttachmentRead(t *testing.T) {
@@ -39,7 +39,7 @@ func TestAccessLogLabelsAttachmentRead(t *testing.T) {
 
 	application.Officer.DownloadAttachment(attachment.ID)
 
-	require.Equal(t, &definition.Label, listAccessLog(application.Resident, "").Items[0].AttachmentLabel)
+	require.Equal(t, &definition.Label, application.Resident.ListAccessLog()[0].AttachmentLabel)
 }
 
 func TestAccessLogOmitsEntriesOfOtherResidents(t *testing.T) {
@@ -48,7 +48,7 @@ func TestAccessLogOmitsEntriesOfOtherResidents(t *testing.T) {
 	application := server.NewApplicationInState(api.StateSubmitted)
 	application.GetAs(application.Officer)
 
-	require.Empty(t, listAccessLog(server.NewResident(), "").Items)
+	require.Empty(t, server.NewResident().ListAccessLog())
 }
 
 func TestAccessLogIsPaginatedNewestFirst(t *testing.T) {
@@ -59,8 +59,8 @@ func TestAccessLogIsPaginatedNewestFirst(t *testing.T) {
 	server.Clock.Advance(time.Minute)
 	application.GetAs(server.NewUser(api.RoleOfficer))
 
-	firstPage := listAccessLog(application.Resident, "?limit=1")
-	lastPage := listAccessLog(application.Resident, "?limit=1&cursor="+*firstPage.NextCursor)
+	firstPage := getAccessLogPage(application.Resident, "?limit=1")
+	lastPage := getAccessLogPage(application.Resident, "?limit=1&cursor="+*firstPage.NextCursor)
 
 	require.Equal(t, apitest.StartTime.Add(time.Minute), firstPage.Items[0].At)
 	require.Equal(t, apitest.StartTime, lastPage.Items[0].At)

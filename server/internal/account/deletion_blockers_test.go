@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lontar/server/api"
-	"lontar/server/internal/payment"
 	"lontar/server/testkit/apitest"
 )
 
@@ -17,16 +16,9 @@ func listDeletionBlockers(resident *apitest.Client) []api.DeletionBlocker {
 }
 
 // cancelWithPendingPayment closes an application in AwaitingPayment while its charge is open.
-func cancelWithPendingPayment(application *apitest.Application) api.Payment {
-	pendingPayment := application.Resident.StartPayment(application.ID)
-	application.Application = apitest.Decode[api.Application](application.Resident.Post(application.GetPath("cancel"), nil))
-	return pendingPayment
-}
-
-func cancelWithRefundDue(t *testing.T, server *apitest.Server, application *apitest.Application) api.Payment {
-	pendingPayment := cancelWithPendingPayment(application)
-	require.NoError(t, server.PaymentGateway.SetOutcome(pendingPayment.ProviderRef, payment.OutcomePaid))
-	return application.Resident.SyncPayment(pendingPayment.ID)
+func cancelWithPendingPayment(application *apitest.Application) {
+	application.Resident.StartPayment(application.ID)
+	application.PostAction(application.Resident, api.ActionCancel, nil)
 }
 
 func requireDeletionBlockedBy(t *testing.T, application *apitest.Application, expectedPaymentStatus *api.PaymentStatus) {
@@ -75,10 +67,9 @@ func TestPendingPaymentBlocksDeletion(t *testing.T) {
 
 func TestRefundDueBlocksDeletion(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
-	application := server.NewApplicationInState(api.StateAwaitingPayment)
+	application := apitest.NewServer(t).NewApplicationInState(api.StateAwaitingPayment)
 
-	cancelWithRefundDue(t, server, application)
+	application.CreateRefundDue()
 
 	requireDeletionBlockedBy(t, application, new(api.PaymentStatusRefundDue))
 }

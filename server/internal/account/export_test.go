@@ -77,7 +77,7 @@ func TestExportContainsEveryPageOfAccessLog(t *testing.T) {
 	entries := decodeEntry[[]api.AccessLogEntry](t, downloadExport(t, application.Resident), "access-log.json")
 
 	require.Len(t, entries, 45)
-	require.Equal(t, listAccessLog(application.Resident, "?limit=100").Items, entries)
+	require.Equal(t, getAccessLogPage(application.Resident, "?limit=100").Items, entries)
 }
 
 func TestExportContainsDecryptedAttachmentsUnderReference(t *testing.T) {
@@ -130,8 +130,7 @@ func TestMissingBlobAbortsExportDownload(t *testing.T) {
 	draft.Resident.UploadFile(draft.ID, definitions[0].Kind, apitest.NewJPEG(string(randomBytes)))
 	server.Clock.Advance(time.Second)
 	lastAttachment := draft.Resident.UploadAttachment(draft.ID, definitions[1].Kind)
-	_, err := server.DB.Pool.Exec(t.Context(), "UPDATE attachments SET storage_key = gen_random_uuid() WHERE id = $1", lastAttachment.ID)
-	require.NoError(t, err)
+	server.ExecuteSQL("UPDATE attachments SET storage_key = gen_random_uuid() WHERE id = $1", lastAttachment.ID)
 	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, server.HTTP.URL+"/me/export", nil)
 	require.NoError(t, err)
 	request.Header.Set("Authorization", "Bearer "+draft.Resident.Tokens.AccessToken)

@@ -43,7 +43,7 @@ func newMarkerFixture(t *testing.T, identifier string) markerFixture {
 	f.addCollectedApplication()
 	f.addRejectedApplication()
 	f.addApplicationCancelledAfterReturn()
-	f.addRefundedApplication(t)
+	f.addRefundedApplication()
 	f.addDraft()
 	searchApplications(f.admin, markerNIK)
 	searchApplications(f.admin, markerName)
@@ -99,10 +99,9 @@ func (f markerFixture) addApplicationCancelledAfterReturn() {
 	application.PostAction(f.resident, api.ActionCancel, nil)
 }
 
-func (f markerFixture) addRefundedApplication(t *testing.T) {
-	payment := cancelWithRefundDue(t, f.Server, f.addApplication(api.StateAwaitingPayment))
-	refund := api.RefundInput{Note: markerName + " " + markerPhone}
-	f.admin.Post("/payments/"+payment.ID.String()+"/refund", refund).RequireStatus(http.StatusOK)
+func (f markerFixture) addRefundedApplication() {
+	refundDue := f.addApplication(api.StateAwaitingPayment).CreateRefundDue()
+	f.admin.PostRefund(refundDue.ID, markerName+" "+markerPhone).RequireStatus(http.StatusOK)
 }
 
 func (f markerFixture) addDraft() {

@@ -65,9 +65,8 @@ func TestMarkerSearchFindsUnencryptedBytea(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.NewResident()
 
-	_, err := server.DB.Pool.Exec(t.Context(), "UPDATE users SET profile_ciphertext = $1", []byte(markerNIK))
+	server.ExecuteSQL("UPDATE users SET profile_ciphertext = $1", []byte(markerNIK))
 
-	require.NoError(t, err)
 	require.Equal(t, []string{markerNIK}, findMarkers(dumpDatabase(t, server)))
 }
 

@@ -8,7 +8,6 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/problem"
-	"lontar/server/internal/server"
 	"lontar/server/testkit/apitest"
 )
 
@@ -31,8 +30,7 @@ func TestStaffInputIsNormalized(t *testing.T) {
 
 func TestStaffPhoneNumberIsRefusedWithoutSMS(t *testing.T) {
 	t.Parallel()
-	withoutSMS := func(deps *server.Dependencies) { delete(deps.CodeSenders, api.SignInMethodPhone) }
-	admin := apitest.NewServer(t, withoutSMS).NewUser(api.RoleAdmin)
+	admin := apitest.NewServer(t, apitest.WithoutSMSCodeSender).NewUser(api.RoleAdmin)
 
 	response := createOfficer(admin, "0812-3456-7890")
 

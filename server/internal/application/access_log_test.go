@@ -10,10 +10,6 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
-func listAccessLog(resident *apitest.Client) []api.AccessLogEntry {
-	return apitest.Decode[api.AccessLogPage](resident.Get("/me/access-log")).Items
-}
-
 func TestEachResponseThatShowsApplicationToStaffIsLogged(t *testing.T) {
 	t.Parallel()
 	for name, testCase := range map[string]struct {
@@ -28,11 +24,11 @@ func TestEachResponseThatShowsApplicationToStaffIsLogged(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
 			application := apitest.NewServer(t).NewApplicationInState(testCase.state)
-			previousEntryCount := len(listAccessLog(application.Resident))
+			previousEntryCount := len(application.Resident.ListAccessLog())
 
 			testCase.sendRequest(application).RequireStatus(http.StatusOK)
 
-			require.Len(t, listAccessLog(application.Resident), previousEntryCount+1)
+			require.Len(t, application.Resident.ListAccessLog(), previousEntryCount+1)
 		})
 	}
 }
@@ -43,5 +39,5 @@ func TestOwnersReadIsNotLogged(t *testing.T) {
 
 	application.GetAs(application.Resident)
 
-	require.Empty(t, listAccessLog(application.Resident))
+	require.Empty(t, application.Resident.ListAccessLog())
 }

@@ -79,9 +79,12 @@ func TestReviewNextReturns204WhenNothingIsWaiting(t *testing.T) {
 func TestSixOfficersDecide300ApplicationsExactlyOnce(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
+	// Uploads, and an officer for each application, would take most of the test's time.
+	server.EditDocumentType(api.DocumentCodeKTP, func(input *api.DocumentTypeInput) { input.RequiredAttachments = nil })
+	withSharedOfficer := apitest.WithOfficer(server.NewUser(api.RoleOfficer))
 	applications := make([]*apitest.Application, 300)
 	for index := range applications {
-		applications[index] = server.NewApplicationInState(api.StateSubmitted)
+		applications[index] = server.NewApplicationInState(api.StateSubmitted, withSharedOfficer)
 	}
 
 	decidedIDsByOfficer := make([][]uuid.UUID, 6)

@@ -128,8 +128,9 @@ func TestTransitionThatCannotEnqueueItsNotificationWritesNothing(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	application := server.NewApplicationInState(api.StateSubmitted)
-	_, err := server.DB.Pool.Exec(t.Context(), "ALTER TABLE river_job ADD CHECK (false)")
-	require.NoError(t, err)
+	server.ExecuteSQL("ALTER TABLE river_job ADD CONSTRAINT simulated_fault CHECK (false)")
+	// A database with an altered schema must be created again for the next test, which is slow.
+	defer server.ExecuteSQL("ALTER TABLE river_job DROP CONSTRAINT simulated_fault")
 
 	sendAction(application, api.ActionApprove).RequireStatus(http.StatusInternalServerError)
 

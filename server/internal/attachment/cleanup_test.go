@@ -56,11 +56,10 @@ func TestCleanupDeletesUploadAbandonedForAnHour(t *testing.T) {
 func TestCleanupContinuesPastOneBatch(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)
-	_, err := slot.server.DB.Pool.Exec(t.Context(), `
+	slot.server.ExecuteSQL(`
 		INSERT INTO attachments (id, kind, storage_key, mime, size_bytes, status, created_at)
 		SELECT gen_random_uuid(), 'photo', gen_random_uuid(), 'image/jpeg', 100, 'uploaded', $1
 		FROM generate_series(1, 101)`, apitest.StartTime)
-	require.NoError(t, err)
 
 	slot.runCleanup()
 

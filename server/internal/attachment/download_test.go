@@ -18,10 +18,6 @@ func requireURLNotFound(client *apitest.Client, attachmentID uuid.UUID) {
 	client.Get("/attachments/"+attachmentID.String()+"/url").RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
-func listAccessLog(resident *apitest.Client) []api.AccessLogEntry {
-	return apitest.Decode[api.AccessLogPage](resident.Get("/me/access-log")).Items
-}
-
 func TestDownloadURLLastsFiveMinutes(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateSubmitted)
@@ -87,7 +83,7 @@ func TestStaffReadIsLogged(t *testing.T) {
 
 	slot.Officer.GetAttachmentURL(slot.listAttachments(api.AttachmentStatusUploaded)[0].ID)
 
-	entries := listAccessLog(slot.Resident)
+	entries := slot.Resident.ListAccessLog()
 	require.Len(t, entries, 1)
 	require.Equal(t, &slot.DocumentType.RequiredAttachments[0].Label, entries[0].AttachmentLabel)
 }
@@ -98,7 +94,7 @@ func TestOwnerReadIsNotLogged(t *testing.T) {
 
 	slot.downloadFile()
 
-	require.Empty(t, listAccessLog(slot.Resident))
+	require.Empty(t, slot.Resident.ListAccessLog())
 }
 
 func TestOpenAttachmentReturnsPlaintextToOwner(t *testing.T) {

@@ -17,8 +17,7 @@ func newSlotNearStorageLimit(t *testing.T) slot {
 	t.Helper()
 	slot := newSlot(t, api.StateDraft)
 	existing := slot.Resident.UploadAttachment(slot.Resident.CreateDraft().ID, slot.kind)
-	_, err := slot.server.DB.Pool.Exec(t.Context(), "UPDATE attachments SET size_bytes = $1 WHERE id = $2", 200<<20-freeBytes, existing.ID)
-	require.NoError(t, err)
+	slot.server.ExecuteSQL("UPDATE attachments SET size_bytes = $1 WHERE id = $2", 200<<20-freeBytes, existing.ID)
 	return slot
 }
 

@@ -11,7 +11,6 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/problem"
-	"lontar/server/internal/server"
 	"lontar/server/testkit/apitest"
 )
 
@@ -50,7 +49,7 @@ func TestRequestCodeRefusesForeignNumber(t *testing.T) {
 
 func TestRequestCodeRefusesMethodWithoutSender(t *testing.T) {
 	t.Parallel()
-	s := newSignInServer(t, func(deps *server.Dependencies) { delete(deps.CodeSenders, api.SignInMethodPhone) })
+	s := newSignInServer(t, apitest.WithoutSMSCodeSender)
 
 	s.requestCode(phoneNumber).RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeSignInMethodUnavailable)
 }

@@ -8,7 +8,6 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/problem"
-	"lontar/server/internal/server"
 	"lontar/server/testkit/apitest"
 )
 
@@ -25,10 +24,9 @@ func TestOfficeHasANeutralDefaultUntilItIsSaved(t *testing.T) {
 
 func TestOfficeListsTheSignInMethodsThatHaveASender(t *testing.T) {
 	t.Parallel()
-	withoutSMS := func(deps *server.Dependencies) { delete(deps.CodeSenders, api.SignInMethodPhone) }
 
 	assert.Equal(t, []api.SignInMethod{"email", "phone"}, getOffice(newAdmin(t)).SignInMethods)
-	assert.Equal(t, []api.SignInMethod{"email"}, getOffice(newAdmin(t, withoutSMS)).SignInMethods)
+	assert.Equal(t, []api.SignInMethod{"email"}, getOffice(newAdmin(t, apitest.WithoutSMSCodeSender)).SignInMethods)
 }
 
 func TestOfficeEnablesPaymentsOnlyWithAGateway(t *testing.T) {

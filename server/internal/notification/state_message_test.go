@@ -32,8 +32,7 @@ func deliverMessageOfEachState(t *testing.T, language api.Language, method api.S
 		resident.Put("/me/language", api.LanguageInput{Language: language}).RequireStatus(http.StatusNoContent)
 		if method == api.SignInMethodPhone {
 			resident.Identifier = fmt.Sprintf("+628123456789%d", index)
-			_, err := server.DB.Pool.Exec(t.Context(), "UPDATE users SET identifier = $1 WHERE id = $2", resident.Identifier, resident.Actor.UID)
-			require.NoError(t, err)
+			server.ExecuteSQL("UPDATE users SET identifier = $1 WHERE id = $2", resident.Identifier, resident.Actor.UID)
 		}
 		deliveries[index].application = server.NewApplicationInState(state, apitest.WithResident(resident))
 	}

@@ -66,7 +66,7 @@ func TestRefundDueIsAnnouncedToTheOwner(t *testing.T) {
 func TestCompletedRefundIsAnnouncedToTheOwner(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	administrator, paymentID := f.server.NewUser(api.RoleAdmin), f.createRefundDue().ID
+	administrator, paymentID := f.server.NewUser(api.RoleAdmin), f.application.CreateRefundDue().ID
 
-	f.requireUpdateAnnounced(func() { postRefund(administrator, paymentID, refundNote).RequireStatus(http.StatusOK) })
+	f.requireUpdateAnnounced(func() { administrator.PostRefund(paymentID, refundNote).RequireStatus(http.StatusOK) })
 }

@@ -29,15 +29,9 @@ func newFixture(t *testing.T, options ...apitest.Option) *fixture {
 		gateway.delegate = deps.PaymentGateway
 		deps.PaymentGateway = gateway
 	}
-	f := &fixture{t: t, server: apitest.NewServer(t, append(options, wrapGateway)...), gateway: gateway}
-	return f.addApplication()
-}
-
-// addApplication returns a fixture for another resident's application on the same server.
-func (f *fixture) addApplication() *fixture {
-	f.t.Helper()
-	application := f.server.NewApplicationInState(api.StateAwaitingPayment)
-	return &fixture{t: f.t, server: f.server, gateway: f.gateway, application: application, resident: application.Resident}
+	testServer := apitest.NewServer(t, append(options, wrapGateway)...)
+	application := testServer.NewApplicationInState(api.StateAwaitingPayment)
+	return &fixture{t: t, server: testServer, gateway: gateway, application: application, resident: application.Resident}
 }
 
 func (f *fixture) postPayment() *apitest.Response {
@@ -66,13 +60,6 @@ func (f *fixture) syncOutcome(target api.Payment, outcome payment.Outcome) api.P
 func (f *fixture) cancelApplication() {
 	f.t.Helper()
 	f.resident.Post(f.application.GetPath("cancel"), nil).RequireStatus(http.StatusOK)
-}
-
-func (f *fixture) createRefundDue() api.Payment {
-	f.t.Helper()
-	pendingPayment := f.startPayment()
-	f.cancelApplication()
-	return f.syncOutcome(pendingPayment, payment.OutcomePaid)
 }
 
 func (f *fixture) advanceClock(duration time.Duration) {

@@ -89,10 +89,10 @@ func TestPollingRepeatsASettlementWhoseTransitionFailed(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.setOutcome(f.startPayment().ProviderRef, payment.OutcomePaid)
-	f.executeSQL("ALTER TABLE stage_events ADD CONSTRAINT simulated_fault CHECK (to_state <> 'Paid')")
+	f.server.ExecuteSQL("ALTER TABLE stage_events ADD CONSTRAINT simulated_fault CHECK (to_state <> 'Paid')")
 	require.ErrorContains(t, f.server.Payments.PollPayments(t.Context()), "simulated_fault")
 	f.requireState(api.StateAwaitingPayment, api.PaymentStatusPending)
-	f.executeSQL("ALTER TABLE stage_events DROP CONSTRAINT simulated_fault")
+	f.server.ExecuteSQL("ALTER TABLE stage_events DROP CONSTRAINT simulated_fault")
 	f.advanceClock(15 * time.Second)
 
 	f.pollPayments()
@@ -115,10 +115,4 @@ func TestPollingRepeatsARunThatStoppedAfterTheStatusQuery(t *testing.T) {
 	f.pollPayments()
 
 	f.requireState(api.StatePaid, api.PaymentStatusPaid)
-}
-
-func (f *fixture) executeSQL(statement string) {
-	f.t.Helper()
-	_, err := f.server.DB.Pool.Exec(f.t.Context(), statement)
-	require.NoError(f.t, err)
 }

@@ -20,7 +20,7 @@ func (f *fixture) createRefundsDue(refundCount int) []uuid.UUID {
 	f.t.Helper()
 	paymentIDs := make([]uuid.UUID, refundCount)
 	for index := range paymentIDs {
-		paymentIDs[index] = f.addApplication().createRefundDue().ID
+		paymentIDs[index] = f.server.NewApplicationInState(api.StateAwaitingPayment).CreateRefundDue().ID
 		f.advanceClock(time.Second)
 	}
 	return paymentIDs
@@ -42,7 +42,7 @@ func listRefundIDs(administrator *apitest.Client, query string) []uuid.UUID {
 func TestRefundNamesItsApplicationAndApplicant(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.createRefundDue()
+	f.application.CreateRefundDue()
 
 	refund := apitest.Decode[api.RefundPage](f.server.NewUser(api.RoleAdmin).Get("/refunds")).Items[0]
 
@@ -57,7 +57,7 @@ func TestRefundsDueAreListedOldestFirstWithoutCompletedOnes(t *testing.T) {
 	f := newFixture(t)
 	paymentIDs := f.createRefundsDue(4)
 	administrator := f.server.NewUser(api.RoleAdmin)
-	postRefund(administrator, paymentIDs[0], refundNote).RequireStatus(http.StatusOK)
+	administrator.PostRefund(paymentIDs[0], refundNote).RequireStatus(http.StatusOK)
 
 	require.Equal(t, paymentIDs[1:], listRefundIDs(administrator, "limit=2"))
 }
@@ -68,7 +68,7 @@ func TestCompletedRefundsAreListedNewestFirstWithoutDueOnes(t *testing.T) {
 	refundedIDs := f.createRefundsDue(4)[:3]
 	administrator := f.server.NewUser(api.RoleAdmin)
 	for _, paymentID := range slices.Backward(refundedIDs) {
-		postRefund(administrator, paymentID, refundNote).RequireStatus(http.StatusOK)
+		administrator.PostRefund(paymentID, refundNote).RequireStatus(http.StatusOK)
 		f.advanceClock(time.Second)
 	}
 

@@ -14,15 +14,11 @@ import (
 
 const refundNote = "Ditransfer ke rekening 0123456789"
 
-func postRefund(administrator *apitest.Client, paymentID uuid.UUID, note string) *apitest.Response {
-	return administrator.Post("/payments/"+paymentID.String()+"/refund", api.RefundInput{Note: note})
-}
-
 func TestResidentSeesACompletedRefundWithItsTrimmedNote(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	postRefund(f.server.NewUser(api.RoleAdmin), f.createRefundDue().ID, " "+refundNote+"\n").RequireStatus(http.StatusOK)
+	f.server.NewUser(api.RoleAdmin).PostRefund(f.application.CreateRefundDue().ID, " "+refundNote+"\n").RequireStatus(http.StatusOK)
 
 	refundedPayment := f.getApplication().Payments[0]
 	require.Equal(t, api.PaymentStatusRefunded, refundedPayment.Status)
@@ -34,9 +30,9 @@ func TestRefundIsLoggedWithItsActorButNotItsNote(t *testing.T) {
 	t.Parallel()
 	logs := &apitest.LogRecorder{}
 	f := newFixture(t, apitest.WithLogRecorder(logs))
-	administrator, paymentID := f.server.NewUser(api.RoleAdmin), f.createRefundDue().ID
+	administrator, paymentID := f.server.NewUser(api.RoleAdmin), f.application.CreateRefundDue().ID
 
-	postRefund(administrator, paymentID, refundNote).RequireStatus(http.StatusOK)
+	administrator.PostRefund(paymentID, refundNote).RequireStatus(http.StatusOK)
 
 	records := logs.FindRecords(t, "payment refunded")
 	require.Len(t, records, 1)
@@ -51,10 +47,10 @@ func TestRefundIsLoggedWithItsActorButNotItsNote(t *testing.T) {
 func TestSecondRefundReturns409AndKeepsTheFirstNote(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	administrator, paymentID := f.server.NewUser(api.RoleAdmin), f.createRefundDue().ID
-	postRefund(administrator, paymentID, refundNote).RequireStatus(http.StatusOK)
+	administrator, paymentID := f.server.NewUser(api.RoleAdmin), f.application.CreateRefundDue().ID
+	administrator.PostRefund(paymentID, refundNote).RequireStatus(http.StatusOK)
 
-	postRefund(administrator, paymentID, "Tunai").RequireProblem(http.StatusConflict, api.ErrorCodeRefundNotDue)
+	administrator.PostRefund(paymentID, "Tunai").RequireProblem(http.StatusConflict, api.ErrorCodeRefundNotDue)
 
 	require.Equal(t, new(refundNote), f.getApplication().Payments[0].RefundNote)
 }
@@ -64,7 +60,7 @@ func TestRefundOfAPaidPaymentReturns409(t *testing.T) {
 	f := newFixture(t)
 	paidPayment := f.resident.PayApplication(f.application.ID)
 
-	response := postRefund(f.server.NewUser(api.RoleAdmin), paidPayment.ID, refundNote)
+	response := f.server.NewUser(api.RoleAdmin).PostRefund(paidPayment.ID, refundNote)
 
 	response.RequireProblem(http.StatusConflict, api.ErrorCodeRefundNotDue)
 }
@@ -72,7 +68,7 @@ func TestRefundOfAPaidPaymentReturns409(t *testing.T) {
 func TestRefundOfAnUnknownPaymentReturns404(t *testing.T) {
 	t.Parallel()
 
-	response := postRefund(apitest.NewServer(t).NewUser(api.RoleAdmin), uuid.New(), refundNote)
+	response := apitest.NewServer(t).NewUser(api.RoleAdmin).PostRefund(uuid.New(), refundNote)
 
 	response.RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 }
@@ -81,7 +77,7 @@ func TestRefundRequiresANote(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	response := postRefund(f.server.NewUser(api.RoleAdmin), f.createRefundDue().ID, " ")
+	response := f.server.NewUser(api.RoleAdmin).PostRefund(f.application.CreateRefundDue().ID, " ")
 
 	response.RequireFieldErrors(problem.Fields{"note": api.FieldErrorCodeRequired})
 }
@@ -89,8 +85,8 @@ func TestRefundRequiresANote(t *testing.T) {
 func TestSyncDoesNotMakeACompletedRefundDueAgain(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	paymentID := f.createRefundDue().ID
-	postRefund(f.server.NewUser(api.RoleAdmin), paymentID, refundNote).RequireStatus(http.StatusOK)
+	paymentID := f.application.CreateRefundDue().ID
+	f.server.NewUser(api.RoleAdmin).PostRefund(paymentID, refundNote).RequireStatus(http.StatusOK)
 
 	require.Equal(t, api.PaymentStatusRefunded, f.resident.SyncPayment(paymentID).Status)
 }

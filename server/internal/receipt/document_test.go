@@ -100,8 +100,7 @@ func TestReadyReceiptCarriesScannablePickupCode(t *testing.T) {
 	server := apitest.NewServer(t)
 	application := server.NewApplicationInState(api.StateReadyForPickup)
 	// A fixed code gives the scanner the same image in every run.
-	_, err := server.DB.Pool.Exec(t.Context(), "UPDATE applications SET pickup_code = '7KQ4M9XD'")
-	require.NoError(t, err)
+	server.ExecuteSQL("UPDATE applications SET pickup_code = '7KQ4M9XD'")
 
 	payloads := scanQRCodes(t, downloadEnglishReceipt(application))
 

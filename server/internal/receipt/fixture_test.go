@@ -4,10 +4,7 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/stretchr/testify/require"
-
 	"lontar/server/api"
-	"lontar/server/internal/payment"
 	"lontar/server/testkit/apitest"
 )
 
@@ -32,14 +29,4 @@ func saveOffice(server *apitest.Server, edit func(office *api.OfficeInput)) {
 	}
 	edit(&office)
 	server.NewUser(api.RoleAdmin).Put("/office", office).RequireStatus(http.StatusOK)
-}
-
-// newApplicationWithRefundDue returns a cancelled application whose charge settled afterwards.
-func newApplicationWithRefundDue(t *testing.T, server *apitest.Server) (*apitest.Application, api.Payment) {
-	t.Helper()
-	application := server.NewApplicationInState(api.StateAwaitingPayment, apitest.WithFee(25_000))
-	pendingPayment := application.Resident.StartPayment(application.ID)
-	application.Resident.Post(application.GetPath("cancel"), nil).RequireStatus(http.StatusOK)
-	require.NoError(t, server.PaymentGateway.SetOutcome(pendingPayment.ProviderRef, payment.OutcomePaid))
-	return application, application.Resident.SyncPayment(pendingPayment.ID)
 }

@@ -84,9 +84,9 @@ func TestLongestValuesStayInsideMargins(t *testing.T) {
 func TestRefundNoteWithManyLinesStaysInsideMargins(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	application, refundDue := newApplicationWithRefundDue(t, server)
-	input := api.RefundInput{Note: strings.Repeat("W\n", 500)}
-	server.NewUser(api.RoleAdmin).Post("/payments/"+refundDue.ID.String()+"/refund", input).RequireStatus(http.StatusOK)
+	application := server.NewApplicationInState(api.StateAwaitingPayment)
+	refundDue := application.CreateRefundDue()
+	server.NewUser(api.RoleAdmin).PostRefund(refundDue.ID, strings.Repeat("W\n", 500)).RequireStatus(http.StatusOK)
 
 	requireTextInsideMargins(t, downloadEnglishReceipt(application))
 }

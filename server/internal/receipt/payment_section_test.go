@@ -44,16 +44,17 @@ func TestReceiptOmitsFailedPayment(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	application := server.NewApplicationInState(api.StateAwaitingPayment)
-	attempt := application.Resident.StartPayment(application.ID)
-	require.NoError(t, server.PaymentGateway.SetOutcome(attempt.ProviderRef, payment.OutcomeFailed))
-	application.Resident.SyncPayment(attempt.ID)
+	failedPayment := application.Resident.StartPayment(application.ID)
+	require.NoError(t, server.PaymentGateway.SetOutcome(failedPayment.ProviderRef, payment.OutcomeFailed))
+	application.Resident.SyncPayment(failedPayment.ID)
 
-	require.NotContains(t, readEnglishReceipt(t, application), attempt.ProviderRef)
+	require.NotContains(t, readEnglishReceipt(t, application), failedPayment.ProviderRef)
 }
 
 func TestReceiptListsRefundDue(t *testing.T) {
 	t.Parallel()
-	application, _ := newApplicationWithRefundDue(t, apitest.NewServer(t))
+	application := apitest.NewServer(t).NewApplicationInState(api.StateAwaitingPayment, apitest.WithFee(25_000))
+	application.CreateRefundDue()
 
 	require.Contains(t, readEnglishReceipt(t, application), "Refund due Rp25.000")
 }
@@ -61,9 +62,9 @@ func TestReceiptListsRefundDue(t *testing.T) {
 func TestReceiptListsCompletedRefundWithItsNote(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	application, refundDue := newApplicationWithRefundDue(t, server)
-	refundPath := "/payments/" + refundDue.ID.String() + "/refund"
-	server.NewUser(api.RoleAdmin).Post(refundPath, api.RefundInput{Note: "Bank transfer"}).RequireStatus(http.StatusOK)
+	application := server.NewApplicationInState(api.StateAwaitingPayment)
+	refundDue := application.CreateRefundDue()
+	server.NewUser(api.RoleAdmin).PostRefund(refundDue.ID, "Bank transfer").RequireStatus(http.StatusOK)
 
 	require.Contains(t, readEnglishReceipt(t, application), "Refunded on 4 January 2027, 09:00 WIB Bank transfer")
 }

@@ -115,7 +115,7 @@ func TestExportListsEveryRowWhenEqualTimesSpanSeveralBatches(t *testing.T) {
 	const copyCount = 2500
 	server := apitest.NewServer(t)
 	server.NewApplicationInState(api.StateRejected)
-	_, err := server.DB.Pool.Exec(t.Context(), `
+	server.ExecuteSQL(`
 		WITH copies AS (
 			INSERT INTO applications (id, uid, type_id, type_revision, reference, reason, state, created_at, submitted_at, updated_at)
 			SELECT gen_random_uuid(), uid, type_id, type_revision, 'COPY-' || serial, reason, state, created_at, submitted_at, updated_at
@@ -124,7 +124,6 @@ func TestExportListsEveryRowWhenEqualTimesSpanSeveralBatches(t *testing.T) {
 		)
 		INSERT INTO payments (id, application_id, amount, provider_ref, status, created_at, expires_at)
 		SELECT gen_random_uuid(), id, 1000, reference, 'failed', created_at, created_at FROM copies`, copyCount)
-	require.NoError(t, err)
 
 	file := exportWeek(t, server, api.LanguageEn)
 

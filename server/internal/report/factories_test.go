@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lontar/server/api"
-	"lontar/server/internal/payment"
 	"lontar/server/testkit/apitest"
 )
 
@@ -30,16 +29,6 @@ func markPrintedAt(t *testing.T, server *apitest.Server, application *apitest.Ap
 	setClock(t, server, localTime)
 	application.Officer.RenewTokens()
 	application.Officer.Post(application.GetPath("printed"), nil).RequireStatus(http.StatusOK)
-}
-
-// createRefundDue settles a payment after its application was cancelled.
-func createRefundDue(t *testing.T, server *apitest.Server) {
-	t.Helper()
-	application := server.NewApplicationInState(api.StateAwaitingPayment)
-	pendingPayment := application.Resident.StartPayment(application.ID)
-	application.Resident.Post(application.GetPath("cancel"), nil).RequireStatus(http.StatusOK)
-	require.NoError(t, server.PaymentGateway.SetOutcome(pendingPayment.ProviderRef, payment.OutcomePaid))
-	require.Equal(t, api.PaymentStatusRefundDue, application.Resident.SyncPayment(pendingPayment.ID).Status)
 }
 
 func getReport(server *apitest.Server, period api.ReportPeriod) api.OfficeReport {

@@ -98,7 +98,7 @@ func TestFeesPaidSumsOnlyPaidPayments(t *testing.T) {
 	server.NewApplicationInState(api.StatePaid, apitest.WithFee(2_500))
 	unpaid := server.NewApplicationInState(api.StateAwaitingPayment)
 	unpaid.Resident.StartPayment(unpaid.ID)
-	createRefundDue(t, server)
+	server.NewApplicationInState(api.StateAwaitingPayment).CreateRefundDue()
 
 	report := getReport(server, api.ReportPeriodWeek)
 
@@ -109,7 +109,7 @@ func TestFeesPaidSumsOnlyPaidPayments(t *testing.T) {
 func TestRefundsDueAreCountedRegardlessOfPeriod(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	createRefundDue(t, server)
+	server.NewApplicationInState(api.StateAwaitingPayment).CreateRefundDue()
 	setClock(t, server, "2027-03-01 09:00")
 
 	assert.Equal(t, 1, getReport(server, api.ReportPeriodWeek).RefundDueCount)

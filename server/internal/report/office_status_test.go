@@ -34,7 +34,7 @@ func TestStatusCountsImportedVillages(t *testing.T) {
 func TestStatusCountsRefundsDue(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	createRefundDue(t, server)
+	server.NewApplicationInState(api.StateAwaitingPayment).CreateRefundDue()
 
 	assert.Equal(t, 1, getOfficeStatus(server.NewUser(api.RoleAdmin)).RefundDueCount)
 }

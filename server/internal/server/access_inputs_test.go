@@ -2,13 +2,10 @@ package server_test
 
 import (
 	"net/http"
-	"testing"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"lontar/server/api"
-	"lontar/server/internal/payment"
 	"lontar/server/testkit/apitest"
 )
 
@@ -17,7 +14,6 @@ type object = map[string]any
 type fixture struct {
 	*apitest.Server
 	owner *apitest.Client
-	t     *testing.T
 }
 
 type routeInput struct {
@@ -118,11 +114,7 @@ func withPendingPayment(f fixture) routeInput {
 }
 
 func withRefundDue(f fixture) routeInput {
-	application := f.newApplication(api.StateAwaitingPayment)
-	latePayment := f.owner.StartPayment(application.ID)
-	f.owner.Post(application.GetPath("cancel"), nil).RequireStatus(http.StatusOK)
-	require.NoError(f.t, f.PaymentGateway.SetOutcome(latePayment.ProviderRef, payment.OutcomePaid))
-	return routeInput{id: f.owner.SyncPayment(latePayment.ID).ID, body: api.RefundInput{Note: "Ditransfer."}}
+	return routeInput{id: f.newApplication(api.StateAwaitingPayment).CreateRefundDue().ID, body: api.RefundInput{Note: "Ditransfer."}}
 }
 
 func withOfficeInput(f fixture) routeInput {

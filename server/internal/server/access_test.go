@@ -75,7 +75,7 @@ func TestEachRouteReturnsListedStatusToEachCaller(t *testing.T) {
 			method, pattern, _ := strings.Cut(route, " ")
 			for index, callerName := range callerNames {
 				owner := testServer.NewResident()
-				input := row.arrange(fixture{Server: testServer, owner: owner, t: t})
+				input := row.arrange(fixture{Server: testServer, owner: owner})
 				path := pathParameterPattern.ReplaceAllString(pattern, input.id.String()) + input.query
 
 				response := newCaller(testServer, callerName, owner).Do(method, path, input.body)

@@ -31,7 +31,7 @@ func (s *Server) NewApplicationInState(state api.State, options ...ApplicationOp
 		application.Officer = s.NewUser(api.RoleOfficer)
 	}
 	application.Application = application.Resident.CreateDraft(options...)
-	application.advanceTo(state, settings)
+	application.advanceToState(state, settings)
 	application.Application = application.GetAs(application.Resident)
 	require.Equal(s.t, state, application.State)
 	return application
@@ -55,30 +55,30 @@ func (a *Application) UploadRequiredAttachments() {
 	}
 }
 
-// advanceTo reaches the state that precedes state, and then takes the last step.
-func (a *Application) advanceTo(state api.State, settings applicationSettings) {
+// advanceToState reaches the state that precedes state, and then takes the last step.
+func (a *Application) advanceToState(state api.State, settings applicationSettings) {
 	switch state {
 	case api.StateSubmitted:
 		a.UploadRequiredAttachments()
 		a.PostAction(a.Resident, api.ActionSubmit, api.SubmitInput{ConsentAccepted: true})
 	case api.StateReturned:
-		a.advanceTo(api.StateSubmitted, settings)
+		a.advanceToState(api.StateSubmitted, settings)
 		a.returnItems(settings.returnedItems)
 	case api.StateResubmitted:
-		a.advanceTo(api.StateReturned, settings)
+		a.advanceToState(api.StateReturned, settings)
 		a.replaceReturnedAttachments()
 		a.PostAction(a.Resident, api.ActionResubmit, nil)
 	case api.StateRejected:
-		a.advanceTo(api.StateSubmitted, settings)
+		a.advanceToState(api.StateSubmitted, settings)
 		a.PostAction(a.Officer, api.ActionReject, api.RejectInput{ExpectedVersion: a.Version, RejectReason: "Data tidak sesuai."})
 	case api.StateCancelled:
-		a.advanceTo(api.StateSubmitted, settings)
+		a.advanceToState(api.StateSubmitted, settings)
 		a.PostAction(a.Resident, api.ActionCancel, nil)
 	case api.StateAwaitingPayment:
-		a.advanceTo(api.StateSubmitted, settings)
+		a.advanceToState(api.StateSubmitted, settings)
 		a.approveWithFee(cmp.Or(settings.fee, DefaultFee))
 	case api.StatePaid:
-		a.advanceTo(api.StateSubmitted, settings)
+		a.advanceToState(api.StateSubmitted, settings)
 		a.approveWithFee(settings.fee)
 		if settings.fee > 0 {
 			a.Resident.PayApplication(a.ID)
@@ -88,26 +88,27 @@ func (a *Application) advanceTo(state api.State, settings applicationSettings) {
 		}
 	case api.StateReadyForPickup:
 		settings.fulfilment = api.FulfilmentPickup
-		a.advanceTo(api.StatePaid, settings)
+		a.advanceToState(api.StatePaid, settings)
 		a.PostAction(a.Officer, api.ActionPrinted, nil)
 	case api.StateCollected:
-		a.advanceTo(api.StateReadyForPickup, settings)
+		a.advanceToState(api.StateReadyForPickup, settings)
 		a.PostAction(a.Officer, api.ActionCollect, api.CollectInput{PickupCode: *a.GetAs(a.Resident).PickupCode})
 	case api.StatePrinted:
 		settings.fulfilment = api.FulfilmentDelivery
-		a.advanceTo(api.StatePaid, settings)
+		a.advanceToState(api.StatePaid, settings)
 		a.PostAction(a.Officer, api.ActionPrinted, nil)
 	case api.StateDispatched:
-		a.advanceTo(api.StatePrinted, settings)
+		a.advanceToState(api.StatePrinted, settings)
 		a.PostAction(a.Officer, api.ActionDispatch, api.TrackingInput{Courier: "Pos Indonesia", TrackingNo: "P2701040001"})
 	case api.StateDelivered:
-		a.advanceTo(api.StateDispatched, settings)
+		a.advanceToState(api.StateDispatched, settings)
 		a.PostAction(a.Officer, api.ActionDeliver, nil)
 	}
 }
 
 // PostAction performs action as client, requires success and stores the response.
 func (a *Application) PostAction(client *Client, action api.Action, body any) {
+	client.server.t.Helper()
 	a.Application = Decode[api.Application](client.Post(a.GetPath(string(action)), body))
 }
 

@@ -30,9 +30,31 @@ func (c *Client) SyncPayment(paymentID uuid.UUID) api.Payment {
 func (c *Client) PayApplication(applicationID uuid.UUID) api.Payment {
 	t := c.server.t
 	t.Helper()
-	pendingPayment := c.StartPayment(applicationID)
-	require.NoError(t, c.server.PaymentGateway.SetOutcome(pendingPayment.ProviderRef, payment.OutcomePaid))
-	paidPayment := c.SyncPayment(pendingPayment.ID)
+	paidPayment := c.settlePayment(c.StartPayment(applicationID))
 	require.Equal(t, api.PaymentStatusPaid, paidPayment.Status)
 	return paidPayment
+}
+
+// CreateRefundDue cancels an application in AwaitingPayment, and then settles its pending Payment.
+func (a *Application) CreateRefundDue() api.Payment {
+	t := a.Resident.server.t
+	t.Helper()
+	pendingPayment := a.Resident.StartPayment(a.ID)
+	a.PostAction(a.Resident, api.ActionCancel, nil)
+	settledPayment := a.Resident.settlePayment(pendingPayment)
+	require.Equal(t, api.PaymentStatusRefundDue, settledPayment.Status)
+	return settledPayment
+}
+
+// PostRefund sends the request that marks a Payment as refunded.
+func (c *Client) PostRefund(paymentID uuid.UUID, note string) *Response {
+	c.server.t.Helper()
+	return c.Post("/payments/"+paymentID.String()+"/refund", api.RefundInput{Note: note})
+}
+
+func (c *Client) settlePayment(pendingPayment api.Payment) api.Payment {
+	t := c.server.t
+	t.Helper()
+	require.NoError(t, c.server.PaymentGateway.SetOutcome(pendingPayment.ProviderRef, payment.OutcomePaid))
+	return c.SyncPayment(pendingPayment.ID)
 }

@@ -54,3 +54,9 @@ func (c *Client) CreateAddress() api.Address {
 	c.server.t.Helper()
 	return Decode[api.Address](c.Post("/me/addresses", NewAddressInput()))
 }
+
+// ListAccessLog returns the first page of the resident's access log, newest first.
+func (c *Client) ListAccessLog() []api.AccessLogEntry {
+	c.server.t.Helper()
+	return Decode[api.AccessLogPage](c.Get("/me/access-log")).Items
+}

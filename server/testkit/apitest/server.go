@@ -90,6 +90,13 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	return s
 }
 
+// ExecuteSQL runs a statement on the test's database, for a state that the API cannot produce.
+func (s *Server) ExecuteSQL(statement string, arguments ...any) {
+	s.t.Helper()
+	_, err := s.DB.Pool.Exec(s.t.Context(), statement, arguments...)
+	require.NoError(s.t, err)
+}
+
 // StartBackgroundWork runs jobs and live updates until the test ends.
 func (s *Server) StartBackgroundWork() {
 	ctx, cancel := context.WithCancel(context.Background())
