@@ -6,7 +6,7 @@ import {
   renderApplicationScreen,
 } from '../../../testkit/applications';
 import { buildPayment } from '../../../testkit/factories';
-import { findButton } from '../../../testkit/interactions';
+import { findButton, pressButton } from '../../../testkit/interactions';
 import { renderApp } from '../../../testkit/renderApp';
 
 const SYNC_ROUTE = 'POST /payments/payment-1/sync';
@@ -22,7 +22,7 @@ function renderDetail(application, routes) {
   return renderApplicationScreen('ApplicationDetail', application, { routes });
 }
 
-function startFromReturnLink(applications) {
+function renderAppFromReturnLink(applications) {
   return renderApp({
     adapters: {
       checkout: { consumeReturnLink: jest.fn().mockReturnValueOnce(true) },
@@ -93,17 +93,17 @@ test('a status check completes a pending payment that was paid', async () => {
 });
 
 test('a status check says when the payment is still pending', async () => {
-  const { user } = await renderDetail(buildUnpaidApplication(buildPayment()), {
+  await renderDetail(buildUnpaidApplication(buildPayment()), {
     [SYNC_ROUTE]: buildPayment(),
   });
 
-  await user.press(await findButton(/Check status/));
+  await pressButton(/Check status/);
 
   expect(await findButton(/Not confirmed yet/)).toBeEnabled();
 });
 
 test('a cold start through the return link syncs the payment', async () => {
-  const { server } = await startFromReturnLink([
+  const { server } = await renderAppFromReturnLink([
     buildUnpaidApplication(buildPayment()),
   ]);
 
@@ -117,7 +117,7 @@ test('a cold start through the return link opens the latest payment’s result',
     createdAt: '2027-01-07T09:00:00Z',
   });
 
-  await startFromReturnLink([
+  await renderAppFromReturnLink([
     buildApplicationInState('Paid'),
     buildUnpaidApplication(olderPayment, { id: 'application-0' }),
   ]);

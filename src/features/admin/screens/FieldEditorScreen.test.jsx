@@ -124,6 +124,15 @@ test('saves reordered fields', async () => {
   expect((await saveType()).formFields).toEqual([religion, occupation]);
 });
 
+test('disables adding a field at the limit of 30', async () => {
+  await renderFields(
+    Array.from({ length: 30 }, (_, index) =>
+      buildField({ key: `field${index}`, label: `Field ${index}` }),
+    ),
+  );
+  expect(screen.getByLabelText('Add a field')).toBeDisabled();
+});
+
 test.each([
   ['button', 'Remove field'],
   ['button', 'Remove Option 1'],

@@ -11,7 +11,7 @@ import { setOnline } from '../../../../testkit/renderApp';
 const officer = buildStaffMember();
 const otherAdministrator = buildStaffMember({ role: 'admin' });
 
-async function openMember(member, colleague, patchResult) {
+async function renderMember(member, colleague, patchResult) {
   await renderAsAdministrator({
     route: ['Staff'],
     routes: {
@@ -24,7 +24,7 @@ async function openMember(member, colleague, patchResult) {
 }
 
 test('promotes an officer after confirmation', async () => {
-  await openMember(officer, administrator);
+  await renderMember(officer, administrator);
   await pressControl('radio', /Administrator/);
   await pressButton('Change role');
   expect(
@@ -33,21 +33,21 @@ test('promotes an officer after confirmation', async () => {
 });
 
 test('deactivates an officer after confirmation', async () => {
-  await openMember(officer, administrator);
+  await renderMember(officer, administrator);
   await pressButton('Deactivate account');
   await pressButton('Deactivate');
   expect(await screen.findByText('Deactivated')).toBeOnTheScreen();
 });
 
 test('reactivates an officer after confirmation', async () => {
-  await openMember({ ...officer, active: false }, administrator);
+  await renderMember({ ...officer, active: false }, administrator);
   await pressButton('Reactivate account');
   await pressButton('Reactivate');
   expect(await screen.findByText('Active')).toBeOnTheScreen();
 });
 
 test('offers no removal of the last active administrator', async () => {
-  await openMember(administrator, { ...otherAdministrator, active: false });
+  await renderMember(administrator, { ...otherAdministrator, active: false });
   expect(
     screen.getByRole('button', { name: 'Deactivate account' }),
   ).toBeDisabled();
@@ -55,7 +55,7 @@ test('offers no removal of the last active administrator', async () => {
 });
 
 test('shows the refusal when the server finds no other administrator', async () => {
-  await openMember(
+  await renderMember(
     administrator,
     otherAdministrator,
     buildProblem(409, 'last_administrator'),
@@ -68,7 +68,7 @@ test('shows the refusal when the server finds no other administrator', async () 
 });
 
 test('closes the administration screens after a self-demotion', async () => {
-  await openMember(administrator, otherAdministrator);
+  await renderMember(administrator, otherAdministrator);
   await pressControl('radio', /Officer/);
   await pressButton('Change role');
   await pressControl('tab', 'Settings');
@@ -76,7 +76,7 @@ test('closes the administration screens after a self-demotion', async () => {
 });
 
 test('signs out after a self-deactivation', async () => {
-  await openMember(administrator, otherAdministrator);
+  await renderMember(administrator, otherAdministrator);
   await pressButton('Deactivate account');
   await pressButton('Deactivate');
   expect(
@@ -85,7 +85,7 @@ test('signs out after a self-deactivation', async () => {
 });
 
 test('disables deactivation offline', async () => {
-  await openMember(officer, administrator);
+  await renderMember(officer, administrator);
   await setOnline(false);
   expect(
     screen.getByRole('button', { name: 'Deactivate account' }),

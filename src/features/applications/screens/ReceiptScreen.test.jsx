@@ -4,6 +4,7 @@ import {
   buildPaidPayment,
   renderApplicationScreen,
 } from '../../../../testkit/applications';
+import { buildApplicant } from '../../../../testkit/factories';
 import { setOnline } from '../../../../testkit/renderApp';
 
 async function renderReceipt(state, overrides) {
@@ -52,6 +53,17 @@ test('masks the NIK', async () => {
 
   expect(screen.getByText('3404 •••• •••• 9001')).toBeOnTheScreen();
 });
+
+test.each(["Nur'aini Contoh", 'Nur’aini Contoh'])(
+  'shows the name %s unchanged',
+  async fullName => {
+    await renderReceipt('Submitted', {
+      applicant: buildApplicant({ fullName }),
+    });
+
+    expect(screen.getByText(fullName)).toBeOnTheScreen();
+  },
+);
 
 test('shares the PDF in the app’s language', async () => {
   const { adapters, user } = await renderReceipt('Paid');

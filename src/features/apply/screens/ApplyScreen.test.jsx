@@ -3,7 +3,7 @@ import { buildDraft } from '../../../../testkit/draftFactories';
 import { buildApplication } from '../../../../testkit/factories';
 import { DRAFT_ID } from '../../../../testkit/fakeDraftBackend';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/interactions';
+import { pressButton, pressControl } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
   renderWithDraftBackend,
@@ -17,7 +17,7 @@ function renderApplyTab(options) {
   });
 }
 
-async function pressIdentityCard(options) {
+async function renderAndChooseType(options) {
   const app = await renderApplyTab(options);
   await pressButton(/Identity card/);
   return app;
@@ -58,12 +58,12 @@ describe('the list of types', () => {
 
 describe('starting an application', () => {
   test('is blocked by an open application of the type', async () => {
-    await pressIdentityCard({ application: buildApplication() });
+    await renderAndChooseType({ application: buildApplication() });
     expect(screen.getByText(/open application exists/)).toBeOnTheScreen();
   });
 
   test('links to the open application', async () => {
-    const app = await pressIdentityCard({ application: buildApplication() });
+    const app = await renderAndChooseType({ application: buildApplication() });
     await pressButton('View that application');
     expect(app.navigation.getCurrentRoute()).toMatchObject({
       name: 'ApplicationDetail',
@@ -77,7 +77,7 @@ describe('starting an application', () => {
   ])(
     'resumes a draft whose form is %s at its next step',
     async (_name, formData, expectedTitle) => {
-      await pressIdentityCard({
+      await renderAndChooseType({
         application: buildDraft({ formData }),
       });
       await pressButton('Continue draft');
@@ -86,7 +86,7 @@ describe('starting an application', () => {
   );
 
   test('can begin a second draft of the type', async () => {
-    await pressIdentityCard({
+    await renderAndChooseType({
       application: buildDraft({ id: 'other-draft' }),
     });
     await pressButton('Start a new one');
@@ -95,46 +95,46 @@ describe('starting an application', () => {
     ).toBeDisabled();
   });
 
-  test('lists what to have at hand for the chosen reason', async () => {
-    const { user } = await pressIdentityCard();
-    await user.press(screen.getByRole('radio', { name: /lost one/ }));
+  test('lists the required attachments of the chosen reason', async () => {
+    await renderAndChooseType();
+    await pressControl('radio', /lost one/);
     expect(screen.getByText('Police loss report')).toBeOnTheScreen();
   });
 
   test('leaves no draft when the wizard is closed at the reason', async () => {
-    const { backend, user } = await pressIdentityCard();
-    await user.press(screen.getByRole('radio', { name: /lost one/ }));
+    const { backend } = await renderAndChooseType();
+    await pressControl('radio', /lost one/);
     await pressButton('Close');
     await waitForAutosave();
     expect(backend.application).toBeUndefined();
   });
 
   test('creates the draft once the reason is confirmed', async () => {
-    const { backend, user } = await pressIdentityCard();
-    await user.press(screen.getByRole('radio', { name: /lost one/ }));
+    const { backend } = await renderAndChooseType();
+    await pressControl('radio', /lost one/);
     await pressButton('Continue');
     await waitForAutosave();
     expect(backend.application).toMatchObject({ reason: 'lost' });
   });
 
   test('marks the type with a draft that was begun offline', async () => {
-    const { user } = await pressIdentityCard();
+    await renderAndChooseType();
     await setOnline(false);
-    await user.press(screen.getByRole('radio', { name: /lost one/ }));
+    await pressControl('radio', /lost one/);
     await pressButton('Continue');
     await pressButton('Close');
     expect(screen.getByText('Draft')).toBeOnTheScreen();
   });
 
   test('explains why the server refused the draft', async () => {
-    const { user } = await pressIdentityCard({
+    await renderAndChooseType({
       routes: {
         'POST /applications': buildProblem(409, 'open_application_exists', {
           params: { applicationId: 'application-2' },
         }),
       },
     });
-    await user.press(screen.getByRole('radio', { name: /lost one/ }));
+    await pressControl('radio', /lost one/);
     await pressButton('Continue');
     expect(
       await screen.findByText(/open application exists/),

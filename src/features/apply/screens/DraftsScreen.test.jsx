@@ -47,16 +47,26 @@ test('keeps a draft when the deletion is not confirmed', async () => {
   expect(backend.application).toBeDefined();
 });
 
-test('hides a draft deleted offline and deletes it on reconnect', async () => {
-  const app = await renderDrafts();
-  await screen.findByText('Identity card');
-  await setOnline(false);
-  await deleteDraft();
-  expect(screen.getByText('No drafts')).toBeOnTheScreen();
+describe('a draft deleted offline', () => {
+  async function renderOfflineDeletion() {
+    const app = await renderDrafts();
+    await screen.findByText('Identity card');
+    await setOnline(false);
+    await deleteDraft();
+    return app;
+  }
 
-  await setOnline(true);
-  await waitForAutosave();
-  expect(app.backend.application).toBeUndefined();
+  test('is hidden at once', async () => {
+    await renderOfflineDeletion();
+    expect(screen.getByText('No drafts')).toBeOnTheScreen();
+  });
+
+  test('is deleted on the server after reconnecting', async () => {
+    const { backend } = await renderOfflineDeletion();
+    await setOnline(true);
+    await waitForAutosave();
+    expect(backend.application).toBeUndefined();
+  });
 });
 
 test('marks a draft that is not synced', async () => {

@@ -10,7 +10,7 @@ import {
   createDeferredResponse,
   NETWORK_FAILURE,
 } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/interactions';
+import { fillInput, pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
   changeOnAnotherDevice,
@@ -48,15 +48,20 @@ test('disables Resubmit until the flagged attachment is replaced', async () => {
   await waitFor(() => expect(getResubmitButton()).toBeEnabled());
 });
 
-test('resubmits a corrected field and opens the application', async () => {
+test('resubmits a corrected field', async () => {
   const app = await renderFix(['field:birthPlace']);
-  await app.user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
+  await fillInput('Place of birth', 'Bantul');
   await pressButton('Resubmit');
   expect(app.backend.application).toMatchObject({
     state: 'Resubmitted',
     formData: { birthPlace: 'Bantul' },
   });
-  expect(app.navigation.getCurrentRoute().name).toBe('ApplicationDetail');
+});
+
+test('opens the application after the resubmission', async () => {
+  const { navigation } = await renderFix(['field:birthPlace']);
+  await pressButton('Resubmit');
+  expect(navigation.getCurrentRoute().name).toBe('ApplicationDetail');
 });
 
 test('stays on Home when the resident left before the response arrived', async () => {
@@ -79,7 +84,7 @@ test('drops a profile correction when the application is cancelled', async () =>
   const app = await renderFix(['profile:fullName']);
   const getUnsyncedCount = () =>
     selectUnsyncedFormCount(app.runtime.store.getState());
-  await app.user.paste(screen.getByLabelText('Full name'), 'Siti Rahmawati');
+  await fillInput('Full name', 'Siti Rahmawati');
   expect(getUnsyncedCount()).toBe(1);
 
   await changeOnAnotherDevice(app, buildApplication({ state: 'Cancelled' }));
@@ -88,8 +93,8 @@ test('drops a profile correction when the application is cancelled', async () =>
 });
 
 test('saves a corrected profile field with the rest of the profile', async () => {
-  const { server, user } = await renderFix(['profile:fullName']);
-  await user.paste(screen.getByLabelText('Full name'), 'Siti Rahmawati');
+  const { server } = await renderFix(['profile:fullName']);
+  await fillInput('Full name', 'Siti Rahmawati');
   await pressButton('Resubmit');
   expect(server.getRequests('PUT /me')).toMatchObject([
     {
@@ -105,7 +110,7 @@ test('does not resubmit when the profile cannot be saved', async () => {
   const app = await renderFix(['profile:fullName'], {
     'PUT /me': NETWORK_FAILURE,
   });
-  await app.user.paste(screen.getByLabelText('Full name'), 'Siti Rahmawati');
+  await fillInput('Full name', 'Siti Rahmawati');
   await pressButton('Resubmit');
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(app.backend.application.state).toBe('Returned');
@@ -124,9 +129,9 @@ describe.each([
   });
 
   test('keeps its correction when the screen is left', async () => {
-    const { user, openRoute } = await renderFix([item]);
+    const { openRoute } = await renderFix([item]);
     await setOnline(false);
-    await user.paste(screen.getByLabelText(label), 'Corrected');
+    await fillInput(label, 'Corrected');
     await pressButton('Back');
     await openRoute(...FIX_ROUTE);
     expect(screen.getByLabelText(label)).toHaveDisplayValue('Corrected');

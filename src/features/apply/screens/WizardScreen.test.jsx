@@ -10,7 +10,11 @@ import {
 import { DRAFT_ID, DRAFT_PATH } from '../../../../testkit/fakeDraftBackend';
 import { buildPickedPhoto } from '../../../../testkit/fakeFileAdapters';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/interactions';
+import {
+  fillInput,
+  pressButton,
+  pressControl,
+} from '../../../../testkit/interactions';
 import { renderApp, setOnline } from '../../../../testkit/renderApp';
 import {
   changeOnAnotherDevice,
@@ -60,7 +64,7 @@ test.each([
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
-test('says so when another device deletes the draft', async () => {
+test('shows the deleted state when another device deletes the draft', async () => {
   const app = await renderWizardStep('Form', buildDraft());
   await changeOnAnotherDevice(app, undefined);
   expect(await screen.findByText('This draft was deleted')).toBeOnTheScreen();
@@ -75,11 +79,8 @@ test('opens the application when another device submits the draft', async () => 
 });
 
 test('shows an edit offline when the process ended just after syncing it', async () => {
-  const { adapters, runtime, user } = await renderWizardStep(
-    'Form',
-    buildDraft(),
-  );
-  await user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
+  const { adapters, runtime } = await renderWizardStep('Form', buildDraft());
+  await fillInput('Place of birth', 'Bantul');
   await setOnline(false);
   await setOnline(true);
   await screen.findByText('Draft saved');
@@ -107,9 +108,9 @@ test('syncs a draft with three photos that was made offline before a restart', a
   await screen.findByText('3 working days');
   await setOnline(false);
   await pressButton(/^Identity card/);
-  await app.user.press(screen.getByRole('radio', { name: /New document/ }));
+  await pressControl('radio', /New document/);
   await pressButton('Continue');
-  await app.user.paste(screen.getByLabelText('Place of birth'), 'Bantul');
+  await fillInput('Place of birth', 'Bantul');
   await pressButton('Continue');
   for (const button of screen.getAllByRole('button', { name: /^Gallery/ })) {
     await app.user.press(button);

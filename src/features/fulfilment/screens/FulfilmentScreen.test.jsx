@@ -37,7 +37,7 @@ function renderFulfilment({ addresses, application, routes } = {}) {
   );
 }
 
-async function continueAndGetBody({ user, server }) {
+async function continueAndGetBody({ server }) {
   await pressButton('Continue');
   await screen.findByText(/^(Pickup|Delivery) chosen$/);
   return server.getRequests(SAVE_ROUTE)[0].body;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildApplicationInState,
   buildApplicationRoutes,
@@ -8,10 +8,12 @@ import {
 import { buildPayment, buildStageEvent } from '../../../../testkit/factories';
 import {
   buildProblem,
+  createDeferredResponse,
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
-import { advanceTime, setOnline } from '../../../../testkit/renderApp';
+import { pressButton } from '../../../../testkit/interactions';
+import { setOnline } from '../../../../testkit/renderApp';
 
 const START_ROUTE = 'POST /applications/application-1/payments';
 const SYNC_ROUTE = 'POST /payments/payment-1/sync';
@@ -129,16 +131,12 @@ test('opens no checkout for a pending charge that has already settled', async ()
 
 test('opens no checkout after the resident has left the screen', async () => {
   const { adapters, server, user } = await renderPayment();
-  const delayMs = 5000;
-  server.setRoutes({
-    [START_ROUTE]: new Promise(resolve => {
-      setTimeout(resolve, delayMs, pendingPayment);
-    }),
-  });
+  const { response, resolveResponse } = createDeferredResponse();
+  server.setRoutes({ [START_ROUTE]: response });
   await user.press(getPayButton());
 
-  await user.press(screen.getByRole('button', { name: 'Not now' }));
-  await advanceTime(delayMs);
+  await pressButton('Not now');
+  await act(async () => resolveResponse(pendingPayment));
 
   expect(adapters.checkout.openCheckout).not.toHaveBeenCalled();
 });
