@@ -95,8 +95,9 @@ func TestAddressLimitHoldsUnderConcurrency(t *testing.T) {
 	t.Parallel()
 	resident := apitest.NewServer(t).NewResident()
 
-	apitest.SendConcurrently(20, func(int) *apitest.Response { return resident.Post("/me/addresses", apitest.NewAddressInput()) })
+	responses := apitest.SendConcurrently(20, func(int) *apitest.Response { return resident.Post("/me/addresses", apitest.NewAddressInput()) })
 
+	require.Equal(t, map[int]int{http.StatusCreated: 10, http.StatusUnprocessableEntity: 10}, apitest.CountStatuses(responses))
 	require.Len(t, listAddresses(resident), 10)
 }
 
@@ -105,7 +106,7 @@ func TestRepeatedProfileSetupSavesDeliveryAddressOnce(t *testing.T) {
 	resident := apitest.NewServer(t).NewUser(api.RoleResident)
 
 	for range 2 {
-		putProfile(resident, func(input *api.ProfileInput) { input.DeliveryAddress = new(apitest.NewAddressInput()) })
+		putProfile(resident, func(input *api.ProfileInput) { input.DeliveryAddress = new(apitest.NewAddressInput()) }).RequireStatus(http.StatusOK)
 	}
 
 	require.Len(t, listAddresses(resident), 1)

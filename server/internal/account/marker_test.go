@@ -3,6 +3,8 @@ package account_test
 import (
 	"bytes"
 	"encoding/hex"
+	"net/http"
+	"net/http/httptest"
 	"slices"
 	"strings"
 	"testing"
@@ -95,6 +97,17 @@ func TestLogsContainNoPersonalData(t *testing.T) {
 		require.NotEmpty(t, f.logs.FindRecords(t, "account deleted"))
 		require.Empty(t, findMarkers(f.logs.String()))
 	}
+}
+
+func TestMetricsContainNoPersonalData(t *testing.T) {
+	t.Parallel()
+	f := newMarkerFixture(t, markerEmail)
+	response := httptest.NewRecorder()
+
+	f.Metrics.ServeHTTP(response, httptest.NewRequest(http.MethodGet, "/metrics", nil))
+
+	require.Contains(t, response.Body.String(), `route="/queue/search"`)
+	require.Empty(t, findMarkers(response.Body.String()))
 }
 
 func TestDeletionLeavesNoPersonalDataInDatabase(t *testing.T) {

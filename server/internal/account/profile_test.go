@@ -128,6 +128,17 @@ func TestLatestBirthDateIsTodayInOfficeTimeZone(t *testing.T) {
 	tomorrowResponse.RequireFieldErrors(problem.Fields{"birthDate": api.FieldErrorCodeFutureDate})
 }
 
+func TestBirthDateWithTimeOrInAnotherFormatIsRefused(t *testing.T) {
+	t.Parallel()
+	resident := apitest.NewServer(t).NewUser(api.RoleResident)
+
+	for _, birthDate := range []string{"1990-08-17T00:00:00+07:00", "17/08/1990", "1990-8-17"} {
+		response := putProfile(resident, func(input *api.ProfileInput) { input.BirthDate = birthDate })
+
+		response.RequireFieldErrors(problem.Fields{"birthDate": api.FieldErrorCodeInvalid})
+	}
+}
+
 func TestStaffNeedNoProfileSetup(t *testing.T) {
 	t.Parallel()
 	require.True(t, getProfile(apitest.NewServer(t).NewUser(api.RoleOfficer)).ProfileComplete)

@@ -95,6 +95,18 @@ func TestResubmitCopiesOnlyFlaggedProfileFields(t *testing.T) {
 	require.Equal(t, expectedApplicant, *application.Applicant)
 }
 
+func TestSearchFindsResubmissionByCorrectedNameAndNIK(t *testing.T) {
+	t.Parallel()
+	application := newReturnedApplication(t, "profile:fullName", "profile:nik")
+	application.Resident.Put("/me", apitest.NewProfileInput(func(profile *api.ProfileInput) {
+		profile.FullName, profile.NIK = "Wulan Sari", "3471015708900002"
+	})).RequireStatus(http.StatusOK)
+
+	performAction(application, api.ActionResubmit)
+
+	requireOnlyMatch(t, application, "Wulan Sari", "3471015708900002")
+}
+
 func TestReturningDistrictAlsoReturnsVillageOnce(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

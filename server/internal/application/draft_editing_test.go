@@ -2,6 +2,7 @@ package application_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -39,6 +40,15 @@ func TestPatchReplacesWholeForm(t *testing.T) {
 	draft := apitest.NewServer(t).NewApplicationInState(api.StateDraft)
 
 	require.Equal(t, api.FormData{"occupation": "Guru"}, editOccupation(draft, "Guru", time.Second).FormData)
+}
+
+func TestFormValueAbove500CharactersIsRefusedWithLimit(t *testing.T) {
+	t.Parallel()
+	draft := apitest.NewServer(t).NewApplicationInState(api.StateDraft)
+
+	response := patchForm(draft, api.FormData{"occupation": strings.Repeat("a", 501)})
+
+	response.RequireLimitError("formData.occupation", api.FieldErrorCodeTooLong, 500)
 }
 
 func TestPatchOfReasonKeepsForm(t *testing.T) {

@@ -30,6 +30,19 @@ func TestDueDateCountsWorkingDaysFromSubmit(t *testing.T) {
 	require.Equal(t, getClosingTime(11), application.DueAt.UTC())
 }
 
+func TestDueDateFollowsSavedHoursAndHolidays(t *testing.T) {
+	t.Parallel()
+	server := newServerWithServiceDays(t, 1)
+	server.SaveOffice(func(office *api.OfficeInput) {
+		office.Hours = []api.OpeningHours{{Weekday: 3, Opens: "08:00", Closes: "15:00"}}
+		office.Holidays = []api.Holiday{{Date: "2027-01-06", Name: "Cuti bersama"}}
+	})
+
+	application := server.NewApplicationInState(api.StateSubmitted)
+
+	require.Equal(t, getClosingTime(13), application.DueAt.UTC())
+}
+
 func TestResubmitRestartsDueDate(t *testing.T) {
 	t.Parallel()
 	server := newServerWithServiceDays(t, 2)

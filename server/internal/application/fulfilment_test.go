@@ -45,6 +45,17 @@ func TestAddressDeletionDoesNotChangeDeliveryAddress(t *testing.T) {
 	require.Equal(t, apitest.NewAddressInput(), *application.GetAs(application.Officer).DeliveryAddress)
 }
 
+func TestAddressEditDoesNotChangeDeliveryAddress(t *testing.T) {
+	t.Parallel()
+	application := apitest.NewServer(t).NewApplicationInState(api.StatePaid, apitest.WithFulfilment(api.FulfilmentDelivery))
+	editedAddress := apitest.NewAddressInput()
+	editedAddress.Line = "Jl. Kenanga 3"
+
+	application.Resident.Put("/me/addresses/"+application.AddressID.String(), editedAddress).RequireStatus(http.StatusOK)
+
+	require.Equal(t, apitest.NewAddressInput(), *application.GetAs(application.Officer).DeliveryAddress)
+}
+
 func TestChangeToPickupRemovesAddress(t *testing.T) {
 	t.Parallel()
 	application := apitest.NewServer(t).NewApplicationInState(api.StatePaid, apitest.WithFulfilment(api.FulfilmentDelivery))

@@ -2,6 +2,7 @@ package application_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -54,6 +55,16 @@ func TestApproveWithoutFeeUsesFeeOfType(t *testing.T) {
 	performAction(application, api.ActionApprove)
 
 	require.Equal(t, 10_000, application.Fee)
+}
+
+func TestTypeEditAfterApprovalDoesNotChangeChargedAmount(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	application := server.NewApplicationInState(api.StateAwaitingPayment, apitest.WithFee(10_000))
+
+	server.EditDocumentType(api.DocumentCodeKTP, func(input *api.DocumentTypeInput) { input.Fee = 50_000 })
+
+	require.Equal(t, 10_000, application.Resident.StartPayment(application.ID).Amount)
 }
 
 func TestFeeAboveTypeFeeNeedsNote(t *testing.T) {
@@ -130,6 +141,22 @@ func TestRejectRequiresReason(t *testing.T) {
 	application := apitest.NewServer(t).NewApplicationInState(api.StateSubmitted)
 
 	rejectWithReason(application, " ").RequireFieldErrors(problem.Fields{"rejectReason": api.FieldErrorCodeRequired})
+}
+
+func TestNoteLimitCountsCharactersNotBytes(t *testing.T) {
+	t.Parallel()
+	application := apitest.NewServer(t).NewApplicationInState(api.StateSubmitted)
+
+	rejectWithReason(application, strings.Repeat("é", 1000)).RequireStatus(http.StatusOK)
+}
+
+func TestNoteAbove1000CharactersIsRefusedWithLimit(t *testing.T) {
+	t.Parallel()
+	application := apitest.NewServer(t).NewApplicationInState(api.StateSubmitted)
+
+	response := rejectWithReason(application, strings.Repeat("a", 1001))
+
+	response.RequireLimitError("rejectReason", api.FieldErrorCodeTooLong, 1000)
 }
 
 func TestNoteWithNULCharacterReturns400(t *testing.T) {

@@ -38,14 +38,17 @@ var expectedTransitions = map[api.State]map[api.Action]api.State{
 	api.StateCancelled:       {},
 }
 
-func TestExpectationsCoverEveryStateAndActionOfContract(t *testing.T) {
+func TestExpectedTransitionsCoverEveryStateOfContract(t *testing.T) {
 	t.Parallel()
-	spec, err := api.LoadSpec()
-	require.NoError(t, err)
-
 	states := append(slices.Collect(maps.Keys(expectedTransitions)), api.StateApproved)
-	require.Len(t, states, len(spec.Components.Schemas["State"].Value.Enum))
-	require.Len(t, slices.Concat(residentActions, staffActions), len(spec.Components.Schemas["Action"].Value.Enum))
+
+	require.ElementsMatch(t, listEnumValues[api.State](t, "State"), states)
+}
+
+func TestActionListsCoverEveryActionOfContract(t *testing.T) {
+	t.Parallel()
+
+	require.ElementsMatch(t, listEnumValues[api.Action](t, "Action"), slices.Concat(residentActions, staffActions))
 }
 
 func TestEachAllowedActionReachesItsState(t *testing.T) {
@@ -123,4 +126,15 @@ func isActionAllowed(state api.State, action api.Action) bool {
 
 func selectAllowedActions(state api.State, actions []api.Action) []api.Action {
 	return slices.DeleteFunc(slices.Clone(actions), func(action api.Action) bool { return !isActionAllowed(state, action) })
+}
+
+func listEnumValues[Enum ~string](t *testing.T, schemaName string) []Enum {
+	t.Helper()
+	spec, err := api.LoadSpec()
+	require.NoError(t, err)
+	var values []Enum
+	for _, value := range spec.Components.Schemas[schemaName].Value.Enum {
+		values = append(values, Enum(value.(string)))
+	}
+	return values
 }

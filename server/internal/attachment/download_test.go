@@ -30,6 +30,16 @@ func TestDownloadURLLastsFiveMinutes(t *testing.T) {
 	slot.getFile(downloadURL).RequireProblem(http.StatusForbidden, api.ErrorCodeSignedURLExpired)
 }
 
+func TestSignedURLIsRelativeAndContainsOnlyIDExpiryAndSignature(t *testing.T) {
+	t.Parallel()
+	slot := newSlot(t, api.StateDraft)
+	downloadURL := slot.Resident.GetAttachmentURL(slot.uploadFile(apitest.NewJPEG("photo")).ID)
+
+	for _, signedURL := range []string{downloadURL, slot.createUpload().UploadURL} {
+		require.Regexp(t, `^/attachments/[0-9a-f-]{36}/content\?expires=\d+&signature=[\w-]+$`, signedURL)
+	}
+}
+
 func TestDownloadURLCannotUpload(t *testing.T) {
 	t.Parallel()
 	slot := newSlot(t, api.StateDraft)

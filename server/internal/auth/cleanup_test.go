@@ -54,15 +54,24 @@ func TestCleanupKeepsLockout(t *testing.T) {
 	requireRetryAfter(t, s.requestCode(emailAddress), api.ErrorCodeTooManyAttempts, time.Minute)
 }
 
-func TestCleanupKeepsHourlyCaps(t *testing.T) {
+func TestCleanupKeepsHourlyCapOfIdentifier(t *testing.T) {
 	t.Parallel()
-	s := newSignInServer(t, withSMSCodesPerHour(1))
-	s.receiveCode(phoneNumber)
+	s := newSignInServer(t)
 	s.reachHourlyCap(emailAddress)
 	s.Clock.Advance(55 * time.Minute)
 
 	require.NoError(t, s.Auth.DeleteExpiredRows(t.Context()))
 
 	requireRetryAfter(t, s.requestCode(emailAddress), api.ErrorCodeRateLimited, time.Minute)
+}
+
+func TestCleanupKeepsGlobalSMSCap(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t, withSMSCodesPerHour(1))
+	s.receiveCode(phoneNumber)
+	s.Clock.Advance(59 * time.Minute)
+
+	require.NoError(t, s.Auth.DeleteExpiredRows(t.Context()))
+
 	requireRetryAfter(t, s.requestCode(phoneNumber), api.ErrorCodeRateLimited, time.Minute)
 }

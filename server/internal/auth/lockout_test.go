@@ -42,6 +42,16 @@ func TestResendDoesNotResetFailureCount(t *testing.T) {
 	requireRetryAfter(t, s.verifyCode(emailAddress, code), api.ErrorCodeTooManyAttempts, 15*time.Minute)
 }
 
+func TestSpellingsOfOneIdentifierShareFailureCount(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+
+	s.sendWrongCodes("0812-3456-7890", 3)
+	s.sendWrongCodes("62812 3456 7890", 2)
+
+	requireRetryAfter(t, s.verifyCode(phoneNumber, wrongCode), api.ErrorCodeTooManyAttempts, 15*time.Minute)
+}
+
 func TestConcurrentWrongCodesGetFiveAttempts(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)

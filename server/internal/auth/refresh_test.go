@@ -136,7 +136,7 @@ func TestSignOutIsIdempotent(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
 	tokens := s.obtainTokens(emailAddress)
-	s.signOut(tokens)
+	s.signOut(tokens).RequireStatus(http.StatusNoContent)
 
 	s.signOut(tokens).RequireStatus(http.StatusNoContent)
 }

@@ -1,10 +1,15 @@
 package auth_test
 
 import (
+	"encoding/base64"
 	"net/http"
 	"strings"
 	"testing"
 	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"lontar/server/api"
 )
@@ -47,4 +52,18 @@ func TestAccessTokenWithoutSignatureIsRefused(t *testing.T) {
 	unsignedToken := accessToken[:strings.LastIndex(accessToken, ".")+1]
 
 	s.getProfile(api.TokenPair{AccessToken: unsignedToken}).RequireStatus(http.StatusUnauthorized)
+}
+
+func TestStoredRefreshHashIsBcryptOf256BitTokenID(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	var claims jwt.RegisteredClaims
+	_, _, err := jwt.NewParser().ParseUnverified(s.obtainTokens(emailAddress).RefreshToken, &claims)
+	require.NoError(t, err)
+
+	var currentHash []byte
+	require.NoError(t, s.DB.Pool.QueryRow(t.Context(), "SELECT current_hash FROM token_families").Scan(&currentHash))
+
+	require.Len(t, claims.ID, base64.RawURLEncoding.EncodedLen(256/8))
+	require.NoError(t, bcrypt.CompareHashAndPassword(currentHash, []byte(claims.ID)))
 }

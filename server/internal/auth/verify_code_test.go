@@ -86,6 +86,22 @@ func TestCodeOfAnotherIdentifierIsRefused(t *testing.T) {
 	response.RequireProblem(http.StatusBadRequest, api.ErrorCodeInvalidCode)
 }
 
+func TestWrongCodeResponseDoesNotDependOnAccount(t *testing.T) {
+	t.Parallel()
+	s := newSignInServer(t)
+	deactivatedOfficer := s.NewUser(api.RoleOfficer)
+	deactivation := api.StaffPatch{Active: new(false)}
+	s.NewUser(api.RoleAdmin).Patch("/staff/"+deactivatedOfficer.Actor.UID.String(), deactivation).RequireStatus(http.StatusOK)
+	expectedProblem := s.verifyCode("unknown@example.com", wrongCode).RequireProblem(http.StatusBadRequest, api.ErrorCodeInvalidCode)
+
+	for _, user := range []*apitest.Client{s.NewResident(), deactivatedOfficer} {
+		actualProblem := s.verifyCode(user.Identifier, wrongCode).RequireProblem(http.StatusBadRequest, api.ErrorCodeInvalidCode)
+
+		expectedProblem.RequestID = actualProblem.RequestID
+		require.Equal(t, expectedProblem, actualProblem)
+	}
+}
+
 func TestEarlierCodeStaysValidAfterResend(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)

@@ -53,7 +53,7 @@ func TestReceiptMasksNIK(t *testing.T) {
 func TestReceiptUsesTimeZoneOfOffice(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	saveOffice(server, func(office *api.OfficeInput) { office.TimeZone = "Asia/Jayapura" })
+	server.SaveOffice(func(office *api.OfficeInput) { office.TimeZone = "Asia/Jayapura" })
 
 	text := readEnglishReceipt(t, server.NewApplicationInState(api.StateSubmitted))
 

@@ -74,7 +74,7 @@ func TestLongestValuesStayInsideMargins(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	longText := strings.Repeat("W", 500)
-	saveOffice(server, func(office *api.OfficeInput) {
+	server.SaveOffice(func(office *api.OfficeInput) {
 		office.Name.ID, office.Regency.ID, office.Address, office.Phone = longText, longText, longText, &longText
 	})
 

@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"net/http"
 	"slices"
 	"strings"
 
@@ -37,6 +38,20 @@ func (s *Server) EditDocumentType(code api.DocumentCode, edit func(input *api.Do
 	documentType, err := s.Catalog.UpdateDocumentType(s.t.Context(), auth.Actor{Role: api.RoleAdmin}, documentType.ID, input)
 	require.NoError(s.t, err)
 	return documentType
+}
+
+// SaveOffice applies edit to the details of an office that opens on Mondays, and stores them.
+func (s *Server) SaveOffice(edit func(office *api.OfficeInput)) {
+	s.t.Helper()
+	office := api.OfficeInput{
+		Name:     api.LocalizedText{ID: "Dinas Kependudukan dan Pencatatan Sipil"},
+		Regency:  api.LocalizedText{ID: "Kabupaten Sukamaju"},
+		Address:  "Jl. Merdeka No. 1, Sukamaju",
+		TimeZone: "Asia/Jakarta",
+		Hours:    []api.OpeningHours{{Weekday: 1, Opens: "08:00", Closes: "15:00"}},
+	}
+	edit(&office)
+	s.NewUser(api.RoleAdmin).Put("/office", office).RequireStatus(http.StatusOK)
 }
 
 func (s *Server) installCatalog() {

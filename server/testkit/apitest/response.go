@@ -3,6 +3,7 @@ package apitest
 import (
 	"encoding/json"
 	"net/http"
+	"strconv"
 	"strings"
 	"testing"
 
@@ -53,6 +54,14 @@ func (r *Response) RequireFieldErrors(expectedFields problem.Fields) {
 	r.t.Helper()
 	document := r.RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeValidationFailed)
 	require.Equal(r.t, &expectedFields, document.Fields)
+}
+
+// RequireLimitError fails the test unless the response is a 422 for one field that names expectedLimit.
+func (r *Response) RequireLimitError(expectedPath string, expectedCode api.FieldErrorCode, expectedLimit int) {
+	r.t.Helper()
+	document := r.RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeValidationFailed)
+	require.Equal(r.t, &problem.Fields{expectedPath: expectedCode}, document.Fields)
+	require.Equal(r.t, &map[string]string{"limit": strconv.Itoa(expectedLimit)}, document.Params)
 }
 
 func (s *Server) requireMatchesSpec(request *http.Request, response *Response) {
