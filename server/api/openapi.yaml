@@ -51,7 +51,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: updateOffice
-      summary: Replace the office details.
+      summary: Replace the office details. A stale expectedRevision gives 409.
       x-roles: [admin]
       requestBody:
         required: true
@@ -69,7 +69,7 @@ paths:
   /office/status:
     get:
       operationId: getOfficeStatus
-      summary: Get the setup progress and the number of refunds due.
+      summary: Get the office, its setup progress and the number of refunds due.
       x-roles: [admin]
       responses:
         '200':
@@ -359,7 +359,7 @@ paths:
   /document-types/{id}:
     put:
       operationId: updateDocumentType
-      summary: Replace a document type. Its code cannot change.
+      summary: Replace a document type. Its code cannot change, and a stale expectedRevision gives 409.
       x-roles: [admin]
       parameters:
         - { $ref: '#/components/parameters/ID' }
@@ -680,6 +680,21 @@ paths:
         content:
           application/json:
             schema: { $ref: '#/components/schemas/CollectInput' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Application' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /applications/{id}/review:
+    post:
+      operationId: startReview
+      summary: Get an application, and lease it if it is in review and no colleague holds it. The read is logged.
+      x-roles: [officer, admin]
+      parameters:
+        - { $ref: '#/components/parameters/ID' }
       responses:
         '200':
           description: OK
@@ -1327,6 +1342,7 @@ components:
         - account_deletion_blocked
         - identifier_in_use
         - last_administrator
+        - revision_conflict
         - draft_limit_reached
         - open_application_exists
         - document_type_inactive
@@ -1443,6 +1459,10 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Holiday' }
           x-oapi-codegen-extra-tags: { validate: 'max=200,unique=Date,dive' }
+        expectedRevision:
+          type: integer
+          description: The revision that was edited. Only the first save may omit it.
+          x-go-type-skip-optional-pointer: true
 
     Office:
       type: object
@@ -1457,6 +1477,7 @@ components:
         - signInMethods
         - paymentsEnabled
         - privacyNoticeVersion
+        - revision
       properties:
         name: { $ref: '#/components/schemas/LocalizedText' }
         regency: { $ref: '#/components/schemas/LocalizedText' }
@@ -1478,11 +1499,15 @@ components:
           items: { $ref: '#/components/schemas/SignInMethod' }
         paymentsEnabled: { type: boolean }
         privacyNoticeVersion: { type: string }
+        revision:
+          type: integer
+          description: The number of times that the office was saved.
 
     OfficeStatus:
       type: object
-      required: [staffCount, villageCount, refundDueCount]
+      required: [office, staffCount, villageCount, refundDueCount]
       properties:
+        office: { $ref: '#/components/schemas/Office' }
         staffCount:
           type: integer
           description: Officers and administrators, deactivated ones included.
@@ -1824,11 +1849,16 @@ components:
           items: { $ref: '#/components/schemas/FieldDef' }
           x-oapi-codegen-extra-tags: { validate: 'max=30,dive' }
         active: { type: boolean }
+        expectedRevision:
+          type: integer
+          description: The revision that was edited. An update needs it, and creation ignores it.
+          x-go-type-skip-optional-pointer: true
 
     DocumentType:
       type: object
       required:
         - id
+        - revision
         - code
         - name
         - fee
@@ -1839,6 +1869,7 @@ components:
         - active
       properties:
         id: { type: string, format: uuid }
+        revision: { type: integer }
         code: { $ref: '#/components/schemas/DocumentCode' }
         name: { $ref: '#/components/schemas/LocalizedText' }
         instructions: { $ref: '#/components/schemas/LocalizedText' }
@@ -2358,6 +2389,13 @@ components:
       properties:
         typeId: { type: string, format: uuid }
         flagged: { type: boolean }
+        skippedIds:
+          type: array
+          description: Applications to exclude. The caller's leases on them are released.
+          items: { type: string, format: uuid }
+          x-go-name: SkippedIDs
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags: { validate: max=100 }
 
     Notification:
       type: object

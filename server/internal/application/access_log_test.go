@@ -17,6 +17,7 @@ func TestEachResponseThatShowsApplicationToStaffIsLogged(t *testing.T) {
 		sendRequest func(*apitest.Application) *apitest.Response
 	}{
 		"detail":        {api.StateSubmitted, func(a *apitest.Application) *apitest.Response { return a.Officer.Get(a.GetPath()) }},
+		"review":        {api.StateSubmitted, func(a *apitest.Application) *apitest.Response { return startReview(a.Officer, a) }},
 		"review next":   {api.StateSubmitted, func(a *apitest.Application) *apitest.Response { return requestNextReview(a.Officer) }},
 		"decision":      {api.StateSubmitted, func(a *apitest.Application) *apitest.Response { return sendAction(a, api.ActionApprove) }},
 		"pickup lookup": {api.StateReadyForPickup, func(a *apitest.Application) *apitest.Response { return lookUpPickupCode(a.Officer, *a.PickupCode) }},

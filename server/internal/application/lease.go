@@ -19,6 +19,24 @@ import (
 // A lease only tells colleagues who is reviewing. expectedVersion protects the decision.
 const leaseDuration = 10 * time.Minute
 
+// StartReview returns an application. It first leases one that is in review, unless a colleague holds it.
+func (s *Service) StartReview(ctx context.Context, actor auth.Actor, applicationID uuid.UUID) (api.Application, error) {
+	err := s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
+		row, err := Lock(ctx, tx, &actor, applicationID)
+		if err != nil {
+			return err
+		}
+		if !slices.Contains(reviewStates, row.State) {
+			return nil
+		}
+		return takeLease(ctx, tx, &row, actor, s.Clock.Now())
+	})
+	if err != nil {
+		return api.Application{}, err
+	}
+	return s.GetApplication(ctx, actor, applicationID)
+}
+
 // AcquireLease takes or renews the actor's lease. It returns a colleague's unexpired lease unchanged.
 func (s *Service) AcquireLease(ctx context.Context, actor auth.Actor, applicationID uuid.UUID) (api.Lease, error) {
 	var row database.Application
@@ -59,29 +77,39 @@ func (s *Service) ReleaseLease(ctx context.Context, actor auth.Actor, applicatio
 	})
 }
 
-// LeaseNext leases the oldest application in review that no colleague holds. It returns nil when there is none.
+// LeaseNext releases the actor's leases on input.SkippedIDs, and leases the oldest other application
+// in review that no colleague holds. It returns nil when there is none.
 func (s *Service) LeaseNext(ctx context.Context, actor auth.Actor, input api.NextReviewInput) (*api.Application, error) {
-	var row database.Application
+	var leasedID uuid.UUID
 	now := s.Clock.Now()
-	err := s.DB.RunInTransaction(ctx, func(tx *database.Tx) (err error) {
-		row, err = tx.LockNextForReview(ctx, database.LockNextForReviewParams{
+	err := s.DB.RunInTransaction(ctx, func(tx *database.Tx) error {
+		if err := releaseLeases(ctx, tx, actor, input.SkippedIDs); err != nil {
+			return err
+		}
+		row, err := tx.LockNextForReview(ctx, database.LockNextForReviewParams{
 			TypeID:      input.TypeID,
 			FlaggedOnly: input.Flagged != nil && *input.Flagged,
 			OfficerUID:  actor.UID,
 			Now:         now,
+			SkippedIds:  input.SkippedIDs,
 		})
+		// The releases commit even when no application follows.
+		if errors.Is(err, pgx.ErrNoRows) {
+			return nil
+		}
 		if err != nil {
 			return err
 		}
+		leasedID = row.ID
 		return takeLease(ctx, tx, &row, actor, now)
 	})
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil, nil
-	}
 	if err != nil {
 		return nil, fmt.Errorf("lease next application: %w", err)
 	}
-	application, err := s.GetApplication(ctx, actor, row.ID)
+	if leasedID == uuid.Nil {
+		return nil, nil
+	}
+	application, err := s.GetApplication(ctx, actor, leasedID)
 	if err != nil {
 		return nil, err
 	}
@@ -104,6 +132,23 @@ func takeLease(ctx context.Context, tx *database.Tx, row *database.Application, 
 		return nil
 	}
 	return notifyLeaseChange(ctx, tx, *row)
+}
+
+// releaseLeases clears the leases that actor holds on applicationIDs.
+func releaseLeases(ctx context.Context, tx *database.Tx, actor auth.Actor, applicationIDs []uuid.UUID) error {
+	if len(applicationIDs) == 0 {
+		return nil
+	}
+	rows, err := tx.ClearOfficerLeases(ctx, database.ClearOfficerLeasesParams{ApplicationIds: applicationIDs, OfficerUID: actor.UID})
+	if err != nil {
+		return fmt.Errorf("clear leases of officer %s: %w", actor.UID, err)
+	}
+	for _, row := range rows {
+		if err := notifyLeaseChange(ctx, tx, row); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func notifyLeaseChange(ctx context.Context, tx *database.Tx, row database.Application) error {

@@ -22,6 +22,46 @@ func newLeasedApplication(server *apitest.Server) *apitest.Application {
 	return application
 }
 
+func startReview(officer *apitest.Client, application *apitest.Application) *apitest.Response {
+	return officer.Post(application.GetPath("review"), nil)
+}
+
+func TestStartReviewReturnsApplicationWithOwnLease(t *testing.T) {
+	t.Parallel()
+	application := apitest.NewServer(t).NewApplicationInState(api.StateSubmitted)
+
+	response := startReview(application.Officer, application)
+
+	require.Equal(t, application.Officer.Actor.UID, apitest.Decode[api.Application](response).Lease.OfficerUID)
+}
+
+func TestStartReviewKeepsColleaguesLease(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	application := newLeasedApplication(server)
+
+	response := startReview(server.NewUser(api.RoleOfficer), application)
+
+	require.Equal(t, application.Officer.Actor.UID, apitest.Decode[api.Application](response).Lease.OfficerUID)
+}
+
+func TestStartReviewReturnsApplicationOutsideReviewWithoutLease(t *testing.T) {
+	t.Parallel()
+	application := apitest.NewServer(t).NewApplicationInState(api.StatePaid)
+
+	response := startReview(application.Officer, application)
+
+	require.Nil(t, apitest.Decode[api.Application](response).Lease)
+}
+
+func TestStartReviewOfDraftIsNotFound(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	draft := server.NewApplicationInState(api.StateDraft)
+
+	startReview(server.NewUser(api.RoleOfficer), draft).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+}
+
 func TestQueueItemNamesLeaseHolder(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -11,11 +11,12 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lontar/server/api"
+	"lontar/server/internal/problem"
 	"lontar/server/testkit/apitest"
 )
 
-func requestNextReview(officer *apitest.Client) *apitest.Response {
-	return officer.Post("/queue/next", api.NextReviewInput{})
+func requestNextReview(officer *apitest.Client, skippedIDs ...uuid.UUID) *apitest.Response {
+	return officer.Post("/queue/next", api.NextReviewInput{SkippedIDs: skippedIDs})
 }
 
 func TestReviewNextLeasesOldestApplication(t *testing.T) {
@@ -74,6 +75,67 @@ func TestReviewNextReturns204WhenNothingIsWaiting(t *testing.T) {
 	application := apitest.NewServer(t).NewApplicationInState(api.StateReturned)
 
 	requestNextReview(application.Officer).RequireStatus(http.StatusNoContent)
+}
+
+func TestReviewNextExcludesSkippedApplications(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	first := newLaterApplication(server, api.StateSubmitted)
+	second := newLaterApplication(server, api.StateSubmitted)
+	third := newLaterApplication(server, api.StateSubmitted)
+
+	require.Equal(t, third.ID, apitest.Decode[api.Application](requestNextReview(first.Officer, first.ID, second.ID)).ID)
+}
+
+func TestSkippedApplicationIsNextForColleague(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	skipped := newLeasedApplication(server)
+	newLaterApplication(server, api.StateSubmitted)
+
+	requestNextReview(skipped.Officer, skipped.ID).RequireStatus(http.StatusOK)
+
+	require.Equal(t, skipped.ID, apitest.Decode[api.Application](requestNextReview(server.NewUser(api.RoleOfficer))).ID)
+}
+
+func TestSkippingLastApplicationReleasesItsLease(t *testing.T) {
+	t.Parallel()
+	skipped := newLeasedApplication(apitest.NewServer(t))
+
+	requestNextReview(skipped.Officer, skipped.ID).RequireStatus(http.StatusNoContent)
+
+	require.Nil(t, skipped.GetAs(skipped.Officer).Lease)
+}
+
+func TestSkipKeepsColleaguesLease(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	leased := newLeasedApplication(server)
+
+	requestNextReview(server.NewUser(api.RoleOfficer), leased.ID).RequireStatus(http.StatusNoContent)
+
+	require.NotNil(t, leased.GetAs(leased.Officer).Lease)
+}
+
+func TestSkipIsAnnouncedToColleagues(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	skipped := newLeasedApplication(server)
+	server.StartBackgroundWork()
+	socket := server.NewUser(api.RoleOfficer).SubscribeToUpdates()
+
+	requestNextReview(skipped.Officer, skipped.ID).RequireStatus(http.StatusNoContent)
+
+	require.Equal(t, skipped.ID, socket.ReadUpdate().ApplicationID)
+}
+
+func TestReviewNextRefusesMoreThan100SkippedIDs(t *testing.T) {
+	t.Parallel()
+	officer := apitest.NewServer(t).NewUser(api.RoleOfficer)
+
+	response := requestNextReview(officer, make([]uuid.UUID, 101)...)
+
+	response.RequireFieldErrors(problem.Fields{"skippedIds": api.FieldErrorCodeTooMany})
 }
 
 func TestSixOfficersDecide300ApplicationsExactlyOnce(t *testing.T) {

@@ -31,7 +31,7 @@ func (s *Service) InstallDefaults(ctx context.Context) error {
 			return nil
 		}
 		for _, input := range inputs {
-			if _, err := storeRevision(ctx, queries, buildFirstDefinition(input)); err != nil {
+			if err := storeRevision(ctx, queries, buildFirstDefinition(input)); err != nil {
 				return fmt.Errorf("install default document type %q: %w", input.Name.ID, err)
 			}
 		}

@@ -8,21 +8,24 @@ import (
 	"lontar/server/api"
 )
 
+const firstRevision = 1
+
 // buildFirstDefinition returns the definition of a new type.
 func buildFirstDefinition(input api.DocumentTypeInput) api.DocumentType {
 	input.FormFields = appendMissingProtectedFields(input.FormFields, input.Code)
-	return buildDefinition(uuid.New(), input)
+	return buildDefinition(uuid.New(), firstRevision, input)
 }
 
 // buildDefinition trims text, generates the missing keys and marks the protected fields.
 // The result keeps the order of input, shares no slice with it and has no nil slice.
-func buildDefinition(typeID uuid.UUID, input api.DocumentTypeInput) api.DocumentType {
+func buildDefinition(typeID uuid.UUID, revision int, input api.DocumentTypeInput) api.DocumentType {
 	kinds := keySet{}
 	for _, attachment := range slices.Concat(input.RequiredAttachments, input.OptionalAttachments) {
 		kinds[attachment.Kind] = true
 	}
 	return api.DocumentType{
 		ID:                  typeID,
+		Revision:            revision,
 		Code:                input.Code,
 		Name:                trimText(input.Name),
 		Instructions:        trimOptionalText(input.Instructions),

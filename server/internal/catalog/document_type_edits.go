@@ -19,8 +19,7 @@ func (s *Service) CreateDocumentType(ctx context.Context, actor auth.Actor, inpu
 	}
 	definition := buildFirstDefinition(input)
 	err := s.runWithTypesLocked(ctx, func(queries *database.Queries) error {
-		_, err := storeRevision(ctx, queries, definition)
-		return err
+		return storeRevision(ctx, queries, definition)
 	})
 	if err != nil {
 		return api.DocumentType{}, err
@@ -30,30 +29,33 @@ func (s *Service) CreateDocumentType(ctx context.Context, actor auth.Actor, inpu
 	return definition, nil
 }
 
-// UpdateDocumentType stores input as a new revision. Submitted applications keep their revision.
+// UpdateDocumentType stores input as the revision after input.ExpectedRevision, which must be the
+// current one. Submitted applications keep their revision.
 func (s *Service) UpdateDocumentType(ctx context.Context, actor auth.Actor, typeID uuid.UUID, input api.DocumentTypeInput) (api.DocumentType, error) {
 	if err := s.validateFee(input.Fee); err != nil {
 		return api.DocumentType{}, err
 	}
-	definition := buildDefinition(typeID, input)
-	var previousFee, revision int
+	definition := buildDefinition(typeID, input.ExpectedRevision+1, input)
+	var previousFee int
 	err := s.runWithTypesLocked(ctx, func(queries *database.Queries) error {
 		previous, err := LoadDocumentType(ctx, queries, typeID)
 		if err != nil {
 			return err
 		}
+		if input.ExpectedRevision != previous.Revision {
+			return problem.New(api.ErrorCodeRevisionConflict, "expectedRevision is %d, but revision is %d", input.ExpectedRevision, previous.Revision)
+		}
 		if definition.Code != previous.Definition.Code {
 			return problem.NewValidation(problem.Fields{"code": api.FieldErrorCodeProtected})
 		}
 		previousFee = previous.Definition.Fee
-		revision, err = storeRevision(ctx, queries, definition)
-		return err
+		return storeRevision(ctx, queries, definition)
 	})
 	if err != nil {
 		return api.DocumentType{}, err
 	}
 	s.Logger.InfoContext(ctx, "document type updated",
-		"actorUid", actor.UID, "typeId", typeID, "revision", revision, "active", definition.Active)
+		"actorUid", actor.UID, "typeId", typeID, "revision", definition.Revision, "active", definition.Active)
 	if definition.Fee != previousFee {
 		s.Logger.InfoContext(ctx, "fee changed",
 			"actorUid", actor.UID, "typeId", typeID, "previousFee", previousFee, "fee", definition.Fee)
@@ -78,18 +80,18 @@ func (s *Service) runWithTypesLocked(ctx context.Context, run func(queries *data
 	})
 }
 
-// storeRevision validates definition, makes it current and returns its revision number.
-func storeRevision(ctx context.Context, queries *database.Queries, definition api.DocumentType) (int, error) {
+// storeRevision validates definition and makes it current.
+func storeRevision(ctx context.Context, queries *database.Queries, definition api.DocumentType) error {
 	storedTypes, err := queries.ListDocumentTypes(ctx)
 	if err != nil {
-		return 0, fmt.Errorf("list document types: %w", err)
+		return fmt.Errorf("list document types: %w", err)
 	}
 	if err := validateDefinition(definition, storedTypes); err != nil {
-		return 0, err
+		return err
 	}
-	revision, err := queries.InsertTypeRevision(ctx, database.InsertTypeRevisionParams{TypeID: definition.ID, Definition: definition})
+	err = queries.InsertTypeRevision(ctx, database.InsertTypeRevisionParams{TypeID: definition.ID, Revision: definition.Revision, Definition: definition})
 	if err != nil {
-		return 0, fmt.Errorf("store revision of document type %s: %w", definition.ID, err)
+		return fmt.Errorf("store revision of document type %s: %w", definition.ID, err)
 	}
-	return revision, nil
+	return nil
 }

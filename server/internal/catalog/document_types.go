@@ -80,6 +80,7 @@ func ConvertToInput(documentType api.DocumentType) api.DocumentTypeInput {
 		OptionalAttachments: slices.Clone(documentType.OptionalAttachments),
 		FormFields:          slices.Clone(documentType.FormFields),
 		Active:              documentType.Active,
+		ExpectedRevision:    documentType.Revision,
 	}
 }
 

@@ -13,6 +13,7 @@ import (
 	"lontar/server/internal/auth"
 	"lontar/server/internal/database"
 	"lontar/server/internal/locale"
+	"lontar/server/internal/problem"
 )
 
 // PrivacyNoticeVersion is recorded with each consent. Change it whenever the app's notice changes.
@@ -22,21 +23,23 @@ const PrivacyNoticeVersion = "1"
 type Office struct {
 	api.OfficeInput
 	Location *time.Location
+	// Revision is 0 until an administrator saves the office.
+	Revision int
 }
 
 // LoadOffice returns the saved office, or a neutral default when none is saved.
 func LoadOffice(ctx context.Context, queries *database.Queries) (Office, error) {
-	details, err := queries.GetOfficeDetails(ctx)
+	row, err := queries.GetOffice(ctx)
 	if errors.Is(err, pgx.ErrNoRows) {
-		details = newDefaultOfficeDetails()
+		row = database.GetOfficeRow{Details: newDefaultOfficeDetails()}
 	} else if err != nil {
 		return Office{}, fmt.Errorf("load office: %w", err)
 	}
-	location, err := time.LoadLocation(details.TimeZone)
+	location, err := time.LoadLocation(row.Details.TimeZone)
 	if err != nil {
-		return Office{}, fmt.Errorf("load time zone %q: %w", details.TimeZone, err)
+		return Office{}, fmt.Errorf("load time zone %q: %w", row.Details.TimeZone, err)
 	}
-	return Office{OfficeInput: details, Location: location}, nil
+	return Office{OfficeInput: row.Details, Location: location, Revision: row.Revision}, nil
 }
 
 // GetOffice returns the office and the features that this deployment has.
@@ -59,17 +62,23 @@ func (s *Service) GetOffice(ctx context.Context) (api.Office, error) {
 		SignInMethods:        append([]api.SignInMethod{}, s.SignInMethods...),
 		PaymentsEnabled:      s.PaymentsEnabled,
 		PrivacyNoticeVersion: PrivacyNoticeVersion,
+		Revision:             office.Revision,
 	}, nil
 }
 
-// UpdateOffice replaces the office's details. Due dates that are already stored do not move.
+// UpdateOffice replaces the office's details if input.ExpectedRevision is the current revision.
+// Due dates that are already stored do not move.
 func (s *Service) UpdateOffice(ctx context.Context, actor auth.Actor, input api.OfficeInput) (api.Office, error) {
 	details, err := normalizeOfficeInput(input)
 	if err != nil {
 		return api.Office{}, err
 	}
-	if err := s.DB.UpsertOfficeDetails(ctx, details); err != nil {
+	rowCount, err := s.DB.UpsertOfficeDetails(ctx, database.UpsertOfficeDetailsParams{Details: details, ExpectedRevision: input.ExpectedRevision})
+	if err != nil {
 		return api.Office{}, fmt.Errorf("store office: %w", err)
+	}
+	if rowCount == 0 {
+		return api.Office{}, problem.New(api.ErrorCodeRevisionConflict, "expectedRevision %d is not the current revision", input.ExpectedRevision)
 	}
 	s.Logger.InfoContext(ctx, "office updated", "actorUid", actor.UID)
 	return s.GetOffice(ctx)

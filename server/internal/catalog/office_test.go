@@ -40,12 +40,35 @@ func TestUpdateOfficeReplacesTheSavedDetails(t *testing.T) {
 	t.Parallel()
 	admin := newAdmin(t)
 	input := newOfficeInput()
-	admin.Put("/office", input).RequireStatus(http.StatusOK)
+	input.ExpectedRevision = updateOffice(admin, input).Revision
 	input.Address = "Jl. Baru 2"
 
 	admin.Put("/office", input).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, "Jl. Baru 2", getOffice(admin).Address)
+}
+
+func TestUpdateOfficeRefusesAStaleRevision(t *testing.T) {
+	t.Parallel()
+	admin := newAdmin(t)
+	input := newOfficeInput()
+	input.ExpectedRevision = updateOffice(admin, input).Revision
+	currentOffice := updateOffice(admin, input)
+	input.Address = "Jl. Baru 2"
+
+	response := admin.Put("/office", input)
+
+	response.RequireProblem(http.StatusConflict, api.ErrorCodeRevisionConflict)
+	assert.Equal(t, currentOffice, getOffice(admin))
+}
+
+func TestOneOfConcurrentFirstOfficeSavesSucceeds(t *testing.T) {
+	t.Parallel()
+	admin := newAdmin(t)
+
+	responses := apitest.SendConcurrently(4, func(int) *apitest.Response { return admin.Put("/office", newOfficeInput()) })
+
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 3}, apitest.CountStatuses(responses))
 }
 
 func TestOfficeReportsTheUTCOffsetOfItsTimeZone(t *testing.T) {
@@ -54,7 +77,7 @@ func TestOfficeReportsTheUTCOffsetOfItsTimeZone(t *testing.T) {
 
 	for timeZone, expectedMinutes := range map[string]int{"Asia/Jakarta": 420, "Asia/Makassar": 480, "Asia/Jayapura": 540} {
 		input := newOfficeInput()
-		input.TimeZone = timeZone
+		input.TimeZone, input.ExpectedRevision = timeZone, getOffice(admin).Revision
 
 		assert.Equal(t, expectedMinutes, updateOffice(admin, input).UtcOffsetMinutes)
 	}

@@ -34,6 +34,7 @@ var statusByErrorCode = map[api.ErrorCode]int{
 	api.ErrorCodeOpenApplicationExists:   http.StatusConflict,
 	api.ErrorCodeDocumentTypeInactive:    http.StatusConflict,
 	api.ErrorCodeIllegalTransition:       http.StatusConflict,
+	api.ErrorCodeRevisionConflict:        http.StatusConflict,
 	api.ErrorCodeVersionConflict:         http.StatusConflict,
 	api.ErrorCodeApplicationNotEditable:  http.StatusConflict,
 	api.ErrorCodeFulfilmentRequired:      http.StatusConflict,

@@ -27,6 +27,12 @@ func (h *Handlers) LeaseNextApplication(ctx context.Context, request api.LeaseNe
 	return api.LeaseNextApplication200JSONResponse(*result), nil
 }
 
+// StartReview handles POST /applications/{id}/review.
+func (h *Handlers) StartReview(ctx context.Context, request api.StartReviewRequestObject) (api.StartReviewResponseObject, error) {
+	result, err := h.Applications.StartReview(ctx, getActor(ctx), request.ID)
+	return api.StartReview200JSONResponse(result), err
+}
+
 // AcquireLease handles PUT /applications/{id}/lease.
 func (h *Handlers) AcquireLease(ctx context.Context, request api.AcquireLeaseRequestObject) (api.AcquireLeaseResponseObject, error) {
 	lease, err := h.Applications.AcquireLease(ctx, getActor(ctx), request.ID)

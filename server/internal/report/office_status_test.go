@@ -11,6 +11,13 @@ import (
 	"lontar/server/testkit/apitest"
 )
 
+func TestStatusIncludesTheOffice(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewServer(t).NewUser(api.RoleAdmin)
+
+	assert.Equal(t, apitest.Decode[api.Office](admin.Get("/office")), getOfficeStatus(admin).Office)
+}
+
 func TestStatusCountsStaffAndNoResident(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

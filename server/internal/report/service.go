@@ -4,13 +4,15 @@ package report
 import (
 	"log/slog"
 
+	"lontar/server/internal/catalog"
 	"lontar/server/internal/clock"
 	"lontar/server/internal/database"
 )
 
 // Service builds reports.
 type Service struct {
-	DB     *database.DB
-	Clock  clock.Clock
-	Logger *slog.Logger
+	DB      *database.DB
+	Clock   clock.Clock
+	Logger  *slog.Logger
+	Catalog *catalog.Service
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"lontar/server/api"
+	"lontar/server/internal/catalog"
 	"lontar/server/testkit/apitest"
 )
 
@@ -125,8 +126,9 @@ func withOfficeInput(f fixture) routeInput {
 
 func withDocumentType(f fixture) routeInput {
 	documentType := f.GetDocumentType(api.DocumentCodeOTHER)
-	documentType.Name = api.LocalizedText{ID: "Akta Perkawinan"}
-	return routeInput{id: documentType.ID, body: documentType}
+	input := catalog.ConvertToInput(documentType)
+	input.Name = api.LocalizedText{ID: "Akta Perkawinan"}
+	return routeInput{id: documentType.ID, body: input}
 }
 
 func withStaffMember(f fixture) routeInput {

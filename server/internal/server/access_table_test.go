@@ -66,6 +66,7 @@ var accessTable = map[string]struct {
 	"GET /queue":                       {statuses{401, 403, 403, 200, 200}, withoutInput},
 	"POST /queue/search":               {statuses{401, 403, 403, 200, 200}, withBody(object{"term": "Siti"})},
 	"POST /queue/next":                 {statuses{401, 403, 403, 200, 200}, withApplication(api.StateSubmitted)},
+	"POST /applications/{id}/review":   {statuses{401, 403, 403, 200, 200}, withApplication(api.StateSubmitted)},
 	"PUT /applications/{id}/lease":     {statuses{401, 403, 403, 200, 200}, withApplication(api.StateSubmitted)},
 	"DELETE /applications/{id}/lease":  {statuses{401, 403, 403, 204, 204}, withApplication(api.StateSubmitted)},
 	"POST /applications/{id}/approve":  {statuses{401, 403, 403, 200, 200}, withApplication(api.StateSubmitted)},

@@ -135,6 +135,7 @@ func newServices(deps Dependencies, jobQueue *jobs.Queue) httpapi.Services {
 	}
 	services.Reports = &report.Service{
 		DB: deps.DB, Clock: deps.Clock, Logger: deps.Logger,
+		Catalog: services.Catalog,
 	}
 	services.LiveUpdates = live.NewHub(deps.DB, services.Auth, deps.Clock, deps.Logger)
 	services.Startup = &startup.Service{

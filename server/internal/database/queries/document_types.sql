@@ -16,13 +16,12 @@ WHERE document_types.id = $1;
 -- Excludes other writers only; reads and foreign key checks continue.
 LOCK TABLE document_types IN SHARE ROW EXCLUSIVE MODE;
 
--- name: InsertTypeRevision :one
+-- name: InsertTypeRevision :exec
 -- Creates the type when type_id is new, and makes definition its current revision.
 WITH document_type AS (
-    INSERT INTO document_types (id, revision) VALUES (@type_id, 1)
-    ON CONFLICT (id) DO UPDATE SET revision = document_types.revision + 1
+    INSERT INTO document_types (id, revision) VALUES (@type_id, @revision)
+    ON CONFLICT (id) DO UPDATE SET revision = excluded.revision
     RETURNING id, revision
 )
 INSERT INTO document_type_revisions (type_id, revision, definition)
-SELECT document_type.id, document_type.revision, @definition FROM document_type
-RETURNING revision;
+SELECT document_type.id, document_type.revision, @definition FROM document_type;

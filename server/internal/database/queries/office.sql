@@ -1,6 +1,8 @@
--- name: GetOfficeDetails :one
-SELECT details FROM office;
+-- name: GetOffice :one
+SELECT details, revision FROM office;
 
--- name: UpsertOfficeDetails :exec
-INSERT INTO office (details) VALUES ($1)
-ON CONFLICT (is_singleton) DO UPDATE SET details = excluded.details;
+-- name: UpsertOfficeDetails :execrows
+-- Changes no row when the saved office has a revision other than expected_revision.
+INSERT INTO office (details) VALUES (@details)
+ON CONFLICT (is_singleton) DO UPDATE SET details = excluded.details, revision = office.revision + 1
+WHERE office.revision = @expected_revision;

@@ -32,9 +32,15 @@ WHERE queue_segment = 'review'
     AND (sqlc.narg(type_id)::uuid IS NULL OR type_id = sqlc.narg(type_id)::uuid)
     AND (is_flagged OR NOT @flagged_only::boolean)
     AND (lease_officer_uid IS NULL OR lease_officer_uid = @officer_uid::uuid OR lease_expires_at <= @now::timestamptz)
+    AND id <> ALL (coalesce(@skipped_ids::uuid[], '{}'))
 ORDER BY is_waiting_for_resident, submitted_at, id
 LIMIT 1
 FOR NO KEY UPDATE SKIP LOCKED;
+
+-- name: ClearOfficerLeases :many
+UPDATE applications SET lease_officer_uid = NULL, lease_expires_at = NULL
+WHERE id = ANY (@application_ids::uuid[]) AND lease_officer_uid = @officer_uid::uuid
+RETURNING *;
 
 -- name: UpdateLease :exec
 UPDATE applications SET lease_officer_uid = $2, lease_expires_at = $3 WHERE id = $1;
