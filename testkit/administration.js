@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   buildDocumentType,
+  buildOffice,
   buildPayment,
   buildStaffProfile,
 } from './factories';
@@ -36,7 +37,39 @@ export function buildRefund(overrides) {
 }
 
 export function buildOfficeStatus(overrides) {
-  return { staffCount: 2, villageCount: 3, refundDueCount: 0, ...overrides };
+  return {
+    office: buildOffice(),
+    staffCount: 2,
+    villageCount: 3,
+    refundDueCount: 0,
+    ...overrides,
+  };
+}
+
+export function buildOfficeReport() {
+  return {
+    period: 'week',
+    receivedCount: 412,
+    completedCount: 390,
+    medianDaysToReady: 1.42,
+    onTimeShare: 0.96,
+    buckets: [
+      { startDate: '2027-01-07', receivedCount: 300, completedCount: 290 },
+      { startDate: '2027-01-08', receivedCount: 112, completedCount: 100 },
+    ],
+    backlog: [{ state: 'AwaitingPayment', count: 9 }],
+    mostReturnedItems: [
+      {
+        item: 'attachment:familyCard',
+        label: { id: 'KK', en: 'Family card' },
+        count: 31,
+      },
+      { item: 'profile:birthDate', count: 7 },
+    ],
+    paidAmount: 2_150_000,
+    paidCount: 86,
+    refundDueCount: 2,
+  };
 }
 
 export const administrator = buildStaffMember({
@@ -72,8 +105,16 @@ export async function renderTypeEditor({
     route: ['DocumentTypes'],
     routes: {
       'GET /document-types': { items: [documentType] },
-      'POST /document-types': ({ body }) => ({ ...body, id: 'type-new' }),
-      [UPDATE_TYPE_ROUTE]: ({ body }) => ({ ...body, id: documentType.id }),
+      'POST /document-types': ({ body }) => ({
+        ...body,
+        id: 'type-new',
+        revision: 1,
+      }),
+      [UPDATE_TYPE_ROUTE]: ({ body }) => ({
+        ...body,
+        id: documentType.id,
+        revision: body.expectedRevision + 1,
+      }),
       ...routes,
     },
   });

@@ -50,12 +50,9 @@ captureInEachVariant(
 captureInEachVariant(
   'unconfigured office',
   async ({ page, captureScreen, t }) => {
-    await rewriteResponses(page, 'GET /office', office => ({
-      ...office,
-      address: '',
-    }));
     await rewriteResponses(page, 'GET /office/status', status => ({
       ...status,
+      office: { ...status.office, address: '' },
       staffCount: 1,
     }));
     await rewriteResponses(page, 'GET /staff', ({ items }) => ({
@@ -113,9 +110,12 @@ captureInEachVariant('staff', async ({ page, captureScreen, t, isSmall }) => {
 });
 
 captureInLightVariant('holiday removal', async ({ page, captureScreen, t }) => {
-  await rewriteResponses(page, 'GET /office', office => ({
-    ...office,
-    holidays: [{ date: '2099-08-17', name: 'Hari Kemerdekaan' }],
+  await rewriteResponses(page, 'GET /office/status', status => ({
+    ...status,
+    office: {
+      ...status.office,
+      holidays: [{ date: '2099-08-17', name: 'Hari Kemerdekaan' }],
+    },
   }));
   await openSettings(page);
   await pressRow(page, t('admin.office.title'));

@@ -13,7 +13,7 @@ const screens = [
   {
     name: 'admin/office',
     titleKey: 'admin.office.title',
-    route: 'GET /office',
+    route: /^GET \/office(\/status)?$/,
   },
   {
     name: 'report/report',

@@ -12,13 +12,18 @@ import {
 import { requiredRules } from '../../../utils/validation';
 import { useUpdateOffice } from '../hooks/useUpdateOffice';
 import { closingTimeRules, getWeekdaysRules } from '../utils/officeRules';
-import { applyDayValues, getDayValues } from '../utils/officeValues';
+import {
+  applyDayValues,
+  getDayValues,
+  haveSameHours,
+} from '../utils/officeValues';
 import { SaveButton } from './SaveButton';
 import { WeekdaysField } from './WeekdaysField';
 
 /** Sets the hours of `weekday`, and of any other days that the user selects with it. */
-export function DayHoursSheet({ hours, weekday, onClose }) {
+export function DayHoursSheet({ office, weekday, onClose }) {
   const { t } = useTranslation();
+  const { hours } = office;
   const { control, handleSubmit } = useForm({
     defaultValues: getDayValues(hours, weekday),
   });
@@ -30,8 +35,16 @@ export function DayHoursSheet({ hours, weekday, onClose }) {
     },
   });
   const saveHours = handleSubmit(values =>
-    mutation.mutate(office => ({
-      hours: applyDayValues(office.hours, values),
+    mutation.mutate(latestOffice => ({
+      hours: applyDayValues(latestOffice.hours, values),
+      // Another administrator's edit is a conflict only if it changed a selected day.
+      expectedRevision: haveSameHours(
+        hours,
+        latestOffice.hours,
+        values.weekdays,
+      )
+        ? latestOffice.revision
+        : office.revision,
     })),
   );
 

@@ -6,12 +6,12 @@ import { WEEKDAYS } from '../utils/officeValues';
 import { DayHoursSheet } from './DayHoursSheet';
 import { DividedCard } from './DividedCard';
 
-export function OpeningHoursSection({ hours }) {
+export function OpeningHoursSection({ office }) {
   const { t } = useTranslation();
   const [editedWeekday, setEditedWeekday] = useState(null);
 
   function formatDayHours(weekday) {
-    const dayHours = hours.find(day => day.weekday === weekday);
+    const dayHours = office.hours.find(day => day.weekday === weekday);
     return dayHours
       ? `${dayHours.opens}–${dayHours.closes}`
       : t('domain.hours.closed');
@@ -32,7 +32,7 @@ export function OpeningHoursSection({ hours }) {
       </DividedCard>
       {editedWeekday !== null && (
         <DayHoursSheet
-          hours={hours}
+          office={office}
           weekday={editedWeekday}
           onClose={() => setEditedWeekday(null)}
         />

@@ -12,9 +12,9 @@ import {
 } from '../../../components';
 import { useSetupSteps } from '../hooks/useSetupSteps';
 
-export function SetupChecklist() {
+export function SetupChecklist({ office }) {
   const { t } = useTranslation();
-  const steps = useSetupSteps();
+  const steps = useSetupSteps(office);
   const doneCount = steps.filter(step => step.isDone).length;
   if (doneCount === steps.length) return null;
 

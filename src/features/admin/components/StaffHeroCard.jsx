@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Column, HeroCard, Icon, Logo, Row, Text } from '../../../components';
 import { localizeText } from '../../../i18n';
-import { useOffice } from '../../catalog/hooks/useOffice';
 import { listOpeningHours } from '../../catalog/utils/openingHours';
 
-/** The user's `role`, and their office once it has loaded. */
-export function StaffHeroCard({ role }) {
+/** The user's `role`, and their `office` once it has loaded. */
+export function StaffHeroCard({ role, office }) {
   const { t } = useTranslation();
-  const office = useOffice().data;
   return (
     <HeroCard>
       <Row gap="sm">

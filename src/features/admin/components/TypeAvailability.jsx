@@ -49,7 +49,11 @@ export function TypeAvailability({ documentType }) {
           confirmLabel={t(`${textPrefix}.confirm`)}
           mutation={mutation}
           onConfirm={() =>
-            mutation.mutate({ ...getTypeValues(documentType), active: !active })
+            mutation.mutate({
+              ...getTypeValues(documentType),
+              active: !active,
+              expectedRevision: documentType.revision,
+            })
           }
           onClose={() => setIsConfirming(false)}
         />

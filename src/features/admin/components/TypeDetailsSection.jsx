@@ -79,7 +79,13 @@ export function TypeDetailsSection() {
         label={t('admin.details.instructions')}
       />
 
-      {documentType.id && <TypeAvailability documentType={documentType} />}
+      {/* The key closes the confirmation when another administrator has made the same change. */}
+      {documentType.id && (
+        <TypeAvailability
+          key={documentType.active}
+          documentType={documentType}
+        />
+      )}
     </>
   );
 }

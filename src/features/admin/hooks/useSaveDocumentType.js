@@ -3,9 +3,10 @@ import { queryKeys } from '../../../api/queryKeys';
 import { useApi } from '../../../runtime/RuntimeContext';
 import { upsertItem } from '../../../utils/arrays';
 import { createDocumentType, updateDocumentType } from '../api/adminApi';
+import { isRevisionConflict } from '../utils/isRevisionConflict';
 import { buildTypeInput } from '../utils/typeValues';
 
-/** A mutation that takes the editor's values. Without a `typeId` it creates a type. */
+/** A mutation that takes the editor's values and `expectedRevision`. Without a `typeId` it creates a type. */
 export function useSaveDocumentType(typeId, { onSuccess, onError }) {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -20,6 +21,12 @@ export function useSaveDocumentType(typeId, { onSuccess, onError }) {
       );
       onSuccess(savedType);
     },
-    onError,
+    onError: async error => {
+      if (isRevisionConflict(error))
+        await queryClient.invalidateQueries({
+          queryKey: queryKeys.documentTypes,
+        });
+      onError?.(error);
+    },
   });
 }

@@ -1,10 +1,8 @@
-import { useOffice } from '../../catalog/hooks/useOffice';
 import { useOfficeStatus } from '../../report/hooks/useOfficeStatus';
 import { isOfficeConfigured } from '../utils/officeValues';
 
 /** The steps that open a new office, or none until their data loads. The operator's step has no `routeName`. */
-export function useSetupSteps() {
-  const office = useOffice().data;
+export function useSetupSteps(office) {
   const status = useOfficeStatus().data;
   if (!office || !status) return [];
   return [

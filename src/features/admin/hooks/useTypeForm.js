@@ -3,12 +3,14 @@ import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components';
 import { applyFieldErrors } from '../../../utils/errors';
+import { typeFieldGroups } from '../utils/fieldGroups';
 import {
   findErrorSection,
   groupErrorsByRow,
   selectDetailErrors,
 } from '../utils/typeErrors';
 import { getTypeValues } from '../utils/typeValues';
+import { useEditConflict } from './useEditConflict';
 import { useSaveDocumentType } from './useSaveDocumentType';
 
 /** Holds the edits to `documentType`, which has no `id` when it is new, until `saveType` sends them. */
@@ -28,6 +30,12 @@ export function useTypeForm(documentType) {
     }),
     formFields: useFieldArray({ control, name: 'formFields' }),
   };
+  const conflict = useEditConflict({
+    form,
+    record: documentType,
+    getFormValues: getTypeValues,
+    fieldGroups: typeFieldGroups,
+  });
 
   function showFieldErrors({ fields }) {
     setSection(findErrorSection(fields) ?? section);
@@ -50,6 +58,7 @@ export function useTypeForm(documentType) {
         optionalAttachments: lists.optionalAttachments.fields,
         formFields: lists.formFields.fields,
         active: documentType.active,
+        expectedRevision: conflict.getExpectedRevision(),
       }),
     () => setSection('details'),
   );
@@ -63,6 +72,7 @@ export function useTypeForm(documentType) {
     section,
     setSection,
     mutation,
+    conflict,
     fieldErrors,
     // useFieldArray gives an updated row a new id, which clears the row's errors.
     errorsByRowId: groupErrorsByRow(fieldErrors, mutation.variables),

@@ -3,6 +3,7 @@ import { queryKeys } from '../../../api/queryKeys';
 import { useApi } from '../../../runtime/RuntimeContext';
 import { getOffice } from '../../catalog/api/catalogApi';
 import { updateOffice } from '../api/adminApi';
+import { isRevisionConflict } from '../utils/isRevisionConflict';
 import { buildOfficeInput } from '../utils/officeValues';
 
 /** A mutation that takes a function from the current office to the changed fields of OfficeInput. */
@@ -11,7 +12,7 @@ export function useUpdateOffice({ onSuccess, onError }) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async getChanges => {
-      // PUT replaces the whole office, so a cached copy could undo another administrator's edit.
+      // PUT replaces the whole office, so a cached copy would conflict with an unrelated edit too.
       const office = await getOffice(api);
       return updateOffice(api, {
         ...buildOfficeInput(office),
@@ -22,6 +23,10 @@ export function useUpdateOffice({ onSuccess, onError }) {
       queryClient.setQueryData(queryKeys.office, savedOffice);
       onSuccess();
     },
-    onError,
+    onError: async error => {
+      if (isRevisionConflict(error))
+        await queryClient.invalidateQueries({ queryKey: queryKeys.office });
+      onError?.(error);
+    },
   });
 }

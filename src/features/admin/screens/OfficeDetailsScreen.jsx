@@ -16,8 +16,10 @@ import { requiredRules } from '../../../utils/validation';
 import { useOffice } from '../../catalog/hooks/useOffice';
 import { ChoiceField } from '../components/ChoiceField';
 import { LocalizedTextFields } from '../components/LocalizedTextFields';
-import { SaveButton } from '../components/SaveButton';
+import { SaveEditsButton } from '../components/SaveEditsButton';
+import { useEditConflict } from '../hooks/useEditConflict';
 import { useUpdateOffice } from '../hooks/useUpdateOffice';
+import { officeFieldGroups } from '../utils/fieldGroups';
 import { getOfficeDetailValues, timeZones } from '../utils/officeValues';
 
 /** Opens from screens that have loaded the office. */
@@ -25,18 +27,33 @@ export function OfficeDetailsScreen() {
   const { t } = useTranslation();
   const office = useOffice().data;
   const form = useForm({ defaultValues: getOfficeDetailValues(office) });
+  const conflict = useEditConflict({
+    form,
+    record: office,
+    getFormValues: getOfficeDetailValues,
+    fieldGroups: officeFieldGroups,
+  });
   const mutation = useUpdateOffice({
     onSuccess: () => showToast(t('admin.office.saved')),
     onError: error => applyFieldErrors(form, error),
   });
   const saveDetails = form.handleSubmit(values =>
-    mutation.mutate(() => values),
+    mutation.mutate(latestOffice => ({
+      ...values,
+      expectedRevision: conflict.getExpectedRevision(latestOffice),
+    })),
   );
 
   return (
     <Screen
       header={<ScreenHeader />}
-      footer={<SaveButton mutation={mutation} onPress={saveDetails} />}
+      footer={
+        <SaveEditsButton
+          mutation={mutation}
+          conflict={conflict}
+          onPress={saveDetails}
+        />
+      }
     >
       <ScreenTitle
         title={t('admin.office.detailsTitle')}

@@ -7,6 +7,7 @@ import {
 } from '../../../components';
 import { useOffice } from '../../catalog/hooks/useOffice';
 import { HolidaysSection } from '../components/HolidaysSection';
+import { OfficeSkeleton } from '../components/OfficeSkeleton';
 import { OfficeSummary } from '../components/OfficeSummary';
 import { OpeningHoursSection } from '../components/OpeningHoursSection';
 import { isOfficeConfigured } from '../utils/officeValues';
@@ -31,7 +32,7 @@ export function OfficeScreen({ navigation }) {
     return (
       <>
         <OfficeSummary office={office} onEdit={editDetails} />
-        <OpeningHoursSection hours={office.hours} />
+        <OpeningHoursSection office={office} />
         <HolidaysSection office={office} />
       </>
     );
@@ -42,7 +43,9 @@ export function OfficeScreen({ navigation }) {
       header={<ScreenHeader title={t('admin.office.title')} />}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>{renderOffice}</QueryContent>
+      <QueryContent query={query} skeleton={<OfficeSkeleton />}>
+        {renderOffice}
+      </QueryContent>
     </Screen>
   );
 }

@@ -8,9 +8,12 @@ import { buildOffice, buildStaffProfile } from '../../../../testkit/factories';
 import { fillInput, pressButton } from '../../../../testkit/interactions';
 import { advanceTime } from '../../../../testkit/renderApp';
 
+const unconfiguredOffice = buildOffice({ address: '', revision: 0 });
 const newOfficeRoutes = {
-  'GET /office': buildOffice({ address: '' }),
-  'GET /office/status': buildOfficeStatus({ staffCount: 1 }),
+  'GET /office/status': buildOfficeStatus({
+    office: unconfiguredOffice,
+    staffCount: 1,
+  }),
 };
 
 test('shows the role and the office', async () => {
@@ -66,7 +69,7 @@ test('completes the staff step once an officer is added', async () => {
   await fillInput(/Email/, 'budi@example.com');
   server.setRoutes({
     'POST /staff': buildStaffMember(),
-    'GET /office/status': buildOfficeStatus(),
+    'GET /office/status': buildOfficeStatus({ office: unconfiguredOffice }),
   });
   await pressButton('Create account');
   expect(await screen.findByText('2 of 3 done')).toBeOnTheScreen();

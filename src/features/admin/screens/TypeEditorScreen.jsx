@@ -9,7 +9,7 @@ import {
   SegmentedControl,
 } from '../../../components';
 import { localizeText } from '../../../i18n';
-import { SaveButton } from '../components/SaveButton';
+import { SaveEditsButton } from '../components/SaveEditsButton';
 import { SectionIntro } from '../components/SectionIntro';
 import { TypeAttachmentsSection } from '../components/TypeAttachmentsSection';
 import { TypeDetailsSection } from '../components/TypeDetailsSection';
@@ -19,8 +19,15 @@ import { TYPE_SECTIONS } from '../utils/typeErrors';
 
 export function TypeEditorScreen({ navigation }) {
   const { t } = useTranslation();
-  const { documentType, hasChanges, section, setSection, mutation, saveType } =
-    useTypeEditor();
+  const {
+    documentType,
+    hasChanges,
+    section,
+    setSection,
+    mutation,
+    conflict,
+    saveType,
+  } = useTypeEditor();
   const statusKey = documentType.active ? 'admin.active' : 'admin.deactivated';
 
   function changeSection(newSection) {
@@ -58,7 +65,13 @@ export function TypeEditorScreen({ navigation }) {
   return (
     <Screen
       header={header}
-      footer={<SaveButton mutation={mutation} onPress={saveType} />}
+      footer={
+        <SaveEditsButton
+          mutation={mutation}
+          conflict={conflict}
+          onPress={saveType}
+        />
+      }
     >
       <SectionIntro section={section} />
       <Column style={mutation.isPending && styles.inert}>

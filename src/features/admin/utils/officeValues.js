@@ -28,8 +28,13 @@ export function getOfficeDetailValues(office) {
 }
 
 export function buildOfficeInput(office) {
-  const { hours, holidays } = office;
-  return { ...getOfficeDetailValues(office), hours, holidays };
+  const { hours, holidays, revision } = office;
+  return {
+    ...getOfficeDetailValues(office),
+    hours,
+    holidays,
+    expectedRevision: revision,
+  };
 }
 
 /** A closed day starts with the times of the week's first open day. */
@@ -37,6 +42,14 @@ export function getDayValues(hours, weekday) {
   const dayHours = hours.find(day => day.weekday === weekday);
   const { opens, closes } = dayHours ?? hours[0];
   return { weekdays: [weekday], isOpen: Boolean(dayHours), opens, closes };
+}
+
+export function haveSameHours(hours, otherHours, weekdays) {
+  return weekdays.every(weekday => {
+    const day = hours.find(item => item.weekday === weekday);
+    const otherDay = otherHours.find(item => item.weekday === weekday);
+    return day?.opens === otherDay?.opens && day?.closes === otherDay?.closes;
+  });
 }
 
 export function applyDayValues(hours, { weekdays, isOpen, opens, closes }) {

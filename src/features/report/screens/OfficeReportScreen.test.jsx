@@ -1,33 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderAsAdministrator } from '../../../../testkit/administration';
+import {
+  buildOfficeReport,
+  renderAsAdministrator,
+} from '../../../../testkit/administration';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
 import { pressButton, pressControl } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import { ApiError } from '../../../api/ApiError';
 
-const report = {
-  period: 'week',
-  receivedCount: 412,
-  completedCount: 390,
-  medianDaysToReady: 1.42,
-  onTimeShare: 0.96,
-  buckets: [
-    { startDate: '2027-01-07', receivedCount: 300, completedCount: 290 },
-    { startDate: '2027-01-08', receivedCount: 112, completedCount: 100 },
-  ],
-  backlog: [{ state: 'AwaitingPayment', count: 9 }],
-  mostReturnedItems: [
-    {
-      item: 'attachment:familyCard',
-      label: { id: 'KK', en: 'Family card' },
-      count: 31,
-    },
-    { item: 'profile:birthDate', count: 7 },
-  ],
-  paidAmount: 2_150_000,
-  paidCount: 86,
-  refundDueCount: 2,
-};
+const report = buildOfficeReport();
 
 function renderReport(result = report) {
   return renderAsAdministrator({
