@@ -21,6 +21,7 @@ export async function renderAsOfficer({
       'GET /queue': buildQueuePage([]),
       'POST /queue/next': null,
       [`GET ${path}`]: application,
+      [`POST ${path}/review`]: application,
       [`PUT ${path}/lease`]: buildLease({ officerUid: 'officer-1' }),
       [`DELETE ${path}/lease`]: null,
       ...routes,

@@ -96,3 +96,21 @@ test('two presses approve an application and open the next one', async ({
     state: 'AwaitingPayment',
   });
 });
+
+test('Skip releases the lease and opens another application', async ({
+  page,
+}) => {
+  const officer = await createStaffMember();
+  await openApp(page, officer);
+  const response = page.waitForResponse('**/queue/next');
+  await getButton(page, 'Review next').click();
+  const skipped = await (await response).json();
+
+  await getButton(page, 'Skip').click();
+
+  await expect(getButton(page, /^Copy Reference number/)).not.toContainText(
+    skipped.reference,
+  );
+  const { lease } = await getApplication(officer, skipped.id);
+  expect(lease?.officerUid).not.toBe(skipped.lease.officerUid);
+});

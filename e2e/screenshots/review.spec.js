@@ -2,17 +2,14 @@ import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { performAction, uploadAttachment } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
-import {
-  APPLICATION_ROUTE,
-  failRequests,
-  holdRequests,
-} from '../support/network';
+import { failRequests, holdRequests } from '../support/network';
 import { openReview, searchQueue } from '../support/officer';
 import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
 
+const START_REVIEW_ROUTE = /^POST \/applications\/[^/]+\/review$/;
 const LONG_NAME = 'Raden Mas Dimas Aditya Wicaksono Prawirodiningrat';
 
 async function openAsOfficer(page, application) {
@@ -80,6 +77,19 @@ captureInEachVariant(
   },
 );
 
+captureInEachVariant('skipping', async ({ page, captureScreen, t }) => {
+  await openApp(page, await createStaffMember());
+  const imageResponse = page.waitForResponse(/\/attachments\/.*\/content/);
+  await getButton(page, t('queue.reviewNext')).click();
+  await (await imageResponse).finished();
+  await captureScreen('review/skippable');
+
+  await page.route('**/queue/next', route => route.fulfill({ status: 204 }));
+  await getButton(page, t('review.skip.action')).click();
+  await getButton(page, t('review.skip.restart')).waitFor();
+  await captureScreen('review/only-skipped');
+});
+
 captureInLightVariant('review conflict', async ({ page, captureScreen, t }) => {
   const application = await createApplicationInState(
     await createResident(),
@@ -135,8 +145,8 @@ captureInLightVariant('review states', async ({ page, captureScreen, t }) => {
     await createResident(),
     'Submitted',
   );
-  const restoreRequests = await failRequests(page, APPLICATION_ROUTE);
-  const releaseRequests = await holdRequests(page, APPLICATION_ROUTE);
+  const restoreRequests = await failRequests(page, START_REVIEW_ROUTE);
+  const releaseRequests = await holdRequests(page, START_REVIEW_ROUTE);
   await openApp(page, await createStaffMember());
   await searchQueue(page, reference);
   await page.getByRole('button', { name: reference }).click();

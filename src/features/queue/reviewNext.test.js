@@ -142,7 +142,7 @@ describe('after a decision', () => {
       application: buildStaffApplication('Submitted', { autoCheck }),
       routes: {
         'POST /queue/search': { items: [buildQueueItem(secondIdentifiers)] },
-        'GET /applications/application-2': secondApplication,
+        'POST /applications/application-2/review': secondApplication,
         'POST /applications/application-2/approve': buildStaffApplication(
           'AwaitingPayment',
           secondIdentifiers,

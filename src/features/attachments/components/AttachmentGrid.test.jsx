@@ -29,7 +29,7 @@ function renderReview(overrides) {
     profile: buildStaffProfile(),
     route: ['Review', { applicationId: 'application-1' }],
     routes: {
-      'GET /applications/application-1': buildApplication({
+      'POST /applications/application-1/review': buildApplication({
         allowedActions: [],
         autoCheck: { nikFormat: true, duplicateOpen: false, ageOk: true },
         ...overrides,

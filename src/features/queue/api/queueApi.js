@@ -22,9 +22,9 @@ export function searchApplications(api, input) {
 
 /**
  * @param {ApiClient} api
- * @param {Schemas['NextReviewInput']} filters
+ * @param {Schemas['NextReviewInput']} input
  * @returns {Promise<Schemas['Application'] | null>} null when no application is available.
  */
-export function leaseNextApplication(api, filters) {
-  return api.post('/queue/next', filters);
+export function leaseNextApplication(api, input) {
+  return api.post('/queue/next', input);
 }

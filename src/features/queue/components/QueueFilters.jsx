@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { ChoiceChip, ScrollRow } from '../../../components';
 import { localizeText } from '../../../i18n';
-import { useDocumentTypes } from '../../catalog/hooks/useDocumentTypes';
 
 /** @param {{ filters: { typeId?: string, flagged?: boolean } }} props */
-export function QueueFilters({ filters, hasFlaggedFilter, onChange }) {
+export function QueueFilters({
+  filters,
+  documentTypes,
+  hasFlaggedFilter,
+  onChange,
+}) {
   const { t } = useTranslation();
-  const documentTypes = useDocumentTypes().data ?? [];
   return (
     <ScrollRow>
       {hasFlaggedFilter && (

@@ -1,41 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { getApplicationKey } from '../../../api/queryKeys';
 import { showErrorToast } from '../../../components';
 import { useApi } from '../../../runtime/RuntimeContext';
-import { releaseLease } from '../../review/api/leaseApi';
+import { releaseUnusedLease } from '../../review/utils/releaseUnusedLease';
 import { leaseNextApplication } from '../api/queueApi';
 
 /**
- * `leaseNext` leases the oldest available application that matches `filters`.
+ * A mutation that takes a NextReviewInput and leases the oldest available application that matches it.
  * Neither callback runs once the officer has left the screen, where it would replace what they opened instead.
  */
-export function useReviewNext(filters, { onLeased, onQueueEmpty }) {
+export function useReviewNext({ onLeased, onQueueEmpty }) {
   const api = useApi();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-
-  function releaseUnusedLease(applicationId) {
-    const isOnScreen = queryClient
-      .getQueryCache()
-      .find({ queryKey: getApplicationKey(applicationId) })
-      ?.isActive();
-    // A lease that fails to release expires by itself.
-    if (!isOnScreen) releaseLease(api, applicationId).catch(() => {});
-  }
-
-  const mutation = useMutation({
-    mutationFn: () => leaseNextApplication(api, filters),
-    onSuccess: application => {
+  return useMutation({
+    mutationFn: input => leaseNextApplication(api, input),
+    onSuccess: (application, input) => {
       if (navigation.isFocused()) {
-        if (application) onLeased(application);
-        else onQueueEmpty();
+        if (application) onLeased(application, input);
+        else onQueueEmpty(input);
       } else if (application) {
-        releaseUnusedLease(application.id);
+        releaseUnusedLease(api, queryClient, application);
       }
     },
     onError: showErrorToast,
   });
-
-  return { leaseNext: () => mutation.mutate(), isPending: mutation.isPending };
 }

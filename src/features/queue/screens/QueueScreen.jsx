@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { getPagedItems } from '../../../api/queryOptions';
 import { ScreenFrame, showToast } from '../../../components';
 import { spacing } from '../../../theme';
+import { useDocumentTypes } from '../../catalog/hooks/useDocumentTypes';
 import { PrintedSheet } from '../../production/components/PrintedSheet';
 import { QueueEmptyState } from '../components/QueueEmptyState';
 import { QueueFilters } from '../components/QueueFilters';
@@ -20,7 +21,9 @@ export function QueueScreen({ navigation }) {
   const [itemToPrint, setItemToPrint] = useState(null);
   const filters = filtersBySegment[segment] ?? {};
   const { query, counts } = useQueue(segment, filters);
-  const reviewNext = useReviewNext(filters, {
+  // QueueFilters remounts with each segment, so a query of its own would refetch the types.
+  const documentTypes = useDocumentTypes().data ?? [];
+  const reviewNext = useReviewNext({
     onLeased: leasedApplication =>
       navigation.navigate('Review', {
         applicationId: leasedApplication.id,
@@ -51,7 +54,14 @@ export function QueueScreen({ navigation }) {
           onSearch={() => navigation.navigate('Search')}
         />
       }
-      footer={canReviewNext && <ReviewNextButton reviewNext={reviewNext} />}
+      footer={
+        canReviewNext && (
+          <ReviewNextButton
+            isBusy={reviewNext.isPending}
+            onPress={() => reviewNext.mutate(filters)}
+          />
+        )
+      }
     >
       <QueueList
         key={segment}
@@ -60,6 +70,7 @@ export function QueueScreen({ navigation }) {
         ListHeaderComponent={
           <QueueFilters
             filters={filters}
+            documentTypes={documentTypes}
             hasFlaggedFilter={segment === 'review'}
             onChange={changeFilters}
           />

@@ -203,7 +203,9 @@ describe('Production', () => {
     const { server } = await openPrintedSheet('pickup');
     await pressButton('Yes, it’s printed');
     await screen.findByText('KTP-27-00418 is ready for pickup');
-    server.setRoutes({ 'GET /applications/application-1': PENDING_RESPONSE });
+    server.setRoutes({
+      'POST /applications/application-1/review': PENDING_RESPONSE,
+    });
     await pressButton(/Siti Rahma/);
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
     expect(screen.queryByText('History')).toBeNull();

@@ -2,6 +2,16 @@
 /** @typedef {import('../../../api/schema').components['schemas']} Schemas */
 
 /**
+ * Returns the application, leased if it is in review and no colleague holds it.
+ * @param {ApiClient} api
+ * @param {string} applicationId
+ * @returns {Promise<Schemas['Application']>}
+ */
+export function startReview(api, applicationId) {
+  return api.post(`/applications/${applicationId}/review`);
+}
+
+/**
  * Takes or renews the review lease. A colleague's unexpired lease is returned unchanged.
  * @param {ApiClient} api
  * @param {string} applicationId

@@ -8,11 +8,11 @@ import { StateChip } from '../../applications/components/StateChip';
 const MIN_NAME_WIDTH = 120;
 
 /** The staff header of one application. The state drops below the name when the row is too narrow. */
-export function ApplicationHeader({ application }) {
+export function ApplicationHeader({ application, trailing }) {
   const { t } = useTranslation();
   const { applicant, documentType, reason, reference } = application;
   return (
-    <ScreenHeader>
+    <ScreenHeader trailing={trailing}>
       <Row wrap gap="sm" rowGap="none" style={styles.titleRow}>
         <Text
           role="heading"

@@ -10,7 +10,7 @@ const variantsByAction = {
   approve: 'primary',
 };
 
-export function DecisionButtons({ onSelect }) {
+export function DecisionButtons({ disabled, onSelect }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
@@ -26,7 +26,7 @@ export function DecisionButtons({ onSelect }) {
             key={action}
             variant={variant}
             label={t(`review.${action}.action`)}
-            disabled={!isOnline}
+            disabled={disabled || !isOnline}
             style={[styles.button, action === 'approve' && styles.wide]}
             onPress={() => onSelect(action)}
           />

@@ -3,12 +3,14 @@ import { DiscardGuard, Notice, Screen } from '../../../components';
 import { useColleagueLease } from '../../queue/hooks/useColleagueLease';
 import { useReview } from '../hooks/useReview';
 import { useReviewLease } from '../hooks/useReviewLease';
+import { isInReview } from '../utils/isInReview';
 import { ApplicationHeader } from './ApplicationHeader';
 import { ApplicationSections } from './ApplicationSections';
 import { ApproveSheet } from './ApproveSheet';
 import { RejectSheet } from './RejectSheet';
 import { ReturnSheet } from './ReturnSheet';
 import { ReviewFooter } from './ReviewFooter';
+import { SkipButton } from './SkipButton';
 import { UnsentNotes } from './UnsentNotes';
 
 const sheetsByAction = {
@@ -17,18 +19,23 @@ const sheetsByAction = {
   reject: RejectSheet,
 };
 
-/** Holds the state of one review, so mount it with `key={application.id}`. */
-export function ReviewContent({ application, filters, onRefresh }) {
+/** Holds the state of one review, so it must remount for another application. */
+export function ReviewContent({ application, onRefresh }) {
   const { t } = useTranslation();
-  const review = useReview(application, filters);
+  const review = useReview(application);
   const colleagueLease = useColleagueLease(application);
-  useReviewLease(application);
+  useReviewLease(application, { isSkipping: review.run.isSkipping });
   const OpenSheet = sheetsByAction[review.openAction];
+  const skipButton = review.run.canSkip && isInReview(application) && (
+    <SkipButton review={review} />
+  );
 
   return (
     <>
       <Screen
-        header={<ApplicationHeader application={application} />}
+        header={
+          <ApplicationHeader application={application} trailing={skipButton} />
+        }
         footer={<ReviewFooter application={application} review={review} />}
         onRefresh={onRefresh}
       >

@@ -22,7 +22,10 @@ function FooterAction({ application, review }) {
   const { t } = useTranslation();
   if (!isInReview(application)) {
     return review.wasInReview ? (
-      <ReviewNextButton reviewNext={review.reviewNext} />
+      <ReviewNextButton
+        isBusy={review.run.isPending}
+        onPress={review.run.leaseNext}
+      />
     ) : (
       <NextStepAction application={application} />
     );
@@ -33,6 +36,9 @@ function FooterAction({ application, review }) {
       onPress={review.acceptNewVersion}
     />
   ) : (
-    <DecisionButtons onSelect={review.openSheet} />
+    <DecisionButtons
+      disabled={review.run.isSkipping}
+      onSelect={review.openSheet}
+    />
   );
 }

@@ -1,19 +1,18 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components';
 import { playSuccessHaptic } from '../../../utils/haptics';
-import { useReviewNext } from '../../queue/hooks/useReviewNext';
 import { isInReview } from '../utils/isInReview';
 import { useDecision } from './useDecision';
+import { useReviewRun } from './useReviewRun';
 
 /**
  * The state of one review. It owns the forms, so typed text outlives the sheets and a conflict.
  * Decisions name the version that was opened; only `acceptNewVersion` advances it.
  */
-export function useReview(application, filters) {
+export function useReview(application) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [reviewedApplication, setReviewedApplication] = useState(application);
   const [openAction, setOpenAction] = useState(null);
   const [isFinished, setIsFinished] = useState(false);
@@ -21,15 +20,7 @@ export function useReview(application, filters) {
   const isAboveAnotherReview = useNavigationState(
     ({ routes }) => routes.filter(({ name }) => name === 'Review').length > 1,
   );
-  // setParams starts no screen transition, which iOS would drop while a sheet is closing.
-  const reviewNext = useReviewNext(filters, {
-    onLeased: leasedApplication =>
-      navigation.setParams({
-        applicationId: leasedApplication.id,
-        leasedApplication,
-      }),
-    onQueueEmpty: () => setIsFinished(true),
-  });
+  const run = useReviewRun({ onFinished: () => setIsFinished(true) });
 
   const options = {
     applicationId: application.id,
@@ -40,7 +31,7 @@ export function useReview(application, filters) {
       showToast(t(`review.${action}.done`, { reference }));
       setOpenAction(null);
       if (isAboveAnotherReview) setIsFinished(true);
-      else reviewNext.leaseNext();
+      else run.leaseNext();
     },
   };
   const decisions = {
@@ -63,7 +54,7 @@ export function useReview(application, filters) {
 
   return {
     decisions,
-    reviewNext,
+    run,
     isFinished,
     wasInReview,
     hasConflict:

@@ -1,4 +1,10 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useApi } from '../../../runtime/RuntimeContext';
@@ -11,7 +17,7 @@ import { isInReview } from '../utils/isInReview';
 const RENEWAL_INTERVAL_MS = 4 * 60_000;
 
 /** Holds the lease while `application` is on screen and in review. Switching to another app keeps it. */
-export function useReviewLease(application) {
+export function useReviewLease(application, { isSkipping }) {
   const api = useApi();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
@@ -28,10 +34,14 @@ export function useReviewLease(application) {
     [api, applicationId, enqueueRequest],
   );
 
+  const isFirstRender = useRef(true);
   // isHeldByColleague is a dependency so that the lease is taken as soon as the colleague leaves.
   useEffect(() => {
+    // The request that loaded the application also requested its lease.
+    const isAlreadyRequested = isFirstRender.current;
+    isFirstRender.current = false;
     if (!needsLease || !isOnline || !isForeground) return undefined;
-    sendRequest(acquireLease);
+    if (!isAlreadyRequested) sendRequest(acquireLease);
     const timer = setInterval(
       () => sendRequest(acquireLease),
       RENEWAL_INTERVAL_MS,
@@ -39,9 +49,9 @@ export function useReviewLease(application) {
     return () => clearInterval(timer);
   }, [needsLease, isOnline, isForeground, isHeldByColleague, sendRequest]);
 
-  // The server clears the lease of an application that leaves review.
+  // The server clears the lease of an application that leaves review or is skipped.
   const releaseHeldLease = useEffectEvent(() => {
-    if (needsLease) sendRequest(releaseLease);
+    if (needsLease && !isSkipping) sendRequest(releaseLease);
   });
   useEffect(() => () => releaseHeldLease(), []);
 }

@@ -1,25 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { QueryContent, Screen, ScreenHeader } from '../../../components';
-import { useApplication } from '../../applications/hooks/useApplication';
 import { ApplicationSkeleton } from '../components/ApplicationSkeleton';
+import { OnlySkippedState } from '../components/OnlySkippedState';
 import { ReviewContent } from '../components/ReviewContent';
-
-const LEASED_APPLICATION_STALE_TIME_MS = 5000;
+import { useLeasedApplication } from '../hooks/useLeasedApplication';
 
 /**
- * The optional `filters` parameter limits which application follows a decision.
- * `leasedApplication` is the response of Review next, which saves fetching it again.
+ * The optional `filters` parameter limits which application follows a decision, and `leasedApplication`
+ * is the response of Review next. useReviewRun sets `skippedIds` and `hasOnlySkippedLeft`.
  */
 export function ReviewScreen({ route }) {
-  const { t } = useTranslation();
-  const { applicationId, leasedApplication, filters = {} } = route.params;
-  const query = useApplication(
-    applicationId,
-    leasedApplication && {
-      initialData: leasedApplication,
-      staleTime: LEASED_APPLICATION_STALE_TIME_MS,
-    },
+  const { applicationId, leasedApplication, hasOnlySkippedLeft } = route.params;
+  if (hasOnlySkippedLeft) return <OnlySkippedState />;
+  return (
+    <ApplicationReview
+      key={applicationId}
+      applicationId={applicationId}
+      leasedApplication={leasedApplication}
+    />
   );
+}
+
+function ApplicationReview({ applicationId, leasedApplication }) {
+  const { t } = useTranslation();
+  const query = useLeasedApplication(applicationId, leasedApplication);
 
   if (!query.data) {
     return (
@@ -31,12 +35,5 @@ export function ReviewScreen({ route }) {
       </Screen>
     );
   }
-  return (
-    <ReviewContent
-      key={applicationId}
-      application={query.data}
-      filters={filters}
-      onRefresh={query.refetch}
-    />
-  );
+  return <ReviewContent application={query.data} onRefresh={query.refetch} />;
 }

@@ -2,7 +2,11 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { publishApplication } from '../../../../testkit/applications';
-import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import {
+  buildProblem,
+  createDeferredResponse,
+  PENDING_RESPONSE,
+} from '../../../../testkit/fakeServer';
 import { pressButton } from '../../../../testkit/interactions';
 import { advanceTime } from '../../../../testkit/renderApp';
 import {
@@ -17,6 +21,7 @@ import {
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
+const START_ROUTE = 'POST /applications/application-1/review';
 const ACQUIRE_ROUTE = 'PUT /applications/application-1/lease';
 const RELEASE_ROUTE = 'DELETE /applications/application-1/lease';
 
@@ -27,7 +32,7 @@ function renderInState(state, overrides) {
 function renderWithResult(result) {
   return renderAsOfficer({
     route: ['Review', { applicationId: 'application-1' }],
-    routes: { 'GET /applications/application-1': result },
+    routes: { [START_ROUTE]: result },
   });
 }
 
@@ -141,7 +146,7 @@ describe('the lease', () => {
   test('is renewed before it expires', async () => {
     const { server } = await renderReview();
     await advanceTime(9 * 60_000);
-    expect(server.getRequests(ACQUIRE_ROUTE)).toHaveLength(3);
+    expect(server.getRequests(ACQUIRE_ROUTE)).toHaveLength(2);
   });
 
   test('is released on leaving', async () => {
@@ -149,6 +154,22 @@ describe('the lease', () => {
     await pressButton('Back');
     await screen.findByText('All caught up');
     expect(server.getRequests(RELEASE_ROUTE)).toHaveLength(1);
+  });
+
+  test('is released when the officer leaves before the application arrives', async () => {
+    const { response, resolveResponse } = createDeferredResponse();
+    const { server } = await renderWithResult(response);
+    await pressButton('Back');
+    await screen.findByText('All caught up');
+    await act(async () => resolveResponse(buildStaffApplication()));
+    expect(server.getRequests(RELEASE_ROUTE)).toHaveLength(1);
+  });
+
+  test('is renewed when the officer returns from another app', async () => {
+    const { server } = await renderReview();
+    await act(async () => focusManager.setFocused(false));
+    await act(async () => focusManager.setFocused(true));
+    expect(server.getRequests(ACQUIRE_ROUTE)).toHaveLength(1);
   });
 
   test('is kept while the officer is in another app', async () => {
@@ -160,6 +181,13 @@ describe('the lease', () => {
   test('is not taken for an application that is past review', async () => {
     const { server } = await renderInState('Paid');
     expect(server.getRequests(ACQUIRE_ROUTE)).toHaveLength(0);
+  });
+
+  test('does not hide a later version from its holder', async () => {
+    const lease = buildLease({ officerUid: 'officer-1' });
+    const app = await renderInState('Submitted', { lease });
+    await publishApplication(app, buildStaffApplication('Cancelled'));
+    expect(await screen.findByText(/is now “Cancelled”/)).toBeOnTheScreen();
   });
 
   test('of a colleague is shown and blocks no decision', async () => {
@@ -174,6 +202,6 @@ describe('the lease', () => {
     const app = await renderInState('Submitted', { lease: buildLease() });
     await publishApplication(app, buildStaffApplication());
     await advanceTime(1000);
-    expect(app.server.getRequests(ACQUIRE_ROUTE)).toHaveLength(2);
+    expect(app.server.getRequests(ACQUIRE_ROUTE)).toHaveLength(1);
   });
 });
