@@ -1,19 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildDraft } from '../../../../testkit/draftFactories';
-import { buildCredentials, buildProfile } from '../../../../testkit/factories';
 import { buildPickedPhoto } from '../../../../testkit/fakeFileAdapters';
 import { PENDING_RESPONSE } from '../../../../testkit/fakeServer';
 import { advanceTime } from '../../../../testkit/renderApp';
+import { signInAs } from '../../../../testkit/signInAs';
 import {
   CREATE_ATTACHMENT_ROUTE,
   FAMILY_CARD_SLOT,
   renderAppWithDraft,
 } from '../../../../testkit/uploads';
-import {
-  expireSignIn,
-  signInWithCode,
-  signOut,
-} from '../../../store/authThunks';
+import { expireSignIn, signOut } from '../../../store/authThunks';
 import { attachFromPicker } from '../utils/pickerThunks';
 
 async function renderWithUploadInFlight() {
@@ -22,16 +18,6 @@ async function renderWithUploadInFlight() {
   await app.attachPhoto();
   return app;
 }
-
-const signInAs = (uid, server) => dispatch => {
-  server.setRoutes({
-    'POST /auth/verify': buildCredentials({ uid }),
-    'GET /me': buildProfile({ uid }),
-  });
-  return dispatch(
-    signInWithCode({ identifier: `${uid}@example.com`, code: '482913' }),
-  );
-};
 
 test('resumes an interrupted upload after a restart', async () => {
   const { adapters, fileStore } = await renderWithUploadInFlight();
@@ -82,20 +68,22 @@ test('deletes the queued files at sign-out', async () => {
 });
 
 test('resumes when the same user signs in after a forced sign-out', async () => {
-  const { dispatch, fileStore, server } = await renderWithUploadInFlight();
+  const { dispatch, fileStore, runtime, server } =
+    await renderWithUploadInFlight();
   await dispatch(expireSignIn());
 
-  await dispatch(signInAs('resident-1', server));
+  await act(() => signInAs({ runtime, server }, 'resident-1'));
   await advanceTime(1000);
 
   expect(fileStore.uploadFile).toHaveBeenCalledTimes(2);
 });
 
 test('sends nothing when another user signs in after a forced sign-out', async () => {
-  const { dispatch, fileStore, server } = await renderWithUploadInFlight();
+  const { dispatch, fileStore, runtime, server } =
+    await renderWithUploadInFlight();
   await dispatch(expireSignIn());
 
-  await dispatch(signInAs('resident-2', server));
+  await act(() => signInAs({ runtime, server }, 'resident-2'));
   await advanceTime(1000);
 
   expect(server.getRequests(CREATE_ATTACHMENT_ROUTE)).toHaveLength(1);
@@ -107,7 +95,7 @@ test('drops a photo when the user changes during its conversion', async () => {
     await renderAppWithDraft();
   adapters.convertPhoto.mockImplementation(async () => {
     await runtime.store.dispatch(signOut());
-    await runtime.store.dispatch(signInAs('resident-2', server));
+    await signInAs({ runtime, server }, 'resident-2');
     return 'file:///cache/converted.jpg';
   });
 

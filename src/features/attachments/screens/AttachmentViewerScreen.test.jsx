@@ -9,10 +9,12 @@ import {
   buildStaffProfile,
 } from '../../../../testkit/factories';
 import { buildProblem } from '../../../../testkit/fakeServer';
+import { pressButton, pressControl } from '../../../../testkit/interactions';
 import {
   advanceTime,
   renderApp,
   setOnline,
+  waitForCacheWrite,
 } from '../../../../testkit/renderApp';
 import { QUERY_CACHE_ITEM } from '../../../store/userStorage';
 
@@ -62,7 +64,7 @@ test('keeps a photo out of the disk cache', async () => {
 test('persists no signed URL', async () => {
   const { runtime } = await renderViewer({ profile: buildProfile() });
   await findPhoto();
-  await advanceTime(5000);
+  await waitForCacheWrite();
 
   const savedText = await runtime.userStorage
     .openStorage('resident-1')
@@ -109,8 +111,8 @@ test('swipes to the next file', async () => {
 });
 
 test('shows the file of a pressed thumbnail', async () => {
-  const { user } = await renderViewer();
-  await user.press(screen.getByRole('tab', { name: 'Police loss report' }));
+  await renderViewer();
+  await pressControl('tab', 'Police loss report');
   expect(
     screen.getByRole('heading', { name: 'Police loss report' }),
   ).toBeOnTheScreen();
@@ -120,8 +122,8 @@ test.each([
   ['photo', 0],
   ['PDF', 1],
 ])('rotates a %s by a quarter turn', async (_type, initialIndex) => {
-  const { user } = await renderViewer({ initialIndex });
-  await user.press(screen.getByRole('button', { name: 'Rotate' }));
+  await renderViewer({ initialIndex });
+  await pressButton('Rotate');
   expect(await screen.findByTestId('rotated-view')).toHaveStyle({
     transform: [{ rotate: '90deg' }],
   });
@@ -179,7 +181,7 @@ test('retries after a server error', async () => {
   expect(await findPhoto()).toBeOnTheScreen();
 });
 
-test('loads a photo by itself after a reconnect', async () => {
+test('reloads a photo that failed offline after a reconnect', async () => {
   await renderViewer();
   await findPhoto();
   await setOnline(false);
@@ -191,7 +193,7 @@ test('loads a photo by itself after a reconnect', async () => {
   expect(await findPhoto()).toBeOnTheScreen();
 });
 
-test('reloads a failed photo after a reconnect', async () => {
+test('reloads a photo that failed online after a reconnect', async () => {
   await renderViewer();
   await firePhotoEvent('error');
   await firePhotoEvent('error');

@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildPermission,
@@ -7,12 +6,13 @@ import {
 } from '../../../../testkit/fakeFileAdapters';
 import { createDeferredResponse } from '../../../../testkit/fakeServer';
 import { findButton, pressButton } from '../../../../testkit/interactions';
+import { setForeground } from '../../../../testkit/renderApp';
 import {
   FAMILY_CARD_SLOT,
   renderAppWithDraft,
 } from '../../../../testkit/uploads';
 
-const deniedForGood = buildPermission('denied', { canAskAgain: false });
+const permanentDenial = buildPermission('denied', { canAskAgain: false });
 
 async function renderCamera(permission = buildPermission('granted')) {
   const { camera } = createFakeFileAdapters();
@@ -110,7 +110,7 @@ test('retries a camera that did not start', async () => {
 
 describe.each([
   ['denied', buildPermission('denied')],
-  ['denied for good', deniedForGood],
+  ['permanently denied', permanentDenial],
 ])('with the permission %s', (_description, permission) => {
   test('uploads a photo from the gallery instead', async () => {
     const { fileStore, navigation } = await renderCamera(permission);
@@ -157,18 +157,18 @@ test('asks again after a first denial', async () => {
 });
 
 test('does not offer to ask again when the system would show no prompt', async () => {
-  await renderCamera(deniedForGood);
+  await renderCamera(permanentDenial);
   await findButton('Open settings');
   expect(screen.queryByRole('button', { name: 'Allow camera' })).toBeNull();
 });
 
 test('starts the camera on returning from the settings with permission', async () => {
-  const { camera } = await renderCamera(deniedForGood);
+  const { camera } = await renderCamera(permanentDenial);
   await findButton('Open settings');
-  await act(async () => focusManager.setFocused(false));
+  await setForeground(false);
   camera.getPermission.mockResolvedValue(buildPermission('granted'));
 
-  await act(async () => focusManager.setFocused(true));
+  await setForeground(true);
 
   expect(await findButton('Take photo')).toBeEnabled();
 });

@@ -5,7 +5,11 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/interactions';
+import {
+  fillInput,
+  pressButton,
+  pressControl,
+} from '../../../../testkit/interactions';
 import { advanceTime, setOnline } from '../../../../testkit/renderApp';
 import {
   COLLECT_ROUTE,
@@ -25,9 +29,9 @@ async function scanThirtyTimesInOneSecond() {
   }
 }
 
-async function submitTypedCode({ user }, text) {
+async function submitTypedCode(text) {
   await pressButton('Type the code');
-  await user.paste(screen.getByLabelText('Pickup code'), text);
+  await fillInput('Pickup code', text);
   await pressButton('Check code');
 }
 
@@ -43,7 +47,7 @@ describe('a scan', () => {
     ['Checking the code', PENDING_RESPONSE],
     ['Code not found', unknownCodeProblem],
     ['Code already used', usedCodeProblem],
-    [/Handed over on \d Jan, \d\d:\d\d by Rina Wijaya/, usedCodeProblem],
+    [/Handed over on 7 Jan, 20:00 by Rina Wijaya/, usedCodeProblem],
   ])('shows the result %s', async (expectedText, result) => {
     await renderHandover({ [LOOKUP_ROUTE]: result });
     await scanPayload();
@@ -117,11 +121,11 @@ describe('a scan', () => {
   });
 
   test('reads a second code after a change of tab', async () => {
-    const { user, getRequestBodies } = await renderHandover();
+    const { getRequestBodies } = await renderHandover();
     await scanPayload();
     await pressButton('Scan another');
-    await user.press(screen.getByRole('tab', { name: 'Queue' }));
-    await user.press(screen.getByRole('tab', { name: 'Handover' }));
+    await pressControl('tab', 'Queue');
+    await pressControl('tab', 'Handover');
     await scanPayload('LONTAR:PICKUP:ABCD2345');
     await screen.findByText('Valid code');
     expect(getRequestBodies(LOOKUP_ROUTE)).toEqual([
@@ -139,9 +143,15 @@ describe('a scan', () => {
 });
 
 describe('a typed code', () => {
-  test('works in any letter case and spacing while the camera is denied', async () => {
-    const app = await renderHandover({}, buildPermission('denied'));
-    await submitTypedCode(app, ' 7kq4 m9xd');
+  test('is accepted while the camera is denied', async () => {
+    await renderHandover({}, buildPermission('denied'));
+    await submitTypedCode('7KQ4M9XD');
+    expect(await screen.findByText('Valid code')).toBeOnTheScreen();
+  });
+
+  test('is accepted in any letter case and spacing', async () => {
+    const app = await renderHandover();
+    await submitTypedCode(' 7kq4 m9xd');
     expect(await screen.findByText('Valid code')).toBeOnTheScreen();
     expect(app.getRequestBodies(LOOKUP_ROUTE)).toEqual([
       { pickupCode: '7KQ4M9XD' },
@@ -149,8 +159,8 @@ describe('a typed code', () => {
   });
 
   test('stays in its field when it is unknown', async () => {
-    const app = await renderHandover({ [LOOKUP_ROUTE]: unknownCodeProblem });
-    await submitTypedCode(app, '7KQ4 M9XD');
+    await renderHandover({ [LOOKUP_ROUTE]: unknownCodeProblem });
+    await submitTypedCode('7KQ4 M9XD');
     await screen.findByText('No document has this pickup code.');
     expect(screen.getByLabelText('Pickup code')).toHaveDisplayValue(
       '7KQ4 M9XD',
@@ -160,9 +170,9 @@ describe('a typed code', () => {
 
 describe('the camera', () => {
   test('stops while another tab is shown', async () => {
-    const { user } = await renderHandover();
+    await renderHandover();
     await screen.findByTestId('qr-scanner');
-    await user.press(screen.getByRole('tab', { name: 'Queue' }));
+    await pressControl('tab', 'Queue');
     expect(
       screen.queryByTestId('qr-scanner', { includeHiddenElements: true }),
     ).toBeNull();

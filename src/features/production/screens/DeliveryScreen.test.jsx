@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { buildProblem, NETWORK_FAILURE } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/interactions';
+import {
+  fillInput,
+  pressButton,
+  pressControl,
+} from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import { renderAsOfficer } from '../../../../testkit/renderAsOfficer';
 import { buildStaffApplication } from '../../../../testkit/staffFactories';
@@ -25,10 +29,10 @@ function renderDelivery(state, routes) {
   });
 }
 
-async function fillDispatchForm(routes) {
+async function renderFilledDispatchForm(routes) {
   const app = await renderDelivery('Printed', routes);
-  await app.user.press(await screen.findByRole('radio', { name: 'JNE' }));
-  await app.user.paste(screen.getByLabelText('Tracking number'), ' JN123 ');
+  await pressControl('radio', 'JNE');
+  await fillInput('Tracking number', ' JN123 ');
   return app;
 }
 
@@ -62,7 +66,7 @@ test('requires a courier and a tracking number', async () => {
 });
 
 test('dispatches with trimmed values', async () => {
-  const { getRequestBodies } = await fillDispatchForm();
+  const { getRequestBodies } = await renderFilledDispatchForm();
   await pressButton('Mark dispatched');
   await screen.findByText('Mark delivered');
   expect(getRequestBodies(DISPATCH_ROUTE)).toEqual([
@@ -71,7 +75,7 @@ test('dispatches with trimmed values', async () => {
 });
 
 test('keeps the values when the dispatch fails', async () => {
-  await fillDispatchForm({
+  await renderFilledDispatchForm({
     [DISPATCH_ROUTE]: NETWORK_FAILURE,
   });
   await pressButton('Mark dispatched');
@@ -80,15 +84,15 @@ test('keeps the values when the dispatch fails', async () => {
 });
 
 test('asks before typed values are discarded', async () => {
-  await fillDispatchForm();
+  await renderFilledDispatchForm();
   await pressButton('Back');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('corrects the tracking number while Dispatched', async () => {
-  const { user, getRequestBodies } = await renderDelivery('Dispatched');
+  const { getRequestBodies } = await renderDelivery('Dispatched');
   await pressButton('Correct the details');
-  await user.paste(screen.getByLabelText('Tracking number'), 'P999');
+  await fillInput('Tracking number', 'P999');
   await pressButton('Save correction');
   expect(await screen.findByText('P999')).toBeOnTheScreen();
   expect(getRequestBodies(TRACKING_ROUTE)).toEqual([

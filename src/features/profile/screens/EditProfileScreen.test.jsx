@@ -21,7 +21,7 @@ async function renderEditor({
   return app;
 }
 
-async function saveFields(valuesByLabel, options) {
+async function renderAndSaveFields(valuesByLabel, options) {
   const { server } = await renderEditor(options);
   await fillInputs(valuesByLabel);
   await pressButton('Save profile');
@@ -29,32 +29,34 @@ async function saveFields(valuesByLabel, options) {
 }
 
 test('sends the changed field with the saved ones', async () => {
-  const [request] = await saveFields({ Address: 'Jl. Kenanga 7' });
+  const [request] = await renderAndSaveFields({ Address: 'Jl. Kenanga 7' });
   expect(request.body).toEqual(
     buildApplicant({ addressLine: 'Jl. Kenanga 7', phone: '0812 0000 0001' }),
   );
 });
 
 test('returns to the previous screen, which shows the new name', async () => {
-  await saveFields({ 'Full name': 'Siti Rahmawati' });
+  await renderAndSaveFields({ 'Full name': 'Siti Rahmawati' });
   expect(await screen.findByText('Siti Rahmawati')).toBeOnTheScreen();
 });
 
 test.each(['Sukarti', "Nur'aini", 'Dr. Ma’ruf, S.Pd.'])(
   'saves the name %s unchanged',
   async fullName => {
-    const [request] = await saveFields({ 'Full name': fullName });
+    const [request] = await renderAndSaveFields({ 'Full name': fullName });
     expect(request.body.fullName).toBe(fullName);
   },
 );
 
 test('saves a NIK with another region and birth date as a string of digits', async () => {
-  const [request] = await saveFields({ [NIK_LABEL]: '999999-450692-9001' });
+  const [request] = await renderAndSaveFields({
+    [NIK_LABEL]: '999999-450692-9001',
+  });
   expect(request.body.nik).toBe('9999994506929001');
 });
 
 test('asks for a village when the saved one is no longer listed', async () => {
-  const requests = await saveFields(
+  const requests = await renderAndSaveFields(
     {},
     { profile: buildProfile({ village: 'Desa Lama' }) },
   );
@@ -65,14 +67,14 @@ test('asks for a village when the saved one is no longer listed', async () => {
 });
 
 test('shows a busy button while saving', async () => {
-  await saveFields({}, { saveResult: PENDING_RESPONSE });
+  await renderAndSaveFields({}, { saveResult: PENDING_RESPONSE });
   expect(
     await screen.findByRole('button', { name: 'Save profile', busy: true }),
   ).toBeDisabled();
 });
 
 test('keeps the typed text when saving fails', async () => {
-  await saveFields(
+  await renderAndSaveFields(
     { 'Full name': 'Siti Rahmawati' },
     { saveResult: NETWORK_FAILURE },
   );
@@ -95,9 +97,14 @@ test('leaves at once when nothing changed', async () => {
   expect(screen.queryByLabelText('Full name')).toBeNull();
 });
 
-test('disables saving offline and promises no sync', async () => {
+test('disables saving offline', async () => {
   await renderEditor();
   await setOnline(false);
   expect(screen.getByRole('button', { name: 'Save profile' })).toBeDisabled();
+});
+
+test('shows the reconnect banner offline, not the sync banner', async () => {
+  await renderEditor();
+  await setOnline(false);
   expect(screen.getByText('Offline – reconnect to continue')).toBeOnTheScreen();
 });

@@ -74,10 +74,15 @@ test('shows no hint when the NIK encodes the birth date', async () => {
   expect(screen.queryByText(MISMATCH_HINT)).toBeNull();
 });
 
-test('hints at a birth date that differs from the NIK, and continues', async () => {
+test('hints at a birth date that differs from the NIK', async () => {
   await renderProfileSetup();
   await fillIdentityStep({ 'Date of birth': '1990-03-21' });
   expect(screen.getByText(MISMATCH_HINT)).toBeOnTheScreen();
+});
+
+test('continues with a birth date that differs from the NIK', async () => {
+  await renderProfileSetup();
+  await fillIdentityStep({ 'Date of birth': '1990-03-21' });
   await pressButton('Continue');
   expect(await screen.findByText('Where do you live?')).toBeOnTheScreen();
 });

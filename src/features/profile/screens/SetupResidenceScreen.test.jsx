@@ -14,6 +14,7 @@ import {
 import {
   fillInputs,
   pressButton,
+  pressControl,
   selectOption,
 } from '../../../../testkit/interactions';
 import {
@@ -24,8 +25,6 @@ import { advanceTime, setOnline } from '../../../../testkit/renderApp';
 
 const getSaveButton = () =>
   screen.getByRole('button', { name: 'Save profile' });
-const chooseDelivery = (user, name) =>
-  user.press(screen.getByRole('radio', { name }));
 
 async function renderStep(options) {
   const app = await renderProfileSetup(options);
@@ -69,7 +68,7 @@ test.each([
 
 test('keeps the values of both steps after Back and Continue', async () => {
   const app = await renderFilledStep();
-  await chooseDelivery(app.user, /Same as my home/);
+  await pressControl('radio', /Same as my home/);
   await fillInputs({ 'Postal code': '55299' });
   await pressButton('Back');
   await pressButton('Continue');
@@ -80,8 +79,8 @@ test('keeps the values of both steps after Back and Continue', async () => {
 });
 
 test('keeps the values of both steps after a restart', async () => {
-  const { user, adapters } = await renderFilledStep();
-  await chooseDelivery(user, /Same as my home/);
+  const { adapters } = await renderFilledStep();
+  await pressControl('radio', /Same as my home/);
   await fillInputs({ 'Postal code': '55299' });
   await screen.unmountAsync();
 
@@ -120,14 +119,14 @@ test('stays on Home when a refetch from before the save arrives late', async () 
 describe('delivery address', () => {
   test('copies the home address with the postal code of its village', async () => {
     const app = await renderFilledStep();
-    await chooseDelivery(app.user, /Same as my home/);
+    await pressControl('radio', /Same as my home/);
     const { deliveryAddress } = await saveAndGetBody(app);
     expect(deliveryAddress).toEqual(buildAddressInput());
   });
 
   test('may be outside the regency', async () => {
     const app = await renderFilledStep();
-    await chooseDelivery(app.user, /Another address/);
+    await pressControl('radio', /Another address/);
     await fillInputs({
       'Address name': 'Kos',
       Recipient: 'Siti',
@@ -149,10 +148,10 @@ describe('delivery address', () => {
 
   test('can be skipped after its fields showed errors', async () => {
     const app = await renderFilledStep();
-    await chooseDelivery(app.user, /Another address/);
+    await pressControl('radio', /Another address/);
     await pressButton('Save profile');
     await screen.findByText('Enter the 5-digit postal code.');
-    await chooseDelivery(app.user, /Not now/);
+    await pressControl('radio', /Not now/);
     expect(await saveAndGetBody(app)).not.toHaveProperty('deliveryAddress');
   });
 });
