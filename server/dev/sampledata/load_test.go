@@ -43,7 +43,7 @@ func TestSampleData(t *testing.T) {
 		}
 	})
 
-	t.Run("has an application in every resting state", func(t *testing.T) {
+	t.Run("has an application in every state except the transient Approved", func(t *testing.T) {
 		require.ElementsMatch(t, []string{
 			"Draft", "Submitted", "Returned", "Resubmitted", "AwaitingPayment", "Paid", "Printed",
 			"ReadyForPickup", "Dispatched", "Collected", "Delivered", "Rejected", "Cancelled",
@@ -74,6 +74,10 @@ func TestSampleData(t *testing.T) {
 		require.True(t, slices.ContainsFunc(items, func(item api.QueueItem) bool { return !item.AutoCheck.NIKFormat }))
 		require.True(t, slices.ContainsFunc(items, func(item api.QueueItem) bool { return !item.AutoCheck.AgeOk }))
 		require.True(t, slices.ContainsFunc(items, func(item api.QueueItem) bool { return item.AutoCheck.DuplicateOpen }))
+	})
+
+	t.Run("has a document type with a fee", func(t *testing.T) {
+		require.Positive(t, testServer.GetDocumentType(api.DocumentCodeKTP).Fee)
 	})
 
 	t.Run("has one refund due", func(t *testing.T) {

@@ -9,7 +9,6 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/problem"
-	"lontar/server/testkit/apitest"
 )
 
 func TestCreateTypeRefusesDuplicates(t *testing.T) {
@@ -100,7 +99,7 @@ func TestFieldLimitCountsTheAppendedProtectedFields(t *testing.T) {
 
 	response := newAdmin(t).Post("/document-types", newTypeInput(newTextFields(29)...))
 
-	requireTooManyError(t, response, "formFields", "30")
+	response.RequireLimitError("formFields", api.FieldErrorCodeTooMany, 30)
 }
 
 func TestAttachmentLimitCountsRequiredAndOptionalTogether(t *testing.T) {
@@ -111,14 +110,7 @@ func TestAttachmentLimitCountsRequiredAndOptionalTogether(t *testing.T) {
 
 	response := newAdmin(t).Post("/document-types", input)
 
-	requireTooManyError(t, response, "requiredAttachments", "10")
-}
-
-func requireTooManyError(t *testing.T, response *apitest.Response, expectedPath, expectedLimit string) {
-	t.Helper()
-	response.RequireFieldErrors(problem.Fields{expectedPath: api.FieldErrorCodeTooMany})
-	document := response.RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeValidationFailed)
-	assert.Equal(t, &map[string]string{"limit": expectedLimit}, document.Params)
+	response.RequireLimitError("requiredAttachments", api.FieldErrorCodeTooMany, 10)
 }
 
 func newTextFields(fieldCount int) (fields []api.FieldDef) {

@@ -38,6 +38,16 @@ func TestOptionalAdaptersAreDisabledByDefault(t *testing.T) {
 	require.Nil(t, settings.SNAP)
 }
 
+// Many residents share one carrier address, and a sign-in request counts as 20 requests.
+func TestDefaultIPLimitAllows300SignInRequestsPerMinute(t *testing.T) {
+	t.Parallel()
+
+	settings, err := parseServe()
+
+	require.NoError(t, err)
+	require.GreaterOrEqual(t, settings.RequestsPerMinute, 300*20)
+}
+
 func TestEveryMissingVariableIsNamedAtOnce(t *testing.T) {
 	t.Parallel()
 	_, err := config.ParseServe(nil)

@@ -28,13 +28,14 @@ func TestMalformedJSONReturns400(t *testing.T) {
 	client.Post("/auth/verify", []byte("{")).RequireProblem(http.StatusBadRequest, api.ErrorCodeBadRequest)
 }
 
-func TestJSONBodyAbove64KBReturns413(t *testing.T) {
+func TestJSONBodyAbove64KBReturns413WithLimit(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewServer(t).NewAnonymousClient()
 
 	response := client.Post("/auth/request-code", api.CodeRequest{Identifier: strings.Repeat("a", 64<<10)})
 
-	response.RequireProblem(http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge)
+	document := response.RequireProblem(http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge)
+	require.Equal(t, &map[string]string{"limit": "65536"}, document.Params)
 }
 
 func TestValidationNamesEachInvalidField(t *testing.T) {

@@ -9,7 +9,7 @@ import (
 
 func newRunningServer(t *testing.T, options ...apitest.Option) *apitest.Server {
 	server := apitest.NewServer(t, options...)
-	server.StartBackgroundWork()
+	server.StartLiveUpdates()
 	return server
 }
 
@@ -18,7 +18,7 @@ func newRunningServer(t *testing.T, options ...apitest.Option) *apitest.Server {
 func startWithApplication(t *testing.T, state api.State) (*apitest.Server, *apitest.Application) {
 	server := apitest.NewServer(t)
 	application := server.NewApplicationInState(state)
-	server.StartBackgroundWork()
+	server.StartLiveUpdates()
 	return server, application
 }
 

@@ -28,13 +28,15 @@ func TestRequestsAreCountedByRoutePattern(t *testing.T) {
 		`lontar_http_request_duration_seconds_count{code="401",method="get",route="/applications/{id}"} 2`)
 }
 
-func TestUnknownPathDoesNotReachMetrics(t *testing.T) {
+func TestRequestForUnknownPathIsCountedWithoutThePath(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
 	getBody(server.Router, "/unknown-path")
 
-	require.NotContains(t, getBody(server.Metrics, "/metrics"), "unknown-path")
+	metricsText := getBody(server.Metrics, "/metrics")
+	require.Contains(t, metricsText, `lontar_http_request_duration_seconds_count{code="404",method="get",route=""} 1`)
+	require.NotContains(t, metricsText, "unknown-path")
 }
 
 func TestAcquiredConnectionsAreReported(t *testing.T) {

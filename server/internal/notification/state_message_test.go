@@ -71,9 +71,11 @@ func TestSMSFitsOneASCIISegment(t *testing.T) {
 
 func TestMessageContainsNoConfidentialValue(t *testing.T) {
 	t.Parallel()
-	for _, delivery := range deliverMessageOfEachState(t, api.LanguageID, api.SignInMethodEmail) {
-		for _, value := range listConfidentialValues(delivery.application.Application) {
-			require.NotContains(t, delivery.message.Subject+delivery.message.Body, value)
+	for _, method := range []api.SignInMethod{api.SignInMethodEmail, api.SignInMethodPhone} {
+		for _, delivery := range deliverMessageOfEachState(t, api.LanguageID, method) {
+			for _, value := range listConfidentialValues(delivery.application.Application) {
+				require.NotContains(t, delivery.message.Subject+delivery.message.Body, value, method)
+			}
 		}
 	}
 }

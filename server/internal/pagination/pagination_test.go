@@ -29,6 +29,14 @@ func TestLastPageHasNoCursor(t *testing.T) {
 	require.Nil(t, getCursorAfterTwoRows(t, 10, 20))
 }
 
+func TestLimitFrom1To100IsAccepted(t *testing.T) {
+	for _, limit := range []int{1, 100} {
+		_, err := pagination.ParseRequest(nil, &limit, 0)
+
+		require.NoError(t, err, "limit %d", limit)
+	}
+}
+
 func TestLimitOutsideRangeIsRejected(t *testing.T) {
 	for _, limit := range []int{-1, 0, 101} {
 		_, err := pagination.ParseRequest(nil, &limit, 0)

@@ -14,7 +14,7 @@ import (
 // requireUpdateAnnounced starts listening only now, so no earlier change can satisfy the assertion.
 func (f *fixture) requireUpdateAnnounced(changePayment func()) {
 	f.t.Helper()
-	f.server.StartBackgroundWork()
+	f.server.StartLiveUpdates()
 	socket := f.resident.SubscribeToUpdates()
 
 	changePayment()

@@ -2,23 +2,27 @@ package payment_test
 
 import (
 	"context"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
 
-// runDuringGatewayCalls runs inspect inside the gateway call of Pay, reopen, sync and poll.
-func (f *fixture) runDuringGatewayCalls(inspect func(ctx context.Context)) {
+// runDuringGatewayCalls runs inspectCall inside the gateway call of Pay, reopen, sync and poll.
+func (f *fixture) runDuringGatewayCalls(inspectCall func(ctx context.Context)) {
 	f.t.Helper()
+	var callCount atomic.Int32
 	hook := func(ctx context.Context) error {
-		inspect(ctx)
+		callCount.Add(1)
+		inspectCall(ctx)
 		return nil
 	}
 	f.gateway.setHooks(gatewayHooks{afterCreate: hook, afterStatus: hook})
 	f.startPayment()
 	f.resident.SyncPayment(f.startPayment().ID)
 	require.Len(f.t, f.pollPayments(), 1)
+	require.EqualValues(f.t, 4, callCount.Load())
 }
 
 func TestGatewayCallsHoldNoDatabaseConnection(t *testing.T) {

@@ -26,7 +26,7 @@ func TestResidentSeesACompletedRefundWithItsTrimmedNote(t *testing.T) {
 	require.WithinDuration(t, apitest.StartTime, *refundedPayment.RefundedAt, 0)
 }
 
-func TestRefundIsLoggedWithItsActorButNotItsNote(t *testing.T) {
+func TestRefundIsLoggedWithItsActorAndAmount(t *testing.T) {
 	t.Parallel()
 	logs := &apitest.LogRecorder{}
 	f := newFixture(t, apitest.WithLogRecorder(logs))
@@ -41,6 +41,16 @@ func TestRefundIsLoggedWithItsActorButNotItsNote(t *testing.T) {
 		"paymentId": paymentID.String(),
 		"amount":    float64(apitest.DefaultFee),
 	})
+}
+
+func TestRefundNoteIsNotLogged(t *testing.T) {
+	t.Parallel()
+	logs := &apitest.LogRecorder{}
+	f := newFixture(t, apitest.WithLogRecorder(logs))
+
+	f.server.NewUser(api.RoleAdmin).PostRefund(f.application.CreateRefundDue().ID, refundNote).RequireStatus(http.StatusOK)
+
+	require.NotEmpty(t, logs.FindRecords(t, "payment refunded"))
 	require.NotContains(t, logs.String(), refundNote)
 }
 

@@ -76,7 +76,8 @@ func TestPayWaitsWhileAnotherRequestCreatesTheCharge(t *testing.T) {
 		ctx, cancel := context.WithTimeout(ctx, 300*time.Millisecond)
 		defer cancel()
 		_, err := f.server.Payments.StartPayment(ctx, f.resident.Actor, f.application.ID)
-		assert.Error(t, err, "the second request must wait until its context ends")
+		assert.Error(t, err)
+		assert.Error(t, ctx.Err(), "the second request returned before its context ended")
 		return nil
 	}})
 

@@ -63,12 +63,18 @@ func TestExportKeepsAFormulaAndA16DigitNumberAsText(t *testing.T) {
 	}
 }
 
-func TestExportOmitsDraftsAndRecordsBeforeThePeriod(t *testing.T) {
+func TestExportOmitsDrafts(t *testing.T) {
+	t.Parallel()
+	server := newServerWithApplications(t, api.StateDraft)
+
+	assert.Empty(t, readRecords(t, exportWeek(t, server, api.LanguageEn), "Applications"))
+}
+
+func TestExportOmitsRecordsBeforeThePeriod(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.NewApplicationInState(api.StatePaid, apitest.WithFee(25_000))
 	setClock(t, server, "2027-01-11 09:00")
-	server.NewApplicationInState(api.StateDraft)
 
 	file := exportWeek(t, server, api.LanguageEn)
 

@@ -19,6 +19,15 @@ func setClock(t *testing.T, server *apitest.Server, localTime string) {
 	server.Clock.Advance(target.Sub(server.Clock.Now()))
 }
 
+func newServerWithApplications(t *testing.T, states ...api.State) *apitest.Server {
+	t.Helper()
+	server := apitest.NewServer(t)
+	for _, state := range states {
+		server.NewApplicationInState(state)
+	}
+	return server
+}
+
 // newPrintableApplication returns a Paid identity card application, which is due in 3 working days.
 func newPrintableApplication(server *apitest.Server) *apitest.Application {
 	return server.NewApplicationInState(api.StatePaid, apitest.WithFulfilment(api.FulfilmentPickup))

@@ -114,12 +114,3 @@ func TestRefundsDueAreCountedRegardlessOfPeriod(t *testing.T) {
 
 	assert.Equal(t, 1, getReport(server, api.ReportPeriodWeek).RefundDueCount)
 }
-
-func newServerWithApplications(t *testing.T, states ...api.State) *apitest.Server {
-	t.Helper()
-	server := apitest.NewServer(t)
-	for _, state := range states {
-		server.NewApplicationInState(state)
-	}
-	return server
-}

@@ -6,6 +6,7 @@ import (
 	"context"
 	"log/slog"
 	"net/http/httptest"
+	"sync"
 	"testing"
 	"time"
 
@@ -108,4 +109,11 @@ func (s *Server) StartBackgroundWork() {
 			require.ErrorIs(s.t, err, context.Canceled)
 		}
 	})
+}
+
+// StartLiveUpdates runs live updates until the test ends. No job runs, so none changes the test's data.
+func (s *Server) StartLiveUpdates() {
+	var hub sync.WaitGroup
+	hub.Go(func() { s.LiveUpdates.Run(s.t.Context()) })
+	s.t.Cleanup(hub.Wait)
 }

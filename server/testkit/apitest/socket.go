@@ -39,7 +39,7 @@ func (c *Client) DialUpdates() *Socket {
 	return &Socket{Conn: conn, t: t}
 }
 
-// SubscribeToUpdates returns an authenticated Socket. The server's background work must be running.
+// SubscribeToUpdates returns an authenticated Socket. The server's live updates must be running.
 func (c *Client) SubscribeToUpdates() *Socket {
 	c.server.t.Helper()
 	socket := c.DialUpdates()
