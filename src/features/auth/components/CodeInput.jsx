@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Row, Text } from '../../../components';
 import { useInputStyles } from '../../../components/forms/useInputStyles';
+import { spacing } from '../../../theme';
 import { extractDigits } from '../../../utils/format';
 
 export const CODE_LENGTH = 6;
@@ -11,7 +12,7 @@ export function CodeInput({ value, isInvalid, onChange }) {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
   return (
-    <View>
+    <View style={styles.container}>
       <Row aria-hidden gap="sm" align="stretch">
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
@@ -44,6 +45,7 @@ export function CodeInput({ value, isInvalid, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  container: { marginTop: spacing.md },
   box: {
     flex: 1,
     alignItems: 'center',

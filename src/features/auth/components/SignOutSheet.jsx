@@ -17,6 +17,7 @@ export function SignOutSheet({ onClose }) {
       title={t('auth.signOut.title')}
       message={t(`${textKey}.message`)}
       confirmLabel={t(`${textKey}.action`)}
+      cancelLabel={t('auth.signOut.stay')}
       onConfirm={() => dispatch(signOut())}
       onClose={onClose}
     >

@@ -66,9 +66,11 @@ export function CodeEntryScreen({ navigation, route }) {
       onPress={() => verification.mutate(code)}
     />
   );
+  const nonBreakingIdentifier = identifier.replaceAll(' ', '\u00A0');
   const subtitle = (
     <>
-      {t('auth.code.sentTo')} <Text variant="bodyStrong">{identifier}</Text>.{' '}
+      {t('auth.code.sentTo')}{' '}
+      <Text variant="bodyStrong">{nonBreakingIdentifier}</Text>.{' '}
       {t('auth.code.lifetime')}
     </>
   );

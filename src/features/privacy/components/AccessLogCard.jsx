@@ -10,7 +10,7 @@ export function AccessLogCard({ entry, onPress }) {
     <Card onPress={onPress}>
       <Row align="flex-start">
         <Avatar name={officerName} />
-        <Column fill gap="none">
+        <Column fill gap="xs">
           <Row gap="sm" align="baseline">
             <Text fill variant="bodyStrong">
               {officerName}

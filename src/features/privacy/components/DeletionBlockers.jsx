@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, Chevron, Notice } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
 import { DocumentSummary } from '../../applications/components/DocumentSummary';
+import { getShortTypeName } from '../../applications/utils/getShortTypeName';
 
 export function DeletionBlockers({ blockers }) {
   const { t } = useTranslation();
-  if (blockers.length === 0) return null;
   return (
     <>
       <Notice
@@ -39,7 +38,7 @@ function BlockerCard({ blocker }) {
     >
       <DocumentSummary
         code={typeCode}
-        title={localizeText(typeName)}
+        title={getShortTypeName(typeName, typeCode)}
         subtitle={joinWithDots(reference, cause)}
         trailing={<Chevron />}
       />

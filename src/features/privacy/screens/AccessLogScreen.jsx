@@ -12,6 +12,7 @@ import {
 import { spacing } from '../../../theme';
 import { buildSectionRows, getRowType } from '../../../utils/sectionRows';
 import { AccessLogCard } from '../components/AccessLogCard';
+import { AccessLogSkeleton } from '../components/AccessLogSkeleton';
 import { useAccessLog } from '../hooks/useAccessLog';
 import { groupEntriesByDay } from '../utils/groupEntriesByDay';
 
@@ -47,6 +48,7 @@ export function AccessLogScreen({ navigation }) {
           />
         }
         ListHeaderComponentStyle={styles.title}
+        skeleton={<AccessLogSkeleton />}
         emptyState={
           <EmptyState
             icon="eye-off-outline"

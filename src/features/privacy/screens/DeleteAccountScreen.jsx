@@ -1,43 +1,37 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  FooterHint,
-  OnlineButton,
-  QueryContent,
   Screen,
   ScreenHeader,
   ScreenTitle,
   SectionLabel,
-  SkeletonCards,
+  SubmitButton,
   TextButton,
 } from '../../../components';
 import { DataCategoryCard } from '../components/DataCategoryCard';
 import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
-import { DeletionBlockers } from '../components/DeletionBlockers';
+import { DeletionCheck } from '../components/DeletionCheck';
 import { useDeletionBlockers } from '../hooks/useDeletionBlockers';
 
 export function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation();
   const blockersQuery = useDeletionBlockers();
-  const blockerCount = blockersQuery.data?.length;
+  const blockers = blockersQuery.data;
   const [isConfirming, setIsConfirming] = useState(false);
 
+  function getBlockedHint() {
+    if (!blockers) return t('privacy.deletion.needsCheck');
+    return blockers.length > 0 ? t('privacy.deletion.blockedHint') : null;
+  }
+
   const footer = (
-    <>
-      {blockerCount === undefined && !blockersQuery.isPaused && (
-        <FooterHint>{t('privacy.deletion.needsCheck')}</FooterHint>
-      )}
-      {blockerCount > 0 && (
-        <FooterHint>{t('errors.codes.account_deletion_blocked')}</FooterHint>
-      )}
-      <OnlineButton
-        variant="danger"
-        icon="trash-outline"
-        label={t('privacy.deletion.action')}
-        disabled={blockerCount !== 0}
-        onPress={() => setIsConfirming(true)}
-      />
-    </>
+    <SubmitButton
+      variant="danger"
+      icon="trash-outline"
+      label={t('privacy.deletion.action')}
+      blockedHint={getBlockedHint()}
+      onPress={() => setIsConfirming(true)}
+    />
   );
   return (
     <Screen
@@ -49,12 +43,7 @@ export function DeleteAccountScreen({ navigation }) {
         title={t('privacy.deletion.heading')}
         subtitle={t('privacy.deletion.subtitle')}
       />
-      <QueryContent
-        query={blockersQuery}
-        skeleton={<SkeletonCards count={1} />}
-      >
-        {blockers => <DeletionBlockers blockers={blockers} />}
-      </QueryContent>
+      <DeletionCheck blockersQuery={blockersQuery} />
       <SectionLabel>{t('privacy.deletion.erased')}</SectionLabel>
       <DataCategoryCard
         tone="danger"

@@ -81,6 +81,20 @@ describe('blockers', () => {
     expect(await findDeleteButton()).toBeDisabled();
   });
 
+  test('are refetched by Retry', async () => {
+    const { server } = await renderDeletion({
+      [BLOCKERS_ROUTE]: buildProblem(503, 'service_unavailable'),
+    });
+    await screen.findByText(/couldn’t check your applications/);
+    server.setRoutes({ [BLOCKERS_ROUTE]: { items: [] } });
+
+    await pressButton('Retry');
+
+    expect(
+      await screen.findByText('No application or payment is in process.'),
+    ).toBeOnTheScreen();
+  });
+
   test('are refetched when the server refuses the deletion', async () => {
     const { server } = await renderConfirmation({
       'DELETE /me': buildProblem(409, 'account_deletion_blocked'),

@@ -24,6 +24,7 @@ export function DeleteAddressSheet({ address, onClose }) {
       title={t('profile.addresses.deleteTitle')}
       message={t('profile.addresses.deleteMessage')}
       confirmLabel={t('profile.addresses.deleteAction')}
+      cancelLabel={t('profile.addresses.keep')}
       mutation={deletion}
       onConfirm={deletion.mutate}
       onClose={onClose}

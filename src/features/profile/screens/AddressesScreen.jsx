@@ -7,10 +7,10 @@ import {
   Screen,
   ScreenHeader,
   ScreenTitle,
-  SkeletonCards,
 } from '../../../components';
 import { AddAddressButton } from '../components/AddAddressButton';
 import { AddressCard } from '../components/AddressCard';
+import { AddressesSkeleton } from '../components/AddressesSkeleton';
 import { DeleteAddressSheet } from '../components/DeleteAddressSheet';
 import { useAddresses } from '../hooks/useAddresses';
 
@@ -64,10 +64,7 @@ export function AddressesScreen({ navigation }) {
         title={t('profile.addresses.heading')}
         subtitle={t('profile.addresses.subtitle')}
       />
-      <QueryContent
-        query={addressesQuery}
-        skeleton={<SkeletonCards count={2} />}
-      >
+      <QueryContent query={addressesQuery} skeleton={<AddressesSkeleton />}>
         {renderAddresses}
       </QueryContent>
       {addressToDelete && (

@@ -139,7 +139,7 @@ describe('deletion', () => {
 
   test('sends nothing after Cancel', async () => {
     const { server } = await renderConfirmation();
-    await pressButton('Cancel');
+    await pressButton('Keep address');
     expect(server.getRequests(DELETE_ROUTE)).toEqual([]);
   });
 

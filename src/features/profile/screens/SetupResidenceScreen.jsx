@@ -1,12 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Column,
-  ErrorNotice,
-  FooterHint,
-  OnlineButton,
-  Screen,
-  ScreenTitle,
-} from '../../../components';
+import { Column, Screen, ScreenTitle, SubmitButton } from '../../../components';
 import { DeliveryAddressSection } from '../components/DeliveryAddressSection';
 import { ProfileFields } from '../components/ProfileFields';
 import { SetupHeader } from '../components/SetupHeader';
@@ -23,18 +16,13 @@ export function SetupResidenceScreen({ identityForm, residenceForm }) {
   });
 
   const footer = (
-    <>
-      <ErrorNotice error={error} />
-      {!hasRegions && (
-        <FooterHint>{t('profile.setup.needsRegions')}</FooterHint>
-      )}
-      <OnlineButton
-        label={t('profile.save')}
-        disabled={!hasRegions}
-        isBusy={isSaving}
-        onPress={saveProfile}
-      />
-    </>
+    <SubmitButton
+      label={t('profile.save')}
+      blockedHint={!hasRegions && t('profile.setup.needsRegions')}
+      error={error}
+      isBusy={isSaving}
+      onPress={saveProfile}
+    />
   );
   return (
     <Screen header={<SetupHeader step={2} />} footer={footer}>
