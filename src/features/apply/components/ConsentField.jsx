@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Checkbox, Column, Field, TextButton } from '../../../components';
+import { Card, Checkbox, Field, TextButton } from '../../../components';
 import { spacing } from '../../../theme';
 
 export function ConsentField({ ref, value, error, isGuardian, onChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Column gap="none" style={styles.container}>
+    <Card gap="none" variant={value && 'selected'} style={styles.card}>
       <Field ref={ref} label={t('apply.summary.consentLabel')} error={error}>
         <Checkbox
           label={t(
@@ -25,12 +25,13 @@ export function ConsentField({ ref, value, error, isGuardian, onChange }) {
         style={styles.link}
         onPress={() => navigation.navigate('PrivacyNotice')}
       />
-    </Column>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { marginTop: spacing.xs },
+  // The link's touch target replaces most of the bottom padding.
+  card: { paddingBottom: spacing.xs },
   // Aligns the link with the checkbox's label.
   link: { alignSelf: 'flex-start', marginLeft: spacing.xl + spacing.lg },
 });

@@ -33,6 +33,12 @@ export function CorrectionForm({ application, onResubmitted }) {
   const profileKeys = listReturnedProfileKeys(application);
   const blocker = findResubmitBlocker(slots);
 
+  const header = (
+    <ScreenHeader
+      title={t('apply.fix.header')}
+      subtitle={application.reference}
+    />
+  );
   const footer = (
     <SubmitButton
       label={t('apply.fix.resubmit')}
@@ -44,7 +50,7 @@ export function CorrectionForm({ application, onResubmitted }) {
     />
   );
   return (
-    <Screen header={<ScreenHeader />} footer={footer}>
+    <Screen header={header} footer={footer}>
       <ScreenTitle
         title={t('apply.fix.title', {
           count: application.returnedItems.length,

@@ -26,17 +26,17 @@ export function DocumentTypeCard({ documentType, existingState, onPress }) {
       <Row align="flex-start">
         <DocumentIllustration code={code} />
         <Column fill gap="sm">
-          <Row gap="xs">
-            <Column fill gap="none">
-              {existingState && <ExistingLabel state={existingState} />}
-              <Text variant="subheading">{localizeText(name)}</Text>
-              <Text variant="bodySmall" color="textSecondary">
+          <Column gap="none">
+            {existingState && <ExistingLabel state={existingState} />}
+            <Text variant="subheading">{localizeText(name)}</Text>
+            <Row gap="xs">
+              <Text fill variant="bodySmall" color="textSecondary">
                 {joinWithDots(...attachmentLabels) ||
                   t('apply.attachments.emptyTitle')}
               </Text>
-            </Column>
-            {onPress && <Chevron />}
-          </Row>
+              {onPress && <Chevron />}
+            </Row>
+          </Column>
           <Row wrap gap="xs">
             <FeeChip fee={fee} />
             <Chip

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, Text } from '../../../components';
+import { Button, Card, Sheet, Text } from '../../../components';
 import { ApplicationCard } from '../../applications/components/ApplicationCard';
+import { DraftOverview } from './DraftOverview';
 
 /** Offers to resume a draft, or explains that an open application blocks a new one. */
 export function ExistingApplicationSheet({
@@ -50,7 +51,13 @@ export function ExistingApplicationSheet({
           ? t('apply.existingDraft.message')
           : t('errors.codes.open_application_exists')}
       </Text>
-      <ApplicationCard application={application} />
+      {isDraft ? (
+        <Card>
+          <DraftOverview draft={application} />
+        </Card>
+      ) : (
+        <ApplicationCard application={application} />
+      )}
     </Sheet>
   );
 }

@@ -5,10 +5,10 @@ import {
   QueryContent,
   Screen,
   ScreenTitle,
-  SkeletonCards,
 } from '../../../components';
 import { useDocumentTypes } from '../../catalog/hooks/useDocumentTypes';
 import { DocumentTypeCard } from '../components/DocumentTypeCard';
+import { DocumentTypesSkeleton } from '../components/DocumentTypesSkeleton';
 import { useFindExistingApplication } from '../hooks/useFindExistingApplication';
 import { useStartApplication } from '../hooks/useStartApplication';
 
@@ -50,7 +50,7 @@ export function ApplyScreen() {
         title={t('apply.types.title')}
         subtitle={t('apply.types.subtitle')}
       />
-      <QueryContent query={typesQuery} skeleton={<SkeletonCards count={6} />}>
+      <QueryContent query={typesQuery} skeleton={<DocumentTypesSkeleton />}>
         {renderTypes}
       </QueryContent>
     </Screen>

@@ -7,10 +7,10 @@ import {
   Screen,
   ScreenHeader,
   ScreenTitle,
-  SkeletonCards,
 } from '../../../components';
 import { DeleteDraftSheet } from '../components/DeleteDraftSheet';
 import { DraftCard } from '../components/DraftCard';
+import { DraftsSkeleton } from '../components/DraftsSkeleton';
 import { useDrafts } from '../hooks/useDrafts';
 import { useUnfinishedApplications } from '../hooks/useUnfinishedApplications';
 
@@ -44,7 +44,7 @@ export function DraftsScreen({ navigation }) {
         </FadeIn>
       ))}
       {drafts.length === 0 && (
-        <QueryContent query={query} skeleton={<SkeletonCards count={2} />}>
+        <QueryContent query={query} skeleton={<DraftsSkeleton />}>
           {renderEmptyState}
         </QueryContent>
       )}

@@ -7,7 +7,7 @@ import {
   showToast,
 } from '../../../components';
 import { CorrectionForm } from '../components/CorrectionForm';
-import { FormSkeleton } from '../components/FormSkeleton';
+import { CorrectionSkeleton } from '../components/CorrectionSkeleton';
 import { useDraft } from '../hooks/useDraft';
 
 export function FixScreen({ navigation, route }) {
@@ -29,8 +29,8 @@ export function FixScreen({ navigation, route }) {
     );
   }
   return (
-    <Screen header={<ScreenHeader />}>
-      <QueryContent query={query} skeleton={<FormSkeleton />}>
+    <Screen header={<ScreenHeader title={t('apply.fix.header')} />}>
+      <QueryContent query={query} skeleton={<CorrectionSkeleton />}>
         {() => (
           <EmptyState
             icon="checkmark"

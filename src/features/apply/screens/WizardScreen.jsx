@@ -41,9 +41,10 @@ export function WizardScreen({ navigation, route }) {
     if (isFocused) draftSync.scheduleSync();
   }, [draftSync, isFocused]);
 
+  const header = <ScreenHeader title={t('apply.wizard.header')} />;
   if (isDeleted) {
     return (
-      <Screen header={<ScreenHeader />}>
+      <Screen header={header}>
         <EmptyState
           icon="trash-outline"
           tone="neutral"
@@ -59,7 +60,7 @@ export function WizardScreen({ navigation, route }) {
   }
   if (!draft) {
     return (
-      <Screen header={<ScreenHeader />}>
+      <Screen header={header}>
         <QueryContent query={query} skeleton={<FormSkeleton />} />
       </Screen>
     );
