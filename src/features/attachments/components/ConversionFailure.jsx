@@ -1,15 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { SectionLabel } from '../../../components';
-import { RetryRow } from './RetryRow';
+import { Button, SectionLabel, Text } from '../../../components';
 
 export function ConversionFailure({ label, sourceButtons, onRetry }) {
   const { t } = useTranslation();
   return (
     <>
-      <RetryRow
-        label={label}
-        message={t('attachments.conversion.failed')}
-        onRetry={onRetry}
+      <Text variant="bodySmall" color="textSecondary">
+        {t('attachments.conversion.failed')}
+      </Text>
+      <Button
+        isCompact
+        variant="secondary"
+        icon="refresh"
+        label={t('common.retry')}
+        aria-label={`${t('common.retry')}: ${label}`}
+        onPress={onRetry}
       />
       <SectionLabel>{t('attachments.conversion.addAnother')}</SectionLabel>
       {sourceButtons}

@@ -1,11 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { Button, Row, Text } from '../../../components';
 import { getFileErrorMessage } from '../utils/describeSlot';
-import { RetryRow } from './RetryRow';
 
 export function UploadFailure({ label, transfer, onRetry }) {
   const { t } = useTranslation();
-  const message = transfer.retryAt
-    ? t('attachments.retriesAutomatically')
-    : getFileErrorMessage(transfer.errorCode);
-  return <RetryRow label={label} message={message} onRetry={onRetry} />;
+  return (
+    <Row>
+      <Text fill variant="bodySmall" color="textSecondary">
+        {transfer.retryAt
+          ? t('attachments.retriesAutomatically')
+          : getFileErrorMessage(transfer.errorCode)}
+      </Text>
+      <Button
+        isCompact
+        variant="secondary"
+        icon="refresh"
+        label={t('common.retry')}
+        aria-label={`${t('common.retry')}: ${label}`}
+        onPress={onRetry}
+      />
+    </Row>
+  );
 }

@@ -33,6 +33,7 @@ export function UploadedActions({ attachment, label, sourceButtons }) {
           label={replaceLabel}
           aria-label={`${replaceLabel}: ${label}`}
           aria-expanded={isReplacing}
+          style={styles.replaceButton}
           onPress={() => setIsReplacing(!isReplacing)}
         />
         {application?.state === 'Draft' && (
@@ -40,6 +41,7 @@ export function UploadedActions({ attachment, label, sourceButtons }) {
             color="textSecondary"
             label={t('attachments.remove.action')}
             aria-label={`${t('attachments.remove.action')}: ${label}`}
+            style={styles.removeButton}
             onPress={() => setIsConfirmingRemoval(true)}
           />
         )}
@@ -64,4 +66,6 @@ export function UploadedActions({ attachment, label, sourceButtons }) {
 const styles = StyleSheet.create({
   // The buttons' touch targets take the place of the card's bottom padding.
   collapsed: { marginBottom: -spacing.lg },
+  replaceButton: { alignItems: 'flex-start' },
+  removeButton: { alignItems: 'flex-end' },
 });

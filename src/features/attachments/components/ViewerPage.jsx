@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Column, ErrorState, OfflineState } from '../../../components';
@@ -9,12 +10,17 @@ import { FullResolutionImage } from './FullResolutionImage';
 import { RotatedView } from './RotatedView';
 import { ZoomableView } from './ZoomableView';
 
-/** One file of the viewer, or its loading, offline or failed state. */
-export function ViewerPage({ file, ...viewProps }) {
+/** One file of the viewer, or its loading, offline or failed state. The last two call `onAvailabilityChange(false)`. */
+export function ViewerPage({ file, onAvailabilityChange, ...viewProps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const source = useFileSource(file);
+  const isAvailable = !['offline', 'failed'].includes(source.status);
+
+  useEffect(() => {
+    onAvailabilityChange?.(isAvailable);
+  }, [isAvailable, onAvailabilityChange]);
 
   if (source.status === 'offline') {
     return (

@@ -16,6 +16,7 @@ export function AttachmentViewerScreen({ route }) {
   const pagerRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [isFileAvailable, setIsFileAvailable] = useState(true);
   const [quarterTurns, setQuarterTurns] = useState(() => files.map(() => 0));
   const { label, sizeBytes } = files[pageIndex];
   const hasSeveralFiles = files.length > 1;
@@ -45,6 +46,9 @@ export function AttachmentViewerScreen({ route }) {
         quarterTurns={quarterTurns[index]}
         isZoomed={isZoomed && index === pageIndex}
         onZoomChange={setIsZoomed}
+        onAvailabilityChange={
+          index === pageIndex ? setIsFileAvailable : undefined
+        }
       />
     );
   }
@@ -62,18 +66,20 @@ export function AttachmentViewerScreen({ route }) {
           onSelect={index => pagerRef.current.showPage(index)}
         />
       )}
-      <Row>
-        <Text fill variant="bodySmall" color="textSecondary">
-          {t('attachments.viewer.zoomHint')}
-        </Text>
-        <Button
-          isCompact
-          variant="secondary"
-          icon="reload"
-          label={t('attachments.viewer.rotate')}
-          onPress={rotatePage}
-        />
-      </Row>
+      {isFileAvailable && (
+        <Row>
+          <Text fill variant="bodySmall" color="textSecondary">
+            {t('attachments.viewer.zoomHint')}
+          </Text>
+          <Button
+            isCompact
+            variant="secondary"
+            icon="reload"
+            label={t('attachments.viewer.rotate')}
+            onPress={rotatePage}
+          />
+        </Row>
+      )}
     </>
   );
 
