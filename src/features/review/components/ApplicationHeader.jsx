@@ -7,7 +7,10 @@ import { StateChip } from '../../applications/components/StateChip';
 
 const MIN_NAME_WIDTH = 120;
 
-/** The staff header of one application. The state drops below the name when the row is too narrow. */
+/**
+ * The staff header of one application. The state drops below the name when the row is too narrow.
+ * A `trailing` button replaces the state, because the two together would truncate the name.
+ */
 export function ApplicationHeader({ application, trailing }) {
   const { t } = useTranslation();
   const { applicant, documentType, reason, reference } = application;
@@ -22,7 +25,7 @@ export function ApplicationHeader({ application, trailing }) {
         >
           {applicant?.fullName ?? t('queue.deletedAccount')}
         </Text>
-        <StateChip application={application} />
+        {!trailing && <StateChip application={application} />}
       </Row>
       <Text variant="caption" color="textSecondary">
         {joinWithDots(
