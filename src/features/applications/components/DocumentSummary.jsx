@@ -1,5 +1,12 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Column, DocumentIllustration, Row, Text } from '../../../components';
+import {
+  Column,
+  DocumentIllustration,
+  Row,
+  SkeletonBlock,
+  Text,
+} from '../../../components';
+import { spacing } from '../../../theme';
 
 const MIN_TEXT_WIDTH = 120;
 
@@ -7,6 +14,7 @@ const MIN_TEXT_WIDTH = 120;
 export function DocumentSummary({
   code,
   title,
+  titleLineLimit,
   titleNote,
   subtitle,
   trailing,
@@ -21,7 +29,7 @@ export function DocumentSummary({
           style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
         >
           <Row gap="sm" align="baseline">
-            <Text fill variant="subheading">
+            <Text fill variant="subheading" numberOfLines={titleLineLimit}>
               {title}
             </Text>
             {titleNote}
@@ -34,6 +42,18 @@ export function DocumentSummary({
         </Column>
         {trailing}
       </Row>
+    </Row>
+  );
+}
+
+export function DocumentSummarySkeleton() {
+  return (
+    <Row>
+      <SkeletonBlock width={48} height={40} borderRadius={spacing.sm} />
+      <Column fill gap="sm">
+        <SkeletonBlock width="50%" height={14} />
+        <SkeletonBlock width="70%" />
+      </Column>
     </Row>
   );
 }

@@ -15,6 +15,7 @@ export function QueueCard({ item, subtitle, time, action, onPress, children }) {
         <DocumentSummary
           code={item.typeCode}
           title={item.applicantName || t('queue.deletedAccount')}
+          titleLineLimit={2}
           subtitle={subtitle}
           titleNote={
             <Text variant="caption" color="textSecondary">

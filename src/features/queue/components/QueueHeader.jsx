@@ -9,7 +9,8 @@ export function QueueHeader({ segment, counts, onChangeSegment, onSearch }) {
   const { t } = useTranslation();
   const options = SEGMENTS.map(value => {
     const name = t(`queue.segments.${value}`);
-    return { value, label: counts ? `${name} ${counts[value]}` : name };
+    const count = counts?.[value];
+    return { value, label: count ? `${name} ${count}` : name };
   });
   return (
     <>
@@ -35,6 +36,7 @@ export function QueueHeader({ segment, counts, onChangeSegment, onSearch }) {
 
 function formatSummary(segment, counts, t) {
   if (!counts) return t('queue.summary.oldestFirst');
+  if (counts[segment] === 0) return t('queue.summary.empty');
   const formatCount = (name, count) => t(`queue.summary.${name}`, { count });
   if (segment === 'delivery') return formatCount('delivery', counts.delivery);
   if (segment === 'production') {

@@ -9,6 +9,7 @@ import { useServerTime } from '../hooks/useServerTime';
 import { formatAge } from '../utils/formatAge';
 import { buildQueueChips } from '../utils/queueChips';
 import { QueueCard } from './QueueCard';
+import { QueueSkeleton } from './QueueSkeleton';
 
 /** The rows of one segment. `onOpen` and `onMarkPrinted` receive a QueueItem; other props go to PagedList. */
 export function QueueList({
@@ -60,6 +61,7 @@ export function QueueList({
       items={segment === 'production' ? buildProductionRows(items) : items}
       getItemType={getRowType}
       renderItem={renderItem}
+      skeleton={<QueueSkeleton />}
       {...listProps}
     />
   );

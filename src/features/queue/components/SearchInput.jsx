@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { Icon, Row, Touchable } from '../../../components';
 import {
   createThemedStyles,
@@ -13,13 +13,13 @@ import {
 
 const MAX_TERM_LENGTH = 100;
 
+/** Its two icons share one position, so that a whole NIK fits on a narrow screen. */
 export function SearchInput({ value, autoFocus, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Row gap="sm" style={styles.box}>
-      <Icon name="search" size={18} color="textSecondary" />
+    <Row gap="none" style={styles.box}>
       <TextInput
         role="searchbox"
         aria-label={t('queue.search.placeholder')}
@@ -37,10 +37,14 @@ export function SearchInput({ value, autoFocus, onChange }) {
         style={styles.input}
         onChangeText={onChange}
       />
-      {value !== '' && (
+      {value === '' ? (
+        <View style={styles.accessory}>
+          <Icon name="search" color="textSecondary" />
+        </View>
+      ) : (
         <Touchable
           aria-label={t('queue.search.clear')}
-          style={styles.clearButton}
+          style={styles.accessory}
           onPress={() => onChange('')}
         >
           <Icon name="close-circle" color="textSecondary" />
@@ -69,7 +73,7 @@ const useStyles = createThemedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  clearButton: {
+  accessory: {
     alignItems: 'center',
     justifyContent: 'center',
     width: sizes.touchTarget,

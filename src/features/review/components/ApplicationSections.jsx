@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, SectionLabel } from '../../../components';
 import { ApplicationTimeline } from '../../applications/components/ApplicationTimeline';
+import { RejectReasonCard } from '../../applications/components/DecisionCards';
 import { AttachmentGrid } from '../../attachments/components/AttachmentGrid';
 import { listApplicantItems, listFieldItems } from '../utils/reviewItems';
 import { ChecksSection } from './ChecksSection';
@@ -38,6 +39,9 @@ function SubmittedSections({ application }) {
   };
   return (
     <>
+      {application.state === 'Rejected' && (
+        <RejectReasonCard application={application} />
+      )}
       {application.returnedItems.length > 0 && (
         <ReturnedItemsSection application={application} />
       )}

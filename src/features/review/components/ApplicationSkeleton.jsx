@@ -1,33 +1,40 @@
-import { Card, Row, Skeleton, SkeletonBlock } from '../../../components';
+import {
+  Card,
+  Column,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonLabel,
+} from '../../../components';
+import { ValueCardSkeleton } from './ValueCard';
 
-/** Sections of labelled values, with two thumbnails between them when `hasAttachments`. */
-export function ApplicationSkeleton({ hasAttachments }) {
+const CHECK_WIDTHS = ['50%', '62%', '56%'];
+const CAPTION_WIDTHS = ['45%', '75%'];
+
+/** The checks, the attachments and the applicant. */
+export function ApplicationSkeleton() {
   return (
     <Skeleton>
-      <SectionSkeleton rowCount={3} />
-      {hasAttachments && (
-        <Row justify="space-between" gap="none">
-          <SkeletonBlock width="48.5%" height={110} />
-          <SkeletonBlock width="48.5%" height={110} />
-        </Row>
-      )}
-      <SectionSkeleton rowCount={6} />
-    </Skeleton>
-  );
-}
-
-function SectionSkeleton({ rowCount }) {
-  return (
-    <>
-      <SkeletonBlock width="40%" />
-      <Card gap="xl">
-        {Array.from({ length: rowCount }, (_, index) => (
-          <Row key={index} justify="space-between">
-            <SkeletonBlock width="30%" height={14} />
-            <SkeletonBlock width="45%" height={14} />
+      <SkeletonLabel />
+      <Card>
+        {CHECK_WIDTHS.map(width => (
+          <Row key={width}>
+            <SkeletonBlock width={22} height={22} />
+            <SkeletonBlock width={width} />
           </Row>
         ))}
       </Card>
-    </>
+      <SkeletonLabel />
+      <Row gap="sm">
+        {CAPTION_WIDTHS.map(width => (
+          <Column key={width} fill gap="sm">
+            <SkeletonBlock height={108} />
+            <SkeletonBlock width={width} />
+          </Column>
+        ))}
+      </Row>
+      <SkeletonLabel />
+      <ValueCardSkeleton rowCount={6} />
+    </Skeleton>
   );
 }

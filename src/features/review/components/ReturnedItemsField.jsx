@@ -39,7 +39,7 @@ export function ReturnedItemsField({ application, value, error, onChange }) {
   );
 
   return (
-    <Column gap="sm">
+    <Column>
       {groups.map(({ name, items, isScrollable }) => (
         <Column key={name} gap="none">
           <Text role="heading" variant="overline" color="textSecondary">
