@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  DetailRow,
-  Screen,
-  SectionLabel,
-  SuccessMark,
-  Text,
-} from '../../../components';
+import { Button, DetailRow, Screen, SectionLabel } from '../../../components';
 import { ApplicationHeader } from '../../review/components/ApplicationHeader';
 import { ValueCard } from '../../review/components/ValueCard';
+import { DeliveryHero } from './DeliveryHero';
+import { DocumentSection } from './DocumentSection';
 import { MarkDeliveredButton } from './MarkDeliveredButton';
 import { RecipientSection } from './RecipientSection';
 
@@ -20,6 +14,11 @@ export function DeliveryStatus({ application, onCorrect, onRefresh }) {
   const navigation = useNavigation();
   const { allowedActions, courier, trackingNo } = application;
 
+  const correctAction = {
+    label: t('production.tracking.correctShort'),
+    'aria-label': t('production.tracking.correct'),
+    onPress: onCorrect,
+  };
   const footer = allowedActions.includes('deliver') ? (
     <MarkDeliveredButton application={application} />
   ) : (
@@ -31,18 +30,12 @@ export function DeliveryStatus({ application, onCorrect, onRefresh }) {
       footer={footer}
       onRefresh={onRefresh}
     >
-      {application.state === 'Delivered' && (
-        <Card role="status" gap="sm">
-          <SuccessMark />
-          <Text variant="heading" align="center">
-            {t('production.delivered.doneTitle')}
-          </Text>
-          <Text color="textSecondary" align="center">
-            {t('production.delivered.doneMessage')}
-          </Text>
-        </Card>
-      )}
-      <SectionLabel>{t('production.tracking.title')}</SectionLabel>
+      <DeliveryHero application={application} />
+      <SectionLabel
+        action={allowedActions.includes('tracking') ? correctAction : undefined}
+      >
+        {t('production.tracking.title')}
+      </SectionLabel>
       <ValueCard>
         <DetailRow
           label={t('applications.fulfilment.courier')}
@@ -55,16 +48,8 @@ export function DeliveryStatus({ application, onCorrect, onRefresh }) {
           copyText={trackingNo}
         />
       </ValueCard>
-      {allowedActions.includes('tracking') && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon="create-outline"
-          label={t('production.tracking.correct')}
-          onPress={onCorrect}
-        />
-      )}
       <RecipientSection application={application} />
+      <DocumentSection application={application} />
     </Screen>
   );
 }

@@ -1,11 +1,6 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  DetailRow,
-  SectionLabel,
-  showToast,
-} from '../../../components';
+import { DetailRow, SectionLabel, showToast } from '../../../components';
 import { extractDigits, formatIdentifier } from '../../../utils/format';
 import { formatAddress } from '../../profile/utils/formatAddress';
 import { ValueCard } from '../../review/components/ValueCard';
@@ -24,9 +19,16 @@ export function RecipientSection({ application }) {
     );
   }
 
+  const callAction = {
+    label: t('production.recipient.callShort'),
+    'aria-label': t('production.recipient.call'),
+    onPress: callApplicant,
+  };
   return (
     <>
-      <SectionLabel>{t('production.recipient.title')}</SectionLabel>
+      <SectionLabel action={callAction}>
+        {t('production.recipient.title')}
+      </SectionLabel>
       <ValueCard>
         <DetailRow
           label={t('production.recipient.name')}
@@ -44,13 +46,6 @@ export function RecipientSection({ application }) {
           copyText={extractDigits(phone)}
         />
       </ValueCard>
-      <Button
-        isCompact
-        variant="secondary"
-        icon="call-outline"
-        label={t('production.recipient.call')}
-        onPress={callApplicant}
-      />
     </>
   );
 }

@@ -6,12 +6,12 @@ import {
   SectionLabel,
   showToast,
   SubmitButton,
-  TextButton,
 } from '../../../components';
 import { applyFieldErrors } from '../../../utils/errors';
 import { playSuccessHaptic } from '../../../utils/haptics';
 import { useApplicationAction } from '../../applications/hooks/useApplicationAction';
 import { ApplicationHeader } from '../../review/components/ApplicationHeader';
+import { DocumentSection } from './DocumentSection';
 import { RecipientSection } from './RecipientSection';
 import { TrackingFields } from './TrackingFields';
 
@@ -35,6 +35,8 @@ export function TrackingForm({ application, action, onDone }) {
     ),
   );
 
+  const isCorrection = action === 'tracking';
+  const cancelAction = { label: t('common.cancel'), onPress: onDone };
   const footer = (
     <SubmitButton
       error={mutation.error}
@@ -48,18 +50,13 @@ export function TrackingForm({ application, action, onDone }) {
       header={<ApplicationHeader application={application} />}
       footer={footer}
     >
-      {action === 'dispatch' && <RecipientSection application={application} />}
-      <SectionLabel>{t('production.tracking.title')}</SectionLabel>
+      {!isCorrection && <RecipientSection application={application} />}
+      <SectionLabel action={isCorrection ? cancelAction : undefined}>
+        {t('production.tracking.title')}
+      </SectionLabel>
       <TrackingFields form={form} />
-      {action === 'tracking' && (
-        <>
-          <TextButton
-            label={t('production.tracking.discard')}
-            onPress={onDone}
-          />
-          <RecipientSection application={application} />
-        </>
-      )}
+      {isCorrection && <RecipientSection application={application} />}
+      <DocumentSection application={application} />
       <DiscardGuard hasChanges={form.formState.isDirty} />
     </Screen>
   );

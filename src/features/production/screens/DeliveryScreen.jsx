@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryContent, Screen, ScreenHeader } from '../../../components';
 import { useApplication } from '../../applications/hooks/useApplication';
-import { ApplicationSkeleton } from '../../review/components/ApplicationSkeleton';
+import { DeliverySkeleton } from '../components/DeliverySkeleton';
 import { DeliveryStatus } from '../components/DeliveryStatus';
 import { TrackingForm } from '../components/TrackingForm';
 
@@ -15,7 +15,7 @@ export function DeliveryScreen({ route }) {
   if (!application) {
     return (
       <Screen header={<ScreenHeader title={t('production.deliveryTitle')} />}>
-        <QueryContent query={query} skeleton={<ApplicationSkeleton />} />
+        <QueryContent query={query} skeleton={<DeliverySkeleton />} />
       </Screen>
     );
   }
