@@ -5,7 +5,6 @@ import {
   OnlineButton,
   SheetContent,
   SheetFrame,
-  SkeletonCards,
 } from '../../../components';
 import {
   ForeignCodeResult,
@@ -13,6 +12,7 @@ import {
   UsedCodeResult,
 } from './CodeResults';
 import { CollectedResult } from './CollectedResult';
+import { IdentityCardSkeleton } from './IdentityCard';
 import { IdentityMatch } from './IdentityMatch';
 import { TypedCodeForm } from './TypedCodeForm';
 
@@ -88,7 +88,7 @@ function HandoverStep({ handover, onClose }) {
   }
   return (
     <SheetContent title={t('handover.checking')} onClose={onClose}>
-      <SkeletonCards count={2} />
+      <IdentityCardSkeleton />
     </SheetContent>
   );
 }

@@ -1,8 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Divider } from '../../../components';
+import {
+  Card,
+  Divider,
+  Skeleton,
+  SkeletonDetailRow,
+} from '../../../components';
 import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
-import { DocumentSummary } from '../../applications/components/DocumentSummary';
+import {
+  DocumentSummary,
+  DocumentSummarySkeleton,
+} from '../../applications/components/DocumentSummary';
 import { IdentityRows } from '../../profile/components/IdentityRows';
 
 /** The document to hand over and the values to compare with the resident's ID. */
@@ -23,5 +31,19 @@ export function IdentityCard({ application }) {
       <Divider />
       <IdentityRows applicant={applicant} />
     </Card>
+  );
+}
+
+export function IdentityCardSkeleton() {
+  return (
+    <Skeleton>
+      <Card>
+        <DocumentSummarySkeleton />
+        <Divider />
+        <SkeletonDetailRow />
+        <SkeletonDetailRow />
+        <SkeletonDetailRow />
+      </Card>
+    </Skeleton>
   );
 }

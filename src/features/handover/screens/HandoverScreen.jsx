@@ -47,7 +47,7 @@ export function HandoverScreen() {
         <Column gap="lg" style={styles.instructions}>
           <ScreenTitle
             title={t('handover.title')}
-            subtitle={t('handover.instruction')}
+            subtitle={t(isOnline ? 'handover.instruction' : 'handover.paused')}
           />
           <Button
             variant="secondary"
