@@ -1,5 +1,8 @@
+import { useWindowDimensions } from 'react-native';
 import { Field, Row, Text, Touchable } from '../../../components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
+
+const MIN_TILE_WIDTH = 64;
 
 /**
  * A row of radio tiles, of which one is always selected.
@@ -7,6 +10,7 @@ import { createThemedStyles, radius, spacing } from '../../../theme';
  */
 export function ChoiceField({ options, value, onChange, ...fieldProps }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Field {...fieldProps}>
       <Row
@@ -23,7 +27,11 @@ export function ChoiceField({ options, value, onChange, ...fieldProps }) {
               key={option.value}
               role="radio"
               aria-checked={isSelected}
-              style={[styles.tile, isSelected && styles.selected]}
+              style={[
+                styles.tile,
+                { flexBasis: MIN_TILE_WIDTH * fontScale },
+                isSelected && styles.selected,
+              ]}
               onPress={() => onChange(option.value)}
             >
               {option.graphic}
@@ -47,7 +55,6 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    minWidth: '22%',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radius.control,

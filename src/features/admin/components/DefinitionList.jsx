@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, FieldError, SectionLabel, Text } from '../../../components';
+import { FieldError, SectionLabel } from '../../../components';
 import { getFieldErrorMessage } from '../../../utils/errors';
 import { useTypeEditor } from '../hooks/useTypeEditor';
 import { DefinitionRow } from './DefinitionRow';
 import { DividedCard } from './DividedCard';
+import { EmptyListCard } from './EmptyListCard';
 
 /** The editor's fields or attachments. `getRowProps(row, index)` gives a row's icon, subtitle and onPress. */
-export function DefinitionList({ listName, getRowProps }) {
+export function DefinitionList({ listName, emptyIcon, getRowProps }) {
   const { t } = useTranslation();
   const { lists, fieldErrors } = useTypeEditor();
   const [isReordering, setIsReordering] = useState(false);
@@ -27,11 +28,10 @@ export function DefinitionList({ listName, getRowProps }) {
         message={listErrorCode && getFieldErrorMessage(listErrorCode)}
       />
       {rows.length === 0 ? (
-        <Card>
-          <Text color="textSecondary">
-            {t(`admin.lists.${listName}.empty`)}
-          </Text>
-        </Card>
+        <EmptyListCard
+          icon={emptyIcon}
+          message={t(`admin.lists.${listName}.empty`)}
+        />
       ) : (
         <DividedCard>
           {rows.map((row, index) => (

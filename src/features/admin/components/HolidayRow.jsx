@@ -8,6 +8,7 @@ import {
 } from '../../../components';
 import { formatWithPattern } from '../../../utils/dates';
 import { useUpdateOffice } from '../hooks/useUpdateOffice';
+import { DateTile } from './DateTile';
 
 export function HolidayRow({ holiday }) {
   const { t } = useTranslation();
@@ -26,8 +27,9 @@ export function HolidayRow({ holiday }) {
   return (
     <>
       <ListRow
+        leading={<DateTile date={holiday.date} />}
         title={holiday.name}
-        subtitle={dateText}
+        subtitle={formatWithPattern(holiday.date, 'EEE, d MMM yyyy')}
         trailing={
           <IconButton
             icon="trash-outline"

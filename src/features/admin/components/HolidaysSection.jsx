@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SectionLabel, Text } from '../../../components';
+import { SectionLabel } from '../../../components';
 import { convertToOfficeTime } from '../../../utils/dates';
 import { MAX_HOLIDAY_COUNT } from '../utils/officeRules';
 import { AddButton } from './AddButton';
 import { AddHolidaySheet } from './AddHolidaySheet';
 import { DividedCard } from './DividedCard';
+import { EmptyListCard } from './EmptyListCard';
 import { HolidayRow } from './HolidayRow';
 
 export function HolidaysSection({ office }) {
@@ -32,7 +33,10 @@ export function HolidaysSection({ office }) {
         {t('admin.holidays.title')}
       </SectionLabel>
       {shownHolidays.length === 0 ? (
-        <Text color="textSecondary">{t('admin.holidays.empty')}</Text>
+        <EmptyListCard
+          icon="calendar-outline"
+          message={t('admin.holidays.empty')}
+        />
       ) : (
         <DividedCard>
           {shownHolidays.map(holiday => (

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, Text } from '../../../components';
+import { Card, ListRow } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
 import { selectByReason } from '../../catalog/utils/selectByReason';
 import { useTypeEditor } from '../hooks/useTypeEditor';
+import { EmptyListCard } from './EmptyListCard';
 
 export function PreviewAttachments({ reason }) {
   const { t } = useTranslation();
@@ -14,7 +15,10 @@ export function PreviewAttachments({ reason }) {
   );
   if (attachments.length === 0) {
     return (
-      <Text color="textSecondary">{t('admin.preview.noAttachments')}</Text>
+      <EmptyListCard
+        icon="document-attach-outline"
+        message={t('admin.preview.noAttachments')}
+      />
     );
   }
 

@@ -6,35 +6,40 @@ import {
   Chevron,
   Chip,
   Column,
+  IconTile,
   Row,
   Text,
   Touchable,
 } from '../../../components';
 import { selectUid } from '../../../store/slices/authSlice';
-import { sizes } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { formatIdentifier } from '../../../utils/format';
 
 export function StaffRow({ member, onPress }) {
   const { t } = useTranslation();
   const isOwnAccount = useSelector(selectUid) === member.uid;
-  const { fullName, identifier, role } = member;
+  const { fullName, identifier, role, active } = member;
   return (
     <Touchable onPress={onPress}>
       <Row style={styles.row}>
-        <Avatar name={fullName} />
-        <Column fill gap="none">
-          <Row wrap gap="sm" rowGap="none">
-            <Text variant="bodyStrong" style={styles.name}>
+        {active ? (
+          <Avatar name={fullName} />
+        ) : (
+          <IconTile icon="person-remove-outline" tone="neutral" />
+        )}
+        <Row fill wrap gap="sm" rowGap="xs" justify="space-between">
+          <Column gap="none" style={styles.text}>
+            <Text variant="bodyStrong">
               {isOwnAccount ? t('admin.staff.ownName', { fullName }) : fullName}
             </Text>
-            {role === 'admin' && (
-              <Chip tone="info" label={t('admin.staff.adminChip')} />
-            )}
-          </Row>
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
-            {formatIdentifier(identifier)}
-          </Text>
-        </Column>
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+              {formatIdentifier(identifier)}
+            </Text>
+          </Column>
+          {role === 'admin' && (
+            <Chip tone="info" label={t('admin.staff.adminChip')} />
+          )}
+        </Row>
         <Chevron />
       </Row>
     </Touchable>
@@ -42,6 +47,6 @@ export function StaffRow({ member, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget },
-  name: { flexShrink: 1 },
+  row: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  text: { maxWidth: '100%' },
 });

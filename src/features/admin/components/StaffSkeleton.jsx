@@ -4,6 +4,7 @@ import {
   Row,
   Skeleton,
   SkeletonBlock,
+  SkeletonLabel,
 } from '../../../components';
 import { radius, sizes } from '../../../theme';
 
@@ -12,6 +13,7 @@ const NAME_WIDTHS = ['50%', '65%', '40%', '55%', '45%'];
 export function StaffSkeleton() {
   return (
     <Skeleton>
+      <SkeletonLabel />
       <Card gap="xl">
         {NAME_WIDTHS.map(width => (
           <Row key={width}>

@@ -19,6 +19,7 @@ export function TypeAttachmentsSection() {
         <DefinitionList
           key={listName}
           listName={listName}
+          emptyIcon="document-attach-outline"
           getRowProps={(attachment, index) => ({
             icon: 'document-attach-outline',
             subtitle: describeReasons(attachment.reasons),

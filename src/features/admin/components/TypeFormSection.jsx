@@ -32,7 +32,11 @@ export function TypeFormSection() {
 
   return (
     <>
-      <DefinitionList listName="formFields" getRowProps={getRowProps} />
+      <DefinitionList
+        listName="formFields"
+        emptyIcon="create-outline"
+        getRowProps={getRowProps}
+      />
       <AddButton
         label={t('admin.field.add')}
         itemCount={lists.formFields.fields.length}

@@ -4,6 +4,7 @@ import {
   Card,
   Chip,
   DetailRow,
+  FooterHint,
   Notice,
   OnlineButton,
   Row,
@@ -28,12 +29,19 @@ export function StaffMemberScreen({ route }) {
   const activationChange = member.active ? 'deactivate' : 'reactivate';
 
   const footer = (
-    <OnlineButton
-      variant={member.active ? 'danger' : 'primary'}
-      label={t(`admin.staff.${activationChange}`)}
-      disabled={isProtected}
-      onPress={() => setPendingChange(activationChange)}
-    />
+    <>
+      {isProtected && (
+        <FooterHint icon="lock-closed-outline">
+          {t('errors.codes.last_administrator')}
+        </FooterHint>
+      )}
+      <OnlineButton
+        variant={member.active ? 'danger' : 'primary'}
+        label={t(`admin.staff.${activationChange}`)}
+        disabled={isProtected}
+        onPress={() => setPendingChange(activationChange)}
+      />
+    </>
   );
 
   return (
@@ -69,13 +77,7 @@ export function StaffMemberScreen({ route }) {
           setPendingChange(role === 'admin' ? 'promote' : 'demote')
         }
       />
-      {isProtected && (
-        <Notice
-          icon="lock-closed-outline"
-          title={t('errors.codes.last_administrator')}
-          message={t('admin.staff.lastAdministrator')}
-        />
-      )}
+      {isProtected && <Notice message={t('admin.staff.lastAdministrator')} />}
       {pendingChange && (
         <StaffChangeSheet
           member={member}

@@ -8,12 +8,12 @@ import {
   ScreenHeader,
   ScrollRow,
   SectionLabel,
-  Text,
 } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { DocumentFields } from '../../apply/components/DocumentFields';
 import { DocumentTypeCard } from '../../apply/components/DocumentTypeCard';
 import { REASONS, selectByReason } from '../../catalog/utils/selectByReason';
+import { EmptyListCard } from '../components/EmptyListCard';
 import { PreviewAttachments } from '../components/PreviewAttachments';
 import { useTypeEditor } from '../hooks/useTypeEditor';
 import { buildPreviewField } from '../utils/definitionValues';
@@ -60,7 +60,10 @@ export function TypePreviewScreen() {
           fields={fields.map(buildPreviewField)}
         />
       ) : (
-        <Text color="textSecondary">{t('admin.preview.noFields')}</Text>
+        <EmptyListCard
+          icon="create-outline"
+          message={t('admin.preview.noFields')}
+        />
       )}
       <SectionLabel>{t('admin.editor.sections.attachments')}</SectionLabel>
       <PreviewAttachments reason={reason} />

@@ -1,0 +1,15 @@
+import { Card, IconTile, Row, Text } from '../../../components';
+
+/** The empty state of one section, where an EmptyState would dominate the screen. */
+export function EmptyListCard({ icon, message }) {
+  return (
+    <Card>
+      <Row>
+        <IconTile icon={icon} tone="neutral" />
+        <Text fill color="textSecondary">
+          {message}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
