@@ -12,7 +12,7 @@ import {
   getAxisTicks,
   listAxisLabels,
 } from '../utils/chartScale';
-import { describeCounts, formatFigure } from '../utils/reportFigures';
+import { describeCounts, formatTick } from '../utils/reportFigures';
 import { BarPlot, PLOT_HEIGHT } from './BarPlot';
 
 const TICK_HEIGHT = textVariants.caption.lineHeight;
@@ -38,7 +38,7 @@ export function BarChart({ report }) {
       >
         <Column align="flex-end" justify="space-between" style={styles.ticks}>
           {ticks.map(tick => (
-            <AxisLabel key={tick}>{formatFigure(tick)}</AxisLabel>
+            <AxisLabel key={tick}>{formatTick(tick)}</AxisLabel>
           ))}
         </Column>
         <Column fill gap="xs" style={styles.plotArea}>

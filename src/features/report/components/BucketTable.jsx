@@ -3,9 +3,10 @@ import { Column, Divider, Row, Text } from '../../../components';
 import { CHART_SERIES, formatBucketDate } from '../utils/chartScale';
 import { describeCounts, formatFigure } from '../utils/reportFigures';
 
-/** The chart's figures as text, newest first. */
-export function BucketTable({ report: { period, buckets } }) {
+/** The chart's figures as text, newest first, above their total. */
+export function BucketTable({ report }) {
   const { t } = useTranslation();
+  const { period, buckets } = report;
   return (
     <Column role="table" gap="sm">
       <Row role="row" gap="sm">
@@ -32,24 +33,29 @@ export function BucketTable({ report: { period, buckets } }) {
       </Row>
       <Divider />
       {[...buckets].reverse().map(bucket => (
-        <BucketRow key={bucket.startDate} period={period} bucket={bucket} />
+        <CountsRow
+          key={bucket.startDate}
+          label={formatBucketDate(period, bucket)}
+          counts={bucket}
+        />
       ))}
+      <Divider />
+      <CountsRow label={t('report.chart.total')} counts={report} />
     </Column>
   );
 }
 
 // Phone screen readers do not announce column headers, so a row's label names its figures.
-function BucketRow({ period, bucket }) {
-  const dateText = formatBucketDate(period, bucket);
+function CountsRow({ label, counts }) {
   return (
     <Row
       accessible
       role="row"
-      aria-label={`${dateText}: ${describeCounts(bucket)}`}
+      aria-label={`${label}: ${describeCounts(counts)}`}
       gap="sm"
     >
       <Text fill role="rowheader">
-        {dateText}
+        {label}
       </Text>
       {CHART_SERIES.map(({ countKey }) => (
         <Text
@@ -59,7 +65,7 @@ function BucketRow({ period, bucket }) {
           variant="bodyStrong"
           align="right"
         >
-          {formatFigure(bucket[countKey])}
+          {formatFigure(counts[countKey])}
         </Text>
       ))}
     </Row>

@@ -1,37 +1,29 @@
-import {
-  Card,
-  Column,
-  ProgressBar,
-  Row,
-  SectionLabel,
-  Text,
-} from '../../../components';
+import { Card, Column, ProgressBar, Row, Text } from '../../../components';
+import { EmptyListCard } from '../../admin/components/EmptyListCard';
 import { formatFigure } from '../utils/reportFigures';
 
 /** @param {{ rows: { key: string, label: string, count: number }[] }} props Bars are relative to the largest count. */
-export function CountBars({ title, rows, emptyMessage }) {
+export function CountBars({ rows, emptyMessage }) {
+  if (rows.length === 0)
+    return <EmptyListCard icon="checkmark-done" message={emptyMessage} />;
   const maxCount = Math.max(...rows.map(row => row.count));
   return (
-    <>
-      <SectionLabel>{title}</SectionLabel>
-      <Card>
-        {rows.length === 0 && <Text color="textSecondary">{emptyMessage}</Text>}
-        {rows.map(({ key, label, count }) => (
-          <Column key={key} accessible gap="xs">
-            <Row align="flex-start">
-              <Text fill color="textSecondary">
-                {label}
-              </Text>
-              <Text variant="bodyStrong">{formatFigure(count)}</Text>
-            </Row>
-            <ProgressBar
-              fraction={count / maxCount}
-              color="info"
-              trackColor="surfaceMuted"
-            />
-          </Column>
-        ))}
-      </Card>
-    </>
+    <Card>
+      {rows.map(({ key, label, count }) => (
+        <Column key={key} accessible gap="xs">
+          <Row align="flex-start">
+            <Text fill color="textSecondary">
+              {label}
+            </Text>
+            <Text variant="bodyStrong">{formatFigure(count)}</Text>
+          </Row>
+          <ProgressBar
+            fraction={count / maxCount}
+            color="info"
+            trackColor="surfaceMuted"
+          />
+        </Column>
+      ))}
+    </Card>
   );
 }

@@ -24,7 +24,8 @@ export function MarkRefundedSheet({ refund, initialNote = '', onClose }) {
       title={t('report.refunds.confirmTitle')}
       message={t('report.refunds.confirmMessage', {
         amount: formatRupiah(refund.payment.amount),
-        applicantName: refund.applicantName,
+        applicantName:
+          refund.applicantName || t('report.refunds.unnamedApplicant'),
       })}
       confirmLabel={t('report.refunds.confirm')}
       mutation={mutation}

@@ -1,37 +1,49 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
+  Chevron,
   Column,
   DetailRow,
   Divider,
   Notice,
+  Row,
   Text,
+  Touchable,
 } from '../../../components';
 import { localizeText } from '../../../i18n';
+import { sizes } from '../../../theme';
 import { formatDateTime } from '../../../utils/dates';
-import { formatRupiah } from '../../../utils/format';
+import { formatRupiah, joinWithDots } from '../../../utils/format';
 import { DocumentSummary } from '../../applications/components/DocumentSummary';
 
-export function RefundCard({ refund, onMarkRefunded }) {
+export function RefundCard({ refund, onOpenApplication, onMarkRefunded }) {
   const { t } = useTranslation();
   const { payment } = refund;
   return (
     <Card>
-      <DocumentSummary
-        code={refund.typeCode}
-        title={refund.applicantName || t('queue.deletedAccount')}
-        subtitle={localizeText(refund.typeName)}
-        trailing={
-          <Text variant="subheading">{formatRupiah(payment.amount)}</Text>
-        }
-      />
+      <Touchable onPress={onOpenApplication}>
+        <Row style={styles.summary}>
+          <Column fill>
+            <DocumentSummary
+              code={refund.typeCode}
+              title={refund.applicantName || t('queue.deletedAccount')}
+              subtitle={joinWithDots(
+                refund.reference,
+                localizeText(refund.typeName),
+              )}
+            />
+          </Column>
+          <Chevron />
+        </Row>
+      </Touchable>
       <Divider />
       <Column gap="none">
-        <DetailRow
-          label={t('report.refunds.application')}
-          value={refund.reference}
-        />
+        <Row wrap rowGap="none" justify="space-between">
+          <Text color="textSecondary">{t('report.refunds.amount')}</Text>
+          <Text variant="title">{formatRupiah(payment.amount)}</Text>
+        </Row>
         <DetailRow
           label={t('report.refunds.providerRef')}
           value={abbreviateReference(payment.providerRef)}
@@ -68,3 +80,5 @@ export function RefundCard({ refund, onMarkRefunded }) {
 function abbreviateReference(providerRef) {
   return `${providerRef.slice(0, 6)}…${providerRef.slice(-4)}`;
 }
+
+const styles = StyleSheet.create({ summary: { minHeight: sizes.touchTarget } });

@@ -22,8 +22,8 @@ export function ReportContent({ report }) {
     <>
       <FigureTiles report={report} />
       <VolumeSection report={report} />
+      <SectionLabel>{t('report.backlog.title')}</SectionLabel>
       <CountBars
-        title={t('report.backlog.title')}
         emptyMessage={t('report.backlog.empty')}
         rows={report.backlog.map(({ state, count }) => ({
           key: state,
@@ -31,8 +31,8 @@ export function ReportContent({ report }) {
           count,
         }))}
       />
+      <SectionLabel>{t('report.returnedItems.title')}</SectionLabel>
       <CountBars
-        title={t('report.returnedItems.title')}
         emptyMessage={t('report.returnedItems.empty')}
         rows={report.mostReturnedItems.map(returnedItem => ({
           key: returnedItem.item,

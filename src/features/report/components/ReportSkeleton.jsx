@@ -4,11 +4,12 @@ import {
   Row,
   Skeleton,
   SkeletonBlock,
+  SkeletonLabel,
 } from '../../../components';
 import { spacing } from '../../../theme';
 
 const BAR_HEIGHTS = [48, 32, 148, 128, 116, 104, 72];
-const ROW_WIDTHS = ['90%', '60%', '35%'];
+const ROW_WIDTHS = ['100%', '65%', '45%', '55%'];
 
 export function ReportSkeleton() {
   return (
@@ -23,6 +24,7 @@ export function ReportSkeleton() {
           </Column>
         ))}
       </Row>
+      <SkeletonLabel />
       <Card gap="xl">
         <SkeletonBlock width="60%" />
         <Row align="flex-end" justify="space-between" gap="none">
@@ -35,10 +37,15 @@ export function ReportSkeleton() {
             />
           ))}
         </Row>
+        <SkeletonBlock height={32} />
       </Card>
-      <Card gap="xl">
+      <SkeletonLabel />
+      <Card gap="lg">
         {ROW_WIDTHS.map(width => (
-          <SkeletonBlock key={width} width={width} />
+          <Column key={width} gap="sm">
+            <SkeletonBlock width="30%" />
+            <SkeletonBlock width={width} height={5} />
+          </Column>
         ))}
       </Card>
     </Skeleton>

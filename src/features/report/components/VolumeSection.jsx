@@ -36,21 +36,30 @@ export function VolumeSection({ report }) {
     <>
       <SectionLabel action={viewAction}>{t('report.chart.title')}</SectionLabel>
       <Card>
-        <Row wrap gap="lg" rowGap="xs">
-          {CHART_SERIES.map(({ name, countKey, color }) => (
-            <Row key={name} accessible gap="xs">
-              <Icon name="ellipse" size={12} color={color} />
-              <Text color="textSecondary">{t(`report.${name}`)}</Text>
-              <Text variant="bodyStrong">{formatFigure(report[countKey])}</Text>
-            </Row>
-          ))}
-        </Row>
         {isTableShown ? (
           <BucketTable report={report} />
         ) : (
-          <BarChart key={report.period} report={report} />
+          <>
+            <ChartLegend report={report} />
+            <BarChart key={report.period} report={report} />
+          </>
         )}
       </Card>
     </>
+  );
+}
+
+function ChartLegend({ report }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="lg" rowGap="xs">
+      {CHART_SERIES.map(({ name, countKey, color }) => (
+        <Row key={name} accessible gap="xs">
+          <Icon name="ellipse" size={12} color={color} />
+          <Text color="textSecondary">{t(`report.${name}`)}</Text>
+          <Text variant="bodyStrong">{formatFigure(report[countKey])}</Text>
+        </Row>
+      ))}
+    </Row>
   );
 }

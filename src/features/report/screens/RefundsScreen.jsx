@@ -13,11 +13,12 @@ import {
 import { spacing } from '../../../theme';
 import { MarkRefundedSheet } from '../components/MarkRefundedSheet';
 import { RefundCard } from '../components/RefundCard';
+import { RefundsSkeleton } from '../components/RefundsSkeleton';
 import { useRefunds } from '../hooks/useRefunds';
 
 const STATUSES = ['due', 'refunded'];
 
-export function RefundsScreen() {
+export function RefundsScreen({ navigation }) {
   const { t } = useTranslation();
   const [status, setStatus] = useState('due');
   const [selectedRefund, setSelectedRefund] = useState(null);
@@ -63,10 +64,16 @@ export function RefundsScreen() {
         renderItem={({ item }) => (
           <RefundCard
             refund={item}
+            onOpenApplication={() =>
+              navigation.navigate('Review', {
+                applicationId: item.payment.applicationId,
+              })
+            }
             onMarkRefunded={() => setSelectedRefund(item)}
           />
         )}
         ListHeaderComponent={instructions}
+        skeleton={<RefundsSkeleton />}
         emptyState={
           <EmptyState
             icon={isDue ? 'checkmark' : 'arrow-undo-outline'}

@@ -10,6 +10,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../testkit/interactions';
+import { buildStaffApplication } from '../../../../testkit/staffFactories';
 
 const REFUND_ROUTE = 'POST /payments/payment-1/refund';
 
@@ -93,6 +94,24 @@ test('labels a refund whose applicant name is erased', async () => {
     'GET /refunds': { items: [buildRefund({ applicantName: '' })] },
   });
   expect(await screen.findByText('Deleted account')).toBeOnTheScreen();
+});
+
+test('confirms a refund whose applicant name is erased', async () => {
+  await renderRefunds({
+    'GET /refunds': { items: [buildRefund({ applicantName: '' })] },
+  });
+  await pressButton('Mark refunded');
+  expect(
+    screen.getByText(/sent Rp25.000 back to the resident/),
+  ).toBeOnTheScreen();
+});
+
+test('opens the application of a refund', async () => {
+  await renderRefunds({
+    'GET /applications/application-1': buildStaffApplication('Cancelled'),
+  });
+  await pressButton(/KTP-27-00418/);
+  expect(await screen.findByText('History')).toBeOnTheScreen();
 });
 
 test('shows a skeleton while the refunds load', async () => {

@@ -10,7 +10,7 @@ const TICK_MULTIPLIERS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 // Each labelInterval is odd and divides the bucket count, so a label is centred under its bucket.
 const formatsByPeriod = {
   week: { labelInterval: 1, axisPattern: 'EEE', pattern: 'EEE d MMM' },
-  month: { labelInterval: 5, axisPattern: 'd/M', pattern: 'EEE d MMM' },
+  month: { labelInterval: 5, axisPattern: 'd', pattern: 'EEE d MMM' },
   year: { labelInterval: 1, axisPattern: 'MMMMM', pattern: 'MMM yyyy' },
 };
 

@@ -11,6 +11,13 @@ export function formatFigure(value) {
   });
 }
 
+/** 1.5k for 1,500, so that the axis leaves room for the plot. */
+export function formatTick(tick) {
+  return tick < 1000
+    ? formatFigure(tick)
+    : i18n.t('report.chart.thousands', { figure: formatFigure(tick / 1000) });
+}
+
 /** `share` is from 0 to 1. Only 1 itself reads 100%. */
 export function formatShare(share) {
   if (share === undefined) return MISSING_FIGURE;
