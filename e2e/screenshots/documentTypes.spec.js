@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { openSettings, pressRow } from '../support/admin';
 import { getButton, getVisibleText, openTab } from '../support/app';
+import { rewriteResponses } from '../support/network';
 import {
   captureInEachVariant,
   captureInLightVariant,
@@ -49,6 +50,10 @@ captureInEachVariant(
       .getByRole('radio', { name: t('admin.field.types.select') })
       .click();
     await captureScreen('admin/type-field-new');
+
+    await getButton(page, t('admin.options.add')).click();
+    await getButton(page, t('admin.options.add')).scrollIntoViewIfNeeded();
+    await captureScreen('admin/type-field-options');
   },
 );
 
@@ -80,6 +85,34 @@ captureInLightVariant(
     await pressRow(page, 'Place of birth');
     await getButton(page, t('admin.field.remove')).click();
     await captureScreen('admin/type-field-removal-sheet');
+
+    await getButton(page, t('admin.remove')).click();
+    await openTab(page, t('admin.editor.sections.attachments'));
+    await pressRow(page, 'Police loss report');
+    await getButton(page, t('admin.attachment.remove')).click();
+    await captureScreen('admin/type-attachment-removal-sheet');
+
+    await getButton(page, t('admin.remove')).click();
+    await getButton(page, t('common.save')).waitFor();
+    await getButton(page, t('common.back')).click();
+    await captureScreen('admin/type-discard-sheet');
+  },
+);
+
+captureInLightVariant(
+  'deactivated document type',
+  async ({ page, captureScreen, t }) => {
+    await rewriteResponses(page, 'GET /document-types', ({ items }) => ({
+      items: items
+        .slice(0, 3)
+        .map(item => ({ ...item, active: item.code !== 'KIA' })),
+    }));
+    await openDocumentTypes(page, t);
+    await captureScreen('admin/types-deactivated');
+
+    await pressRow(page, 'KIA');
+    await getButton(page, t('admin.availability.inactive.action')).click();
+    await captureScreen('admin/type-reactivate-sheet');
   },
 );
 
@@ -98,12 +131,19 @@ captureInLightVariant(
   },
 );
 
-captureInLightVariant(
+captureInEachVariant(
   'new document type',
   async ({ page, captureScreen, t }) => {
     await openDocumentTypes(page, t);
     await getButton(page, t('admin.types.new')).click();
     await captureScreen('admin/type-new');
+
+    await getButton(page, t('admin.preview.title')).click();
+    await captureScreen('admin/type-preview-empty');
+
+    await getButton(page, t('common.back')).click();
+    await openTab(page, t('admin.editor.sections.attachments'));
+    await captureScreen('admin/type-attachments-empty');
 
     await openTab(page, t('admin.editor.sections.form'));
     await page.context().setOffline(true);

@@ -43,7 +43,9 @@ captureInEachVariant(
     await captureScreen('handover/match');
 
     await page.getByLabel(t('handover.match.hasCollector')).click();
-    await page.getByRole('textbox').fill('Joko Rahma');
+    await page
+      .getByRole('textbox')
+      .fill(isSmall ? 'Raden Mas Joko Purwanto Kusumaningrat' : 'Joko Rahma');
     await captureScreen('handover/collector');
 
     await getButton(page, t('handover.match.confirm')).click();
@@ -85,6 +87,29 @@ captureInLightVariant('handover states', async ({ page, captureScreen, t }) => {
   await page.getByRole('status').waitFor();
   await captureScreen('handover/offline');
 });
+
+captureInLightVariant(
+  'handover failures',
+  async ({ page, captureScreen, t }) => {
+    const { id, pickupCode } = await createApplicationInState(
+      await createResident(),
+      'ReadyForPickup',
+      { code: 'KIA' },
+    );
+    await failRequests(page, `POST /applications/${id}/collect`);
+    await openHandover(page, t);
+    await typeCode(page, t, '7KQ4M0XD');
+    await getButton(page, t('handover.typed.submit')).click();
+    await getVisibleText(page, t('handover.typed.excludedCharacter')).waitFor();
+    await captureScreen('handover/typed-code-error');
+
+    await page.getByRole('textbox').fill(pickupCode);
+    await getButton(page, t('handover.typed.submit')).click();
+    await getButton(page, t('handover.match.confirm')).click();
+    await page.getByRole('alert').waitFor();
+    await captureScreen('handover/confirmation-error');
+  },
+);
 
 captureInLightVariant(
   'handover without a camera',

@@ -38,13 +38,13 @@ captureInEachVariant(
 
     await getButton(page, t('production.tracking.correct')).click();
     await captureScreen('production/correction');
-    await getButton(page, t('production.tracking.discard')).click();
+    await getButton(page, t('common.cancel')).click();
 
     await getButton(page, t('production.delivered.action')).click();
     await captureScreen('production/delivered-sheet');
 
     await getButton(page, t('production.delivered.confirm')).click();
-    await getVisibleText(page, t('production.delivered.doneTitle')).waitFor();
+    await getButton(page, t('common.done')).waitFor();
     await captureScreen('production/delivered');
   },
 );
@@ -63,7 +63,18 @@ captureInLightVariant('delivery states', async ({ page, captureScreen, t }) => {
 
   await restoreRequests();
   await getButton(page, t('common.retry')).click();
-  await getButton(page, t('production.dispatch.action')).waitFor();
+  await getButton(page, t('production.dispatch.action')).click();
+  await page.getByRole('alert').first().waitFor();
+  await captureScreen('production/field-errors');
+
+  await page.getByRole('radio', { name: 'JNE' }).click();
+  await page
+    .getByLabel(t('applications.fulfilment.trackingNumber'))
+    .fill('JN2701080042');
+  await getButton(page, t('common.back')).click();
+  await captureScreen('production/discard-sheet');
+
+  await getButton(page, t('common.keepEditing')).click();
   await page.context().setOffline(true);
   await getVisibleText(page, t('common.needsConnection')).waitFor();
   await captureScreen('production/offline');

@@ -1,12 +1,18 @@
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { createApplicationInState } from '../support/applicationStates';
-import { failRequests, holdRequests } from '../support/network';
+import {
+  failRequests,
+  holdRequests,
+  rewriteResponses,
+} from '../support/network';
 import { searchQueue } from '../support/officer';
 import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
+
+const LONG_NAME = 'Raden Ajeng Nur’aini Kusumaningrum Prawirodiningrat, S.Pd.';
 
 const emptyPage = {
   items: [],
@@ -23,29 +29,52 @@ function openSegment(page, name) {
   return page.getByRole('tab', { name }).click();
 }
 
-captureInEachVariant('queue segments', async ({ page, captureScreen, t }) => {
-  await openApp(page, await createStaffMember());
-  await getButton(page, t('queue.reviewNext')).waitFor();
-  await captureScreen('queue/review');
+captureInEachVariant(
+  'queue segments',
+  async ({ page, captureScreen, t, isSmall }) => {
+    if (isSmall) {
+      await rewriteResponses(page, 'GET /queue', ({ items, counts }) => ({
+        items: items.with(0, { ...items[0], applicantName: LONG_NAME }),
+        counts: { ...counts, review: 1284, overdue: 312 },
+      }));
+    }
+    await openApp(page, await createStaffMember());
+    await getButton(page, t('queue.reviewNext')).waitFor();
+    await captureScreen('queue/review');
 
-  await openSegment(page, t('queue.segments.delivery'));
-  await getVisibleText(page, t('domain.states.Dispatched')).first().waitFor();
-  await captureScreen('queue/delivery');
+    await openSegment(page, t('queue.segments.delivery'));
+    await getVisibleText(page, t('domain.states.Dispatched')).first().waitFor();
+    await captureScreen('queue/delivery');
 
-  await openSegment(page, t('queue.segments.production'));
-  await getVisibleText(page, t('production.printed.action')).first().waitFor();
-  await captureScreen('queue/production');
+    await openSegment(page, t('queue.segments.production'));
+    await getVisibleText(page, t('production.printed.action'))
+      .first()
+      .waitFor();
+    await captureScreen('queue/production');
 
-  await getVisibleText(page, t('production.printed.action')).first().click();
-  await captureScreen('queue/printed-sheet');
-});
+    await getVisibleText(page, t('production.printed.action')).first().click();
+    await captureScreen('queue/printed-sheet');
+  },
+);
+
+captureInEachVariant(
+  'production that waits for residents',
+  async ({ page, captureScreen, t }) => {
+    await rewriteResponses(page, 'GET /queue', ({ items, counts }) => ({
+      items: items.filter(item => !item.allowedActions.includes('printed')),
+      counts: { ...counts, readyToPrint: 0 },
+    }));
+    await openApp(page, await createStaffMember());
+    await openSegment(page, t('queue.segments.production'));
+    await getVisibleText(page, t('production.sections.waiting')).waitFor();
+    await captureScreen('queue/production-waiting');
+  },
+);
 
 captureInEachVariant(
   'queue search',
   async ({ page, captureScreen, t, isSmall }) => {
-    const fullName = isSmall
-      ? 'Raden Ajeng Nur’aini Kusumaningrum Prawirodiningrat, S.Pd.'
-      : 'Nur’aini Kusumaningrum';
+    const fullName = isSmall ? LONG_NAME : 'Nur’aini Kusumaningrum';
     const resident = await createResident({ fullName });
     await createApplicationInState(resident, 'Collected', { code: 'KK' });
     const { applicant } = await createApplicationInState(
@@ -111,6 +140,10 @@ captureInLightVariant('queue states', async ({ page, captureScreen, t }) => {
   await page.context().setOffline(true);
   await getVisibleText(page, t('common.needsConnection')).waitFor();
   await captureScreen('queue/offline');
+
+  await openSegment(page, t('queue.segments.delivery'));
+  await getVisibleText(page, t('common.offlineTitle')).waitFor();
+  await captureScreen('queue/offline-uncached');
 });
 
 captureInLightVariant('empty queue', async ({ page, captureScreen, t }) => {
@@ -119,4 +152,14 @@ captureInLightVariant('empty queue', async ({ page, captureScreen, t }) => {
   await openApp(page, await createStaffMember());
   await getVisibleText(page, t('queue.empty.review.title')).waitFor();
   await captureScreen('queue/empty');
+
+  await page.getByLabel(t('queue.filters.flagged')).click();
+  await getButton(page, t('queue.filters.clear')).waitFor();
+  await captureScreen('queue/filtered-empty');
+
+  for (const segment of ['production', 'delivery']) {
+    await openSegment(page, t(`queue.segments.${segment}`));
+    await getVisibleText(page, t(`queue.empty.${segment}.title`)).waitFor();
+    await captureScreen(`queue/${segment}-empty`);
+  }
 });

@@ -7,24 +7,39 @@ import {
 } from '../support/screenshots';
 
 const REPORT_ROUTE = 'GET /reports/office';
+const LONG_NAME = 'Raden Ayu Kartika Kusumawardhani Prameswari';
+const LONG_NOTE =
+  'Ditransfer ke rekening asal pembayaran melalui bank daerah. Dana masuk paling lambat tiga hari kerja.';
+const DAILY_COUNTS = [38, 52, 96, 84, 77, 69, 58, 73, 88, 64, 45];
 
-function scaleCounts(counts, factor) {
+/** The shared database holds the other tests' applications, which all fall in the last bucket. */
+function replaceCounts(report, factor) {
+  const dayCount = report.period === 'year' ? 30 : 1;
+  const getCount = index =>
+    DAILY_COUNTS[index % DAILY_COUNTS.length] * dayCount * factor;
+  const buckets = report.buckets.map(({ startDate }, index) => ({
+    startDate,
+    receivedCount: getCount(index + 1),
+    completedCount: getCount(index),
+  }));
+  const sumCounts = countKey =>
+    buckets.reduce((sum, bucket) => sum + bucket[countKey], 0);
   return {
-    ...counts,
-    receivedCount: counts.receivedCount * factor,
-    completedCount: counts.completedCount * factor,
+    ...report,
+    buckets,
+    receivedCount: sumCounts('receivedCount'),
+    completedCount: sumCounts('completedCount'),
   };
 }
 
 captureInEachVariant(
   'office report',
   async ({ page, captureScreen, t, isSmall }) => {
-    if (isSmall) {
-      await rewriteResponses(page, REPORT_ROUTE, report => ({
-        ...scaleCounts(report, 3001),
-        buckets: report.buckets.map(bucket => scaleCounts(bucket, 3001)),
-      }));
-    }
+    await rewriteResponses(page, REPORT_ROUTE, report => ({
+      ...replaceCounts(report, isSmall ? 13 : 1),
+      medianDaysToReady: 1.4,
+      onTimeShare: 0.96,
+    }));
     await openSettings(page);
     await pressRow(page, t('report.title'));
     for (const period of ['week', 'month', 'year']) {
@@ -51,10 +66,7 @@ captureInLightVariant(
   'empty office report',
   async ({ page, captureScreen, t }) => {
     await rewriteResponses(page, REPORT_ROUTE, ({ period, buckets }) => ({
-      period,
-      buckets: buckets.map(bucket => scaleCounts(bucket, 0)),
-      receivedCount: 0,
-      completedCount: 0,
+      ...replaceCounts({ period, buckets }, 0),
       backlog: [],
       mostReturnedItems: [],
       paidAmount: 0,
@@ -76,11 +88,17 @@ captureInEachVariant('refunds', async ({ page, captureScreen, t }) => {
 
   await pressRow(page, t('report.refunds.mark'));
   await captureScreen('report/refund-sheet');
+
+  await getButton(page, t('common.close')).click();
+  await rewriteResponses(page, 'GET /refunds', () => ({ items: [] }));
+  await openTab(page, t('report.refunds.refunded.label'));
+  await getVisibleText(page, t('report.refunds.refunded.emptyTitle')).waitFor();
+  await captureScreen('report/refunds-recorded-empty');
 });
 
-captureInLightVariant(
+captureInEachVariant(
   'recorded refunds',
-  async ({ page, captureScreen, t }) => {
+  async ({ page, captureScreen, t, isSmall }) => {
     // The sample refund stays due in the database; the responses move it to the other list.
     let dueRefunds = [];
     await rewriteResponses(page, 'GET /refunds', ({ items }) => {
@@ -88,7 +106,9 @@ captureInLightVariant(
         dueRefunds = items;
         return { items: [] };
       }
-      return { items: dueRefunds.map(markAsRefunded) };
+      return {
+        items: dueRefunds.map(refund => markAsRefunded(refund, isSmall)),
+      };
     });
     await openSettings(page);
     await pressRow(page, t('report.refunds.title'));
@@ -96,17 +116,20 @@ captureInLightVariant(
     await captureScreen('report/refunds-empty');
 
     await openTab(page, t('report.refunds.refunded.label'));
-    await getVisibleText(page, 'Bank transfer').first().waitFor();
+    await getVisibleText(page, t('report.refunds.amount')).first().waitFor();
     await captureScreen('report/refunds-recorded');
   },
 );
 
-function markAsRefunded(refund) {
+function markAsRefunded(refund, hasLongText) {
   const payment = {
     ...refund.payment,
     status: 'refunded',
     refundedAt: new Date().toISOString(),
-    refundNote: 'Bank transfer to the account that paid.',
+    refundNote: hasLongText
+      ? LONG_NOTE
+      : 'Bank transfer to the account that paid.',
   };
-  return { ...refund, payment };
+  const applicantName = hasLongText ? LONG_NAME : refund.applicantName;
+  return { ...refund, applicantName, payment };
 }
