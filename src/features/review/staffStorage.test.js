@@ -1,19 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../../../testkit/interactions';
-import { advanceTime } from '../../../testkit/renderApp';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../testkit/interactions';
+import { waitForCacheWrite } from '../../../testkit/renderApp';
 import { renderAsOfficer } from '../../../testkit/renderAsOfficer';
+import { scanPayload } from '../../../testkit/renderHandover';
 import {
   buildQueueItem,
   buildQueuePage,
   buildStaffApplication,
 } from '../../../testkit/staffFactories';
 
-const PERSISTENCE_DELAY_MS = 2000;
-
-async function viewUntilPersisted(text) {
+async function waitForTextAndCacheWrite(text) {
   await screen.findByText(text);
-  await advanceTime(PERSISTENCE_DELAY_MS);
+  await waitForCacheWrite();
 }
 
 test('an officer’s phone stores no resident’s data from Queue, Search, Review, Delivery or Handover', async () => {
@@ -33,21 +32,17 @@ test('an officer’s phone stores no resident’s data from Queue, Search, Revie
   const encryptText = jest.spyOn(adapters.crypto, 'encryptText');
   const setSecureItem = jest.spyOn(adapters.secureStore, 'setItem');
 
-  await viewUntilPersisted('Siti Rahma');
-  await user.press(screen.getByRole('tab', { name: 'Handover' }));
-  fireEvent(
-    await screen.findByTestId('qr-scanner'),
-    'scan',
-    'LONTAR:PICKUP:7KQ4M9XD',
-  );
-  await viewUntilPersisted('Valid code');
+  await waitForTextAndCacheWrite('Siti Rahma');
+  await pressControl('tab', 'Handover');
+  await scanPayload('LONTAR:PICKUP:7KQ4M9XD');
+  await waitForTextAndCacheWrite('Valid code');
   await pressButton('Scan another');
-  await user.press(screen.getByRole('tab', { name: 'Queue' }));
+  await pressControl('tab', 'Queue');
   await pressButton('Search');
   await user.paste(screen.getByRole('searchbox'), application.applicant.nik);
   await pressButton(/KTP-27-00418/);
   await pressButton('Open delivery');
-  await viewUntilPersisted('Deliver to');
+  await waitForTextAndCacheWrite('Deliver to');
 
   const writtenText = JSON.stringify(
     [encryptText, setSecureItem, AsyncStorage.setItem].map(

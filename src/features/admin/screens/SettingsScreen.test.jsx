@@ -58,6 +58,7 @@ test('refers to the operator while no region is imported', async () => {
 
 test('has no setup checklist once every step is done', async () => {
   await renderAsAdministrator();
+  await screen.findByText('Administration');
   await advanceTime(1000);
   expect(screen.queryByText('Get ready to open')).toBeNull();
 });

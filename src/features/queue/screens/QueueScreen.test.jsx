@@ -31,7 +31,7 @@ describe('the list', () => {
     ).toBeOnTheScreen();
   });
 
-  test('refetches once for the changes reported while it is covered', async () => {
+  test('refetches once for the changes reported while another screen is focused', async () => {
     const { adapters, server } = await renderQueue([buildQueueItem()]);
     await pressButton(/Siti Rahma/);
     for (const version of [2, 3, 4]) {
@@ -150,7 +150,7 @@ describe('Production', () => {
   const buildReadyItem = fulfilment =>
     buildQueueItem({ state: 'Paid', fulfilment, allowedActions: ['printed'] });
 
-  async function openPrintedSheet(fulfilment) {
+  async function renderPrintedSheet(fulfilment) {
     const app = await renderSegment(
       'Production 9',
       [buildReadyItem(fulfilment)],
@@ -182,17 +182,19 @@ describe('Production', () => {
   test.each([
     ['pickup', 'Next: pickup at the counter'],
     ['delivery', 'Next: delivery'],
-  ])(
-    'asks first and names the next step of a %s',
-    async (fulfilment, expectedText) => {
-      const { server } = await openPrintedSheet(fulfilment);
-      expect(screen.getByText(expectedText)).toBeOnTheScreen();
-      expect(server.getRequests(PRINTED_ROUTE)).toHaveLength(0);
-    },
-  );
+  ])('names the next step of a %s', async (fulfilment, expectedText) => {
+    await renderPrintedSheet(fulfilment);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
 
-  test('reports where the server sent the printed document', async () => {
-    await openPrintedSheet('delivery');
+  test('sends no request before the confirmation', async () => {
+    const { server } = await renderPrintedSheet('pickup');
+    await screen.findByText('Mark as printed?');
+    expect(server.getRequests(PRINTED_ROUTE)).toHaveLength(0);
+  });
+
+  test('reports the state in the response, not the one that the row implied', async () => {
+    await renderPrintedSheet('delivery');
     await pressButton('Yes, it’s printed');
     expect(
       await screen.findByText('KTP-27-00418 is ready for pickup'),
@@ -200,7 +202,7 @@ describe('Production', () => {
   });
 
   test('keeps no copy of an application that was printed from its row', async () => {
-    const { server } = await openPrintedSheet('pickup');
+    const { server } = await renderPrintedSheet('pickup');
     await pressButton('Yes, it’s printed');
     await screen.findByText('KTP-27-00418 is ready for pickup');
     server.setRoutes({
@@ -212,7 +214,7 @@ describe('Production', () => {
   });
 
   test('keeps the confirmation open while its request is in flight', async () => {
-    const { server } = await openPrintedSheet('pickup');
+    const { server } = await renderPrintedSheet('pickup');
     server.setRoutes({ [PRINTED_ROUTE]: PENDING_RESPONSE });
     await pressButton('Yes, it’s printed');
     await screen.findByRole('button', { busy: true });
@@ -228,7 +230,7 @@ describe('Production', () => {
   });
 
   test('disables the confirmation offline', async () => {
-    await openPrintedSheet('pickup');
+    await renderPrintedSheet('pickup');
     await setOnline(false);
     expect(
       screen.getByRole('button', { name: 'Yes, it’s printed' }),

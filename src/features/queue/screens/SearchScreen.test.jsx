@@ -15,33 +15,33 @@ function renderSearch(result = { items: [buildQueueItem()] }) {
   });
 }
 
-async function typeTerm(term, result) {
+async function renderAndTypeTerm(term, result) {
   const app = await renderSearch(result);
   await app.user.type(screen.getByRole('searchbox'), term);
   return app;
 }
 
 test('sends one request, with the trimmed term in its body', async () => {
-  const { getRequestBodies } = await typeTerm(' siti r ');
+  const { getRequestBodies } = await renderAndTypeTerm(' siti r ');
   await screen.findByText('Siti Rahma');
   expect(getRequestBodies(SEARCH_ROUTE)).toEqual([{ term: 'siti r' }]);
 });
 
 test('sends no request for fewer than three characters', async () => {
-  const { getRequestBodies } = await typeTerm('si ');
+  const { getRequestBodies } = await renderAndTypeTerm('si ');
   await advanceTime(1000);
   expect(screen.getByText('Find any application')).toBeOnTheScreen();
   expect(getRequestBodies(SEARCH_ROUTE)).toEqual([]);
 });
 
 test('opens a result in Review', async () => {
-  await typeTerm('siti');
+  await renderAndTypeTerm('siti');
   await pressButton(/KTP-27-00418/);
   expect(await screen.findByText('Automatic checks')).toBeOnTheScreen();
 });
 
 test('does not repeat the search while a result is open', async () => {
-  const { adapters, server } = await typeTerm('siti');
+  const { adapters, server } = await renderAndTypeTerm('siti');
   await pressButton(/KTP-27-00418/);
   await sendSocketMessage(adapters, { applicationId: 'a', version: 2 });
   await advanceTime(5000);
@@ -49,17 +49,19 @@ test('does not repeat the search while a result is open', async () => {
 });
 
 test('labels the result of a deleted account', async () => {
-  await typeTerm('KTP', { items: [buildQueueItem({ applicantName: '' })] });
+  await renderAndTypeTerm('KTP', {
+    items: [buildQueueItem({ applicantName: '' })],
+  });
   expect(await screen.findByText('Deleted account')).toBeOnTheScreen();
 });
 
 test('shows an empty state when nothing matches', async () => {
-  await typeTerm('siti', { items: [] });
+  await renderAndTypeTerm('siti', { items: [] });
   expect(await screen.findByText('No application found')).toBeOnTheScreen();
 });
 
 test('keeps the term when the search fails', async () => {
-  await typeTerm('siti', buildProblem(503, 'service_unavailable'));
+  await renderAndTypeTerm('siti', buildProblem(503, 'service_unavailable'));
   await screen.findByRole('button', { name: 'Retry' });
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('siti');
 });
@@ -72,7 +74,7 @@ test('shows the offline state instead of results', async () => {
 });
 
 test('clears the term', async () => {
-  await typeTerm('si');
+  await renderAndTypeTerm('si');
   await pressButton('Clear search');
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
 });

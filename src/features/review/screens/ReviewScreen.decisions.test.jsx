@@ -5,7 +5,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
-import { pressButton } from '../../../../testkit/interactions';
+import { fillInput, pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
 import {
   openDecisionSheet,
@@ -40,7 +40,7 @@ async function renderSheet(buttonName, routes) {
   return app;
 }
 
-async function typeRejection(routes) {
+async function renderTypedRejection(routes) {
   const app = await renderSheet('Reject', routes);
   await app.user.paste(getReasonField(), 'Other regency.');
   return app;
@@ -64,16 +64,16 @@ describe('Approve', () => {
   });
 
   test('waives the fee without a note', async () => {
-    const { user, getRequestBodies } = await renderSheet('Approve');
-    await user.paste(screen.getByLabelText('Fee'), '0');
+    const { getRequestBodies } = await renderSheet('Approve');
+    await fillInput('Fee', '0');
     await pressButton('Approve with no fee');
     await screen.findByText('KTP-27-00419');
     expect(getRequestBodies(APPROVE_ROUTE)).toMatchObject([{ fee: 0 }]);
   });
 
   test('requires a note for a higher fee', async () => {
-    const { user, getRequestBodies } = await renderSheet('Approve');
-    await user.paste(screen.getByLabelText('Fee'), '50.000');
+    const { getRequestBodies } = await renderSheet('Approve');
+    await fillInput('Fee', '50.000');
     await pressButton('Approve for Rp50.000');
     expect(await screen.findByText(/why the fee is higher/)).toBeOnTheScreen();
     expect(getRequestBodies(APPROVE_ROUTE)).toEqual([]);
@@ -81,7 +81,7 @@ describe('Approve', () => {
 
   test('sends a higher fee with its note', async () => {
     const { user, getRequestBodies } = await renderSheet('Approve');
-    await user.paste(screen.getByLabelText('Fee'), '50000');
+    await fillInput('Fee', '50000');
     await user.paste(getNoteField(), 'Late fine.');
     await pressButton('Approve for Rp50.000');
     await screen.findByText('KTP-27-00419');
@@ -134,7 +134,7 @@ describe('Reject', () => {
   });
 
   test('does not carry its reason to the next application', async () => {
-    await typeRejection();
+    await renderTypedRejection();
     await pressButton('Reject application');
     await screen.findByText('KTP-27-00419');
     await pressButton('Reject');
@@ -144,13 +144,13 @@ describe('Reject', () => {
 
 describe('any decision', () => {
   test('returns to the queue when no application is left', async () => {
-    await typeRejection({ 'POST /queue/next': null });
+    await renderTypedRejection({ 'POST /queue/next': null });
     await pressButton('Reject application');
     expect(await screen.findByText('All caught up')).toBeOnTheScreen();
   });
 
   test('offers Review next when the next application fails to load', async () => {
-    await typeRejection({
+    await renderTypedRejection({
       'POST /queue/next': NETWORK_FAILURE,
     });
     await pressButton('Reject application');
@@ -164,7 +164,7 @@ describe('any decision', () => {
   });
 
   test('keeps its note when the request fails', async () => {
-    await typeRejection({
+    await renderTypedRejection({
       [REJECT_ROUTE]: NETWORK_FAILURE,
     });
     await pressButton('Reject application');
@@ -173,14 +173,14 @@ describe('any decision', () => {
   });
 
   test('keeps its note when the sheet is closed', async () => {
-    await typeRejection();
+    await renderTypedRejection();
     await pressButton('Close');
     await pressButton('Reject');
     expect(getReasonField()).toHaveDisplayValue('Other regency.');
   });
 
   test('asks before its note is discarded', async () => {
-    await typeRejection();
+    await renderTypedRejection();
     await pressButton('Close');
     await pressButton('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -198,7 +198,7 @@ describe('any decision', () => {
 
 describe('a conflict', () => {
   async function rejectAfterApproval() {
-    const app = await typeRejection({
+    const app = await renderTypedRejection({
       [REJECT_ROUTE]: buildProblem(409, 'version_conflict'),
     });
     app.server.setRoutes({
@@ -225,7 +225,7 @@ describe('a conflict', () => {
     ).toBeOnTheScreen();
   });
 
-  test('withdraws the decision when a live update brings a new version', async () => {
+  test('removes the decision buttons when a live update brings a new version', async () => {
     const app = await renderSheet('Approve');
     await publishApplication(app, buildStaffApplication('Resubmitted'));
     await screen.findByText(/Its status is now “Resubmitted”/);
@@ -233,7 +233,7 @@ describe('a conflict', () => {
   });
 
   test('names the new version once the officer has chosen to review it', async () => {
-    const app = await typeRejection();
+    const app = await renderTypedRejection();
     await publishApplication(app, buildStaffApplication('Resubmitted'));
     await pressButton('View application');
     await pressButton('Review the new version');
@@ -258,7 +258,9 @@ describe('a conflict', () => {
   });
 
   test('is not reported for the live update of the officer’s own decision', async () => {
-    const app = await typeRejection({ [REJECT_ROUTE]: PENDING_RESPONSE });
+    const app = await renderTypedRejection({
+      [REJECT_ROUTE]: PENDING_RESPONSE,
+    });
     await pressButton('Reject application');
     await publishApplication(app, buildStaffApplication('Rejected'));
     await screen.findAllByText('Rejected');

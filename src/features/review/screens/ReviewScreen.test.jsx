@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { publishApplication } from '../../../../testkit/applications';
@@ -8,7 +7,7 @@ import {
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
 import { pressButton } from '../../../../testkit/interactions';
-import { advanceTime } from '../../../../testkit/renderApp';
+import { advanceTime, setForeground } from '../../../../testkit/renderApp';
 import {
   renderAsOfficer,
   renderReview,
@@ -141,8 +140,6 @@ test('explains the missing details of a deleted account', async () => {
 });
 
 describe('the lease', () => {
-  afterEach(() => act(async () => focusManager.setFocused(undefined)));
-
   test('is renewed before it expires', async () => {
     const { server } = await renderReview();
     await advanceTime(9 * 60_000);
@@ -167,14 +164,14 @@ describe('the lease', () => {
 
   test('is renewed when the officer returns from another app', async () => {
     const { server } = await renderReview();
-    await act(async () => focusManager.setFocused(false));
-    await act(async () => focusManager.setFocused(true));
+    await setForeground(false);
+    await setForeground(true);
     expect(server.getRequests(ACQUIRE_ROUTE)).toHaveLength(1);
   });
 
   test('is kept while the officer is in another app', async () => {
     const { server } = await renderReview();
-    await act(async () => focusManager.setFocused(false));
+    await setForeground(false);
     expect(server.getRequests(RELEASE_ROUTE)).toHaveLength(0);
   });
 
@@ -190,11 +187,15 @@ describe('the lease', () => {
     expect(await screen.findByText(/is now “Cancelled”/)).toBeOnTheScreen();
   });
 
-  test('of a colleague is shown and blocks no decision', async () => {
+  test('of a colleague is shown', async () => {
     await renderInState('Submitted', { lease: buildLease() });
     expect(
       screen.getByText('Rina Wijaya is reviewing this.'),
     ).toBeOnTheScreen();
+  });
+
+  test('of a colleague blocks no decision', async () => {
+    await renderInState('Submitted', { lease: buildLease() });
     expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
   });
 
