@@ -38,10 +38,11 @@ test('the office report exports a workbook', async ({ page }) => {
   await openSettings(page);
   await getButton(page, 'Office report').click();
 
-  const download = page.waitForEvent('download');
+  const downloadEvent = page.waitForEvent('download');
   await getButton(page, 'Export spreadsheet').click();
 
-  const archive = await readFile(await (await download).path(), 'latin1');
+  const download = await downloadEvent;
+  const archive = await readFile(await download.path(), 'latin1');
   expect(archive).toContain('xl/workbook.xml');
 });
 

@@ -1,22 +1,34 @@
 import { expect, test } from '@playwright/test';
 import { createResident } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
+import { getDocumentType } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
 import { getSlot, pickFile } from '../support/attachments';
-import { chooseType, fillIdentityCardForm } from '../support/wizard';
+import {
+  chooseType,
+  fillIdentityCardForm,
+  submitSummary,
+} from '../support/wizard';
 
 const SLOT_LABELS = ['Family card', 'Photo of you holding the family card'];
 
 async function openAttachmentsStep(page) {
-  await openApp(page, await createResident());
+  const resident = await createResident();
+  await openApp(page, resident);
   await fillIdentityCardForm(page);
+  return resident;
 }
 
 test('the Attach step has one slot for each required attachment', async ({
   page,
 }) => {
-  await openAttachmentsStep(page);
+  const resident = await openAttachmentsStep(page);
+  const { requiredAttachments } = await getDocumentType(resident, 'KTP');
+  const requiredLabels = requiredAttachments
+    .filter(({ reasons }) => reasons.length === 0 || reasons.includes('new'))
+    .map(({ label }) => label.en);
 
+  expect(requiredLabels).toEqual(SLOT_LABELS);
   await expect(page.getByRole('group')).toHaveCount(SLOT_LABELS.length);
   await expect(page.getByRole('group')).toContainText(SLOT_LABELS);
 });
@@ -48,8 +60,7 @@ test('submitting leads to the application and its reference', async ({
   for (const label of SLOT_LABELS) await pickFile(getSlot(page, label));
   await getButton(page, 'Continue').click();
 
-  await page.getByRole('checkbox').click();
-  await getButton(page, 'Submit application').click();
+  await submitSummary(page);
 
   await expect(getVisibleText(page, /KTP-\d{2}-\d{5}/).first()).toBeVisible();
 });

@@ -54,19 +54,19 @@ test('a photo with EXIF orientation 6 is stored upright', async ({ page }) => {
 
   await pickFile(slot, { file: ROTATED_PHOTO_PATH });
 
-  const stored = await inspectImage(
+  const storedImage = await inspectImage(
     page,
     await downloadStoredFile(),
     stampCentre,
   );
-  const expected = await inspectImage(
+  const expectedImage = await inspectImage(
     page,
     readFileSync(DOCUMENT_IMAGE_PATH),
     stampCentre,
   );
-  expect(stored).toEqual({
-    ...expected,
-    red: expect.closeTo(expected.red, -1),
+  expect(storedImage).toEqual({
+    ...expectedImage,
+    red: expect.closeTo(expectedImage.red, -1),
   });
 });
 
@@ -118,7 +118,9 @@ test('a camera photo is stored', async ({ page }) => {
   });
 });
 
-test('a failed upload resumes by itself after a restart', async ({ page }) => {
+test('a failed upload resumes automatically after a restart', async ({
+  page,
+}) => {
   const { slot, downloadStoredFile } = await openEmptySlot(page);
   const stopFailing = await failRequests(page, /^PUT \/attachments/);
   await pickFile(slot, { file: DOCUMENT_PDF_PATH, sourceName: 'PDF' });

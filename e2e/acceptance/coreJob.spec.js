@@ -1,18 +1,15 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { generateEmail } from '../support/api';
 import { getButton, getVisibleText } from '../support/app';
 import { getSlot, pickFile } from '../support/attachments';
-import {
-  approveInReview,
-  openOfficerPage,
-  openReview,
-} from '../support/officer';
+import { approveInReview, openReview } from '../support/officer';
+import { test } from '../support/officerPage';
 import { completeCheckout } from '../support/payments';
 import { fillSetupSteps, signInByEmail } from '../support/profileSetup';
-import { fillIdentityCardForm } from '../support/wizard';
+import { fillIdentityCardForm, submitSummary } from '../support/wizard';
 
 test('a new resident registers, applies, is approved and pays', async ({
-  browser,
+  officerPage,
   page,
 }) => {
   await test.step('sign in by code and set up a profile', async () => {
@@ -27,8 +24,7 @@ test('a new resident registers, applies, is approved and pays', async ({
     await pickFile(getSlot(page, 'Family card'));
     await pickFile(getSlot(page, 'Photo of you holding the family card'));
     await getButton(page, 'Continue').click();
-    await page.getByRole('checkbox').click();
-    await getButton(page, 'Submit application').click();
+    await submitSummary(page);
     await expect(getVisibleText(page, 'Application submitted')).toBeVisible();
   });
 
@@ -36,7 +32,6 @@ test('a new resident registers, applies, is approved and pays', async ({
     const reference = await getVisibleText(page, /^KTP-\d{2}-\d{5}$/)
       .first()
       .textContent();
-    const officerPage = await openOfficerPage(browser);
     await openReview(officerPage, { reference });
     await approveInReview(officerPage);
     await expect(getVisibleText(page, 'Approved. Time to pay')).toBeVisible();

@@ -1,27 +1,26 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { createResident } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { getApplication } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
 import { getSlot, pickFile } from '../support/attachments';
-import {
-  openOfficerPage,
-  openReview,
-  returnInReview,
-} from '../support/officer';
+import { openReview, returnInReview } from '../support/officer';
+import { test } from '../support/officerPage';
 import { openFix } from '../support/wizard';
 
+function getFamilyCardId({ attachments }) {
+  return attachments.find(({ kind }) => kind === 'familyCard').id;
+}
+
 test('the resident sees only the returned attachment, replaces it and resubmits', async ({
-  browser,
+  officerPage,
   page,
 }) => {
   const note = 'The bottom of the page is cut off.';
   const resident = await createResident();
   const application = await createApplicationInState(resident, 'Submitted');
-  const officerPage = await openOfficerPage(browser);
   await openReview(officerPage, application);
   await returnInReview(officerPage, { itemLabels: ['Family card'], note });
-  await officerPage.context().close();
 
   await openApp(page, resident);
   await openFix(page);
@@ -33,9 +32,11 @@ test('the resident sees only the returned attachment, replaces it and resubmits'
   await getButton(page, 'Resubmit').click();
 
   await expect(getVisibleText(page, 'Resubmitted').first()).toBeVisible();
-  expect(await getApplication(resident, application.id)).toMatchObject({
-    state: 'Resubmitted',
-  });
+  const storedApplication = await getApplication(resident, application.id);
+  expect(storedApplication.state).toBe('Resubmitted');
+  expect(getFamilyCardId(storedApplication)).not.toBe(
+    getFamilyCardId(application),
+  );
 });
 
 test('a corrected district reaches the application with its village', async ({

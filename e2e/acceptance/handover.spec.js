@@ -1,13 +1,15 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp, openTab } from '../support/app';
 import { getApplication } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
+import { choosePickup } from '../support/detail';
 import { capturePickupQrCode, scanImage } from '../support/handover';
-import { openOfficerPage, openReview } from '../support/officer';
+import { openReview } from '../support/officer';
+import { test } from '../support/officerPage';
 
 test('the QR code on the resident’s screen collects a printed document once', async ({
-  browser,
+  officerPage,
   page,
 }) => {
   const resident = await createResident();
@@ -15,11 +17,8 @@ test('the QR code on the resident’s screen collects a printed document once', 
   await openApp(page, resident);
   await openTab(page, 'Applications');
   await getButton(page, /^Identity card/).click();
-  await getButton(page, 'Choose pickup or delivery').click();
-  await page.getByRole('radio', { name: 'Pick up at the office' }).click();
-  await getButton(page, 'Continue').click();
+  await choosePickup(page);
 
-  const officerPage = await openOfficerPage(browser);
   await openReview(officerPage, application);
   await getButton(officerPage, 'Mark printed').click();
   await getButton(officerPage, 'Yes, it’s printed').click();

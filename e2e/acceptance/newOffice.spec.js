@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { pressRow } from '../support/admin';
 import { getButton, getVisibleText, openTab } from '../support/app';
 import { getSlot, pickFile } from '../support/attachments';
+import { choosePickup } from '../support/detail';
 import { test } from '../support/emptyServer';
 import { approveInReview } from '../support/officer';
 import {
@@ -9,7 +10,7 @@ import {
   fillResidenceStep,
   signInByEmail,
 } from '../support/profileSetup';
-import { chooseType } from '../support/wizard';
+import { chooseType, submitSummary } from '../support/wizard';
 
 const ADMINISTRATOR_EMAIL = 'kepala@example.com';
 const OFFICER_EMAIL = 'wahyu@example.com';
@@ -126,17 +127,10 @@ async function submitApplication(page) {
   await getButton(page, 'Continue').click();
   await pickFile(getSlot(page, 'Surat nikah'));
   await getButton(page, 'Continue').click();
-  await page.getByRole('checkbox').click();
-  await getButton(page, 'Submit application').click();
+  await submitSummary(page);
   await getVisibleText(page, /DOK-\d{2}-00001/)
     .first()
     .waitFor();
-}
-
-async function choosePickup(page) {
-  await getButton(page, 'Choose pickup or delivery').click();
-  await page.getByRole('radio', { name: 'Pick up at the office' }).click();
-  await getButton(page, 'Continue').click();
 }
 
 async function markPrinted(page) {

@@ -1,14 +1,11 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { createResident } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { getApplication } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
 import { openDetail } from '../support/detail';
-import {
-  approveInReview,
-  openOfficerPage,
-  openReview,
-} from '../support/officer';
+import { approveInReview, openReview } from '../support/officer';
+import { test } from '../support/officerPage';
 import { completeCheckout, openCheckout } from '../support/payments';
 
 /** Opens Payment for a new resident. Returns a function that reads the application from the server. */
@@ -25,14 +22,13 @@ async function openPayment(page) {
 }
 
 test('approval with a fee of 0 moves to Paid without a payment screen', async ({
-  browser,
+  officerPage,
   page,
 }) => {
   const resident = await createResident();
   const application = await createApplicationInState(resident, 'Submitted');
   await openApp(page, resident);
   await openDetail(page, application);
-  const officerPage = await openOfficerPage(browser);
   await openReview(officerPage, application);
 
   await approveInReview(officerPage, { fee: 0 });

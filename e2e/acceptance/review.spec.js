@@ -1,10 +1,11 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, openApp } from '../support/app';
 import { getApplication, performAction } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
 import { holdRequests } from '../support/network';
-import { openOfficerPage, openReview, searchQueue } from '../support/officer';
+import { openReview, searchQueue } from '../support/officer';
+import { test } from '../support/officerPage';
 
 const apostropheCases = [
   { fullName: "Nur'aini Contoh", term: 'nur’aini' },
@@ -56,12 +57,11 @@ test('a rejection that loses to an approval shows the current state and keeps it
 });
 
 test('a colleague sees who is reviewing until that officer leaves', async ({
-  browser,
+  officerPage: colleaguePage,
   page,
 }) => {
   const resident = await createResident();
   const application = await createApplicationInState(resident, 'Submitted');
-  const colleaguePage = await openOfficerPage(browser);
   await searchQueue(colleaguePage, application.reference);
   const row = colleaguePage.getByRole('button', {
     name: application.reference,
@@ -104,13 +104,13 @@ test('Skip releases the lease and opens another application', async ({
   await openApp(page, officer);
   const response = page.waitForResponse('**/queue/next');
   await getButton(page, 'Review next').click();
-  const skipped = await (await response).json();
+  const skippedApplication = await (await response).json();
 
   await getButton(page, 'Skip').click();
 
   await expect(getButton(page, /^Copy Reference number/)).not.toContainText(
-    skipped.reference,
+    skippedApplication.reference,
   );
-  const { lease } = await getApplication(officer, skipped.id);
-  expect(lease?.officerUid).not.toBe(skipped.lease.officerUid);
+  const { lease } = await getApplication(officer, skippedApplication.id);
+  expect(lease?.officerUid).not.toBe(skippedApplication.lease.officerUid);
 });

@@ -65,7 +65,7 @@ export async function signInAsTestLogin(name) {
 
 export async function createResident(profileOverrides) {
   const resident = await signIn(generateEmail());
-  // Digits 7 to 12 encode the factory's birth date; the rest is random so that no NIK repeats.
+  // Digits 7 to 12 encode the factory's birth date; the rest is random so that tests do not flag each other as duplicates.
   const nik = `${randomInt(340_000, 349_999)}520390${randomInt(9000, 9999)}`;
   await resident.send(
     'PUT',

@@ -4,7 +4,7 @@ import { API_PORT } from './environment';
 export async function openApp(page, user, apiPort = API_PORT) {
   if (user) {
     await page.addInitScript(credentials => {
-      // The script runs again on reload, when the app's own storage must stand.
+      // The script runs again on reload, and must not overwrite what the app has stored since.
       if (sessionStorage.getItem('isSeeded')) return;
       sessionStorage.setItem('isSeeded', 'true');
       localStorage.setItem(

@@ -1,14 +1,5 @@
 import { expect } from '@playwright/test';
-import { createStaffMember } from './api';
-import { getButton, openApp } from './app';
-
-/** Opens the app as a new officer in a browser context of its own, beside a resident's page. */
-export async function openOfficerPage(browser) {
-  const context = await browser.newContext();
-  const page = await context.newPage();
-  await openApp(page, await createStaffMember());
-  return page;
-}
+import { getButton } from './app';
 
 /** Searches for `term` from the Queue, in either language. */
 export async function searchQueue(page, term) {

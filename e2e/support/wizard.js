@@ -22,6 +22,12 @@ export async function fillIdentityCardForm(page) {
   await getButton(page, 'Continue').click();
 }
 
+/** Accepts the consent on the summary step and submits. */
+export async function submitSummary(page) {
+  await page.getByRole('checkbox').click();
+  await getButton(page, 'Submit application').click();
+}
+
 export async function resumeDraft(page, typeName, language = 'en') {
   const t = getTranslator(language);
   await chooseType(page, typeName, language);
