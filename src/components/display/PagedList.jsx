@@ -35,7 +35,7 @@ export function PagedList({
         <FadeIn style={styles.item}>{renderItem(info)}</FadeIn>
       )}
       ListEmptyComponent={
-        <View>
+        <View style={styles.empty}>
           <QueryContent query={query} skeleton={skeleton}>
             {() => emptyState}
           </QueryContent>
@@ -78,7 +78,12 @@ function NextPageStatus({ query }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  empty: { flexGrow: 1, paddingBottom: spacing.sm },
   item: { paddingBottom: spacing.md },
   spinner: { padding: spacing.lg },
 });

@@ -43,7 +43,7 @@ function TimelineStep({ step, isLast }) {
           <View style={[styles.connector, status === 'done' && styles.done]} />
         )}
       </Column>
-      <Column fill gap="xs" style={!isLast && styles.spaced}>
+      <Column fill gap="none" style={!isLast && styles.spaced}>
         <Row
           wrap
           gap="sm"
@@ -101,6 +101,7 @@ const useStyles = createThemedStyles(colors => ({
   title: { flexShrink: 1 },
   spaced: { paddingBottom: spacing.lg },
   note: {
+    marginTop: spacing.xs,
     padding: spacing.md,
     borderRadius: radius.control,
     backgroundColor: colors.surfaceMuted,

@@ -6,7 +6,10 @@ import { Card } from '../layout/Card';
 import { Column } from '../layout/Column';
 import { Text } from '../text/Text';
 
-/** `icon` and `tone` add a badge to the illustration. `action` holds the props of a Button. */
+/**
+ * Fills its parent's free height. `icon` and `tone` add a badge to the illustration.
+ * `action` holds the props of a Button.
+ */
 export function EmptyState({ icon, tone, title, message, action }) {
   return (
     <Card style={styles.card}>
@@ -25,6 +28,11 @@ export function EmptyState({ icon, tone, title, message, action }) {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: spacing.xl },
-  action: { paddingHorizontal: spacing.xl },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xl,
+  },
+  action: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

@@ -1,7 +1,6 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '../layout/Column';
 import { Screen } from '../screen/Screen';
 import { EmptyState } from './EmptyState';
 
@@ -31,19 +30,17 @@ function ErrorScreen({ onReset }) {
 
   return (
     <Screen>
-      <Column fill justify="center">
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="danger"
-          title={t('common.crashTitle')}
-          message={t('common.crashMessage')}
-          action={{
-            icon: 'refresh',
-            label: t('common.reopenApp'),
-            onPress: resetApp,
-          }}
-        />
-      </Column>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('common.crashTitle')}
+        message={t('common.crashMessage')}
+        action={{
+          icon: 'refresh',
+          label: t('common.reopenApp'),
+          onPress: resetApp,
+        }}
+      />
     </Screen>
   );
 }

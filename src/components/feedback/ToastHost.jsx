@@ -1,7 +1,12 @@
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { createThemedStyles, radius, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  DarkThemeProvider,
+  radius,
+  spacing,
+} from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { Icon } from '../display/Icon';
 import { Row } from '../layout/Row';
@@ -28,21 +33,24 @@ export function showErrorToast(error) {
   showToast(getErrorMessage(error), 'error');
 }
 
+/** Toasts are dark in both themes, so that they stand out from the light header. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={toastConfig}
-      topOffset={insets.top + spacing.sm}
-      visibilityTime={3000}
-    />
+    <DarkThemeProvider>
+      <Toast
+        config={toastConfig}
+        topOffset={Math.max(insets.top, spacing.sm) + spacing.sm}
+        visibilityTime={3000}
+      />
+    </DarkThemeProvider>
   );
 }
 
 function ToastCard({ icon, tone, message }) {
   const styles = useStyles();
   return (
-    <Row gap="sm" style={styles.card}>
+    <Row gap="sm" justify="center" style={styles.card}>
       <Icon name={icon} color={tone} />
       <Text variant="bodyStrong" style={styles.message}>
         {message}
@@ -53,14 +61,14 @@ function ToastCard({ icon, tone, message }) {
 
 const useStyles = createThemedStyles(colors => ({
   card: {
-    // Leaves the header's buttons uncovered.
-    maxWidth: '66%',
+    // Covers the header's title and leaves its buttons uncovered.
+    width: '66%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceMuted,
     boxShadow: `0 6px 20px -8px ${colors.scrim}`,
   },
   message: { flexShrink: 1 },

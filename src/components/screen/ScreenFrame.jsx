@@ -28,8 +28,10 @@ export function ScreenFrame({
 
   return (
     <View style={[styles.frame, safeAreaPadding]}>
-      {header && <View style={styles.header}>{header}</View>}
-      {!isFullBleed && <OfflineBanner />}
+      <View style={styles.top}>
+        {header && <View style={styles.header}>{header}</View>}
+        {!isFullBleed && <OfflineBanner />}
+      </View>
       <View style={styles.body}>{children}</View>
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
@@ -44,6 +46,12 @@ export function ScreenFrame({
 
 const useStyles = createThemedStyles(colors => ({
   frame: { flex: 1, backgroundColor: colors.background },
+  // Shadows in the background colour fade the content as it scrolls under the top and the footer.
+  top: {
+    zIndex: 1,
+    backgroundColor: colors.background,
+    boxShadow: `0 5px 3px ${colors.background}`,
+  },
   header: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
@@ -56,5 +64,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
     backgroundColor: colors.background,
+    boxShadow: `0 -8px 8px ${colors.background}`,
   },
 }));

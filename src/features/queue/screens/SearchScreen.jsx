@@ -50,6 +50,7 @@ export function SearchScreen({ navigation, route }) {
         <PagedList
           query={query}
           renderItem={renderItem}
+          contentContainerStyle={styles.content}
           emptyState={
             <EmptyState
               icon="search"
@@ -60,7 +61,7 @@ export function SearchScreen({ navigation, route }) {
           }
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.prompt}>
+        <ScrollView contentContainerStyle={styles.content}>
           <EmptyState
             icon="search"
             title={t('queue.search.promptTitle')}
@@ -73,5 +74,6 @@ export function SearchScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  // Without flexGrow an EmptyState stays at the top, clear of the keyboard.
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
