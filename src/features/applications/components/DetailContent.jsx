@@ -7,6 +7,7 @@ import { listRefunds } from '../../payment/utils/paymentResults';
 import { getMainAction } from '../utils/nextAction';
 import { ApplicationTimeline } from './ApplicationTimeline';
 import { CancelRow } from './CancelRow';
+import { ContactSection } from './ContactSection';
 import { RejectReasonCard, ReturnedItemsCard } from './DecisionCards';
 import { FulfilmentSection } from './FulfilmentSection';
 import { ReceiptRow } from './ReceiptRow';
@@ -43,6 +44,7 @@ export function DetailContent({ application, isJustSubmitted }) {
           <ReceiptRow application={application} />
         </Card>
       )}
+      {isSubmitted && <ContactSection reference={application.reference} />}
       {allowedActions.includes('cancel') && (
         <Card style={styles.rowCard}>
           <CancelRow application={application} />
