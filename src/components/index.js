@@ -14,6 +14,7 @@ export { DetailRow } from './display/DetailRow';
 export { Chevron, Icon, iconFontAssets } from './display/Icon';
 export { IconTile } from './display/IconTile';
 export { ListRow } from './display/ListRow';
+export { NumberedSteps } from './display/NumberedSteps';
 export { PagedList } from './display/PagedList';
 export { Timeline } from './display/Timeline';
 export { EmptyState } from './feedback/EmptyState';

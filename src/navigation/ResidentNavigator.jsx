@@ -45,7 +45,6 @@ export function ResidentNavigator() {
               component={ApplicationDetailScreen}
             />
             <Stack.Screen name="Fix" component={FixScreen} />
-            <Stack.Screen name="Payment" component={PaymentScreen} />
             <Stack.Screen name="Pickup" component={PickupScreen} />
             <Stack.Screen name="Receipt" component={ReceiptScreen} />
             <Stack.Screen
@@ -57,6 +56,7 @@ export function ResidentNavigator() {
               component={PrivacyNoticeScreen}
             />
             <Stack.Group screenLayout={renderOnlineOnlyLayout}>
+              <Stack.Screen name="Payment" component={PaymentScreen} />
               <Stack.Screen name="Fulfilment" component={FulfilmentScreen} />
               <Stack.Screen name="EditProfile" component={EditProfileScreen} />
               <Stack.Screen name="Addresses" component={AddressesScreen} />

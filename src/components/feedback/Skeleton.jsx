@@ -78,10 +78,11 @@ export function SkeletonDetailRow() {
   );
 }
 
-/** The skeleton of a list of cards that have an illustration and two lines. */
-export function SkeletonCards({ count = 4 }) {
+/** The skeleton of a list of cards that have an illustration and two lines. `children` precede the cards. */
+export function SkeletonCards({ count = 4, children }) {
   return (
     <Skeleton>
+      {children}
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
           <Row>

@@ -1,4 +1,13 @@
-import { Card, Row, Skeleton, SkeletonBlock } from '../../../components';
+import {
+  Card,
+  Divider,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonDetailRow,
+  SkeletonLabel,
+  SkeletonListRow,
+} from '../../../components';
 import { radius } from '../../../theme';
 
 const STEP_WIDTHS = ['45%', '60%', '35%', '50%', '40%'];
@@ -6,8 +15,8 @@ const STEP_WIDTHS = ['45%', '60%', '35%', '50%', '40%'];
 export function DetailSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={150} borderRadius={radius.hero} />
-      <SkeletonBlock width="25%" />
+      <SkeletonBlock height={160} borderRadius={radius.hero} />
+      <SkeletonLabel />
       <Card gap="lg">
         {STEP_WIDTHS.map(width => (
           <Row key={width}>
@@ -15,6 +24,13 @@ export function DetailSkeleton() {
             <SkeletonBlock width={width} />
           </Row>
         ))}
+      </Card>
+      <SkeletonLabel />
+      <Card>
+        <SkeletonListRow />
+        <Divider />
+        <SkeletonDetailRow />
+        <SkeletonDetailRow />
       </Card>
     </Skeleton>
   );

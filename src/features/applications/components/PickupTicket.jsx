@@ -7,7 +7,7 @@ import { formatInGroups } from '../../../utils/format';
 import { useRaisedBrightness } from '../hooks/useRaisedBrightness';
 import { PICKUP_QR_PREFIX } from '../utils/pickupQrPrefix';
 import { OfficeRows } from './OfficeRows';
-import { TicketDivider } from './Ticket';
+import { TicketDivider } from './TicketDivider';
 
 const QR_SIZE = 208;
 const QR_QUIET_ZONE = 24;
@@ -45,9 +45,7 @@ export function PickupTicket({ pickupCode }) {
         </Text>
       </Column>
       <TicketDivider />
-      <Column gap="sm">
-        <OfficeRows />
-      </Column>
+      <OfficeRows />
     </Card>
   );
 }

@@ -9,13 +9,12 @@ import {
 } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { formatWithPattern } from '../../../utils/dates';
-import { joinWithDots } from '../../../utils/format';
 import { useOffice } from '../../catalog/hooks/useOffice';
 import { FeeStatement } from '../../payment/components/FeeStatement';
 import { maskNik } from '../../profile/utils/nik';
 import { RequestedDocument } from './RequestedDocument';
 import { StateChip } from './StateChip';
-import { TicketDivider } from './Ticket';
+import { TicketDivider } from './TicketDivider';
 
 export function ReceiptCard({ application }) {
   const { t } = useTranslation();
@@ -26,12 +25,14 @@ export function ReceiptCard({ application }) {
       <Column gap="sm" align="center">
         <Logo size={40} />
         {office && (
-          <Text variant="bodySmall" color="textSecondary" align="center">
-            {joinWithDots(
-              localizeText(office.name),
-              localizeText(office.regency),
-            )}
-          </Text>
+          <Column gap="none">
+            <Text variant="overline" align="center">
+              {localizeText(office.regency)}
+            </Text>
+            <Text variant="caption" color="textSecondary" align="center">
+              {localizeText(office.name)}
+            </Text>
+          </Column>
         )}
         <Text selectable variant="display" align="center">
           {reference}
@@ -40,6 +41,7 @@ export function ReceiptCard({ application }) {
       </Column>
       <TicketDivider />
       <RequestedDocument application={application} />
+      <Divider />
       <DetailRow
         label={t('applications.applicant')}
         value={applicant.fullName}

@@ -27,15 +27,18 @@ export function StageHero({ application }) {
   const completedStepCount = countCompletedSteps(application);
   const overline = isFinished(application)
     ? formatLongDate(application.events.at(-1).at)
-    : t('common.step', { step: completedStepCount + 1, stepCount: STEP_COUNT });
+    : t('applications.step', {
+        step: completedStepCount + 1,
+        stepCount: STEP_COUNT,
+      });
 
   return (
     <HeroCard>
-      <Row wrap rowGap="xs" justify="space-between">
+      <Row wrap gap="sm" justify="space-between">
         <Text variant="overline" color="heroAccent">
           {overline}
         </Text>
-        <StateChip application={application} />
+        <StateChip isOutlined application={application} />
       </Row>
       <Column gap="xs">
         <Heading variant="title" color="onHero" accentColor="heroAccent">

@@ -21,12 +21,13 @@ const tonesByStage = {
   Cancelled: 'neutral',
 };
 
-export function StateChip({ application }) {
+export function StateChip({ application, isOutlined }) {
   const { t } = useTranslation();
   return (
     <Chip
       label={t(`domain.states.${getDisplayedState(application)}`)}
       tone={tonesByStage[getStage(application)]}
+      isOutlined={isOutlined}
     />
   );
 }

@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import { getRowType } from '../../../utils/sectionRows';
 import { ApplicationCard } from '../components/ApplicationCard';
+import { ApplicationsSkeleton } from '../components/ApplicationsSkeleton';
 import { NoApplications } from '../components/NoApplications';
 import { StateFilter } from '../components/StateFilter';
 import { useFilteredApplications } from '../hooks/useFilteredApplications';
@@ -58,6 +59,9 @@ export function ApplicationsScreen() {
         items={rows}
         getItemType={getRowType}
         renderItem={({ item }) => <ApplicationsRow row={item} />}
+        skeleton={
+          <ApplicationsSkeleton isFilterLoading={filters.length === 0} />
+        }
         emptyState={selectedState ? noMatchState : <NoApplications />}
       />
     </ScreenFrame>

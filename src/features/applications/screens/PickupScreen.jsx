@@ -12,7 +12,7 @@ import { localizeText } from '../../../i18n';
 import { PickupTicket } from '../components/PickupTicket';
 import { ReceiptRow } from '../components/ReceiptRow';
 import { SaveReceiptButton } from '../components/SaveReceiptButton';
-import { TicketSkeleton } from '../components/Ticket';
+import { PickupSkeleton } from '../components/TicketSkeletons';
 import { useApplication } from '../hooks/useApplication';
 
 export function PickupScreen({ navigation, route }) {
@@ -35,7 +35,7 @@ export function PickupScreen({ navigation, route }) {
   if (!application?.pickupCode) {
     return (
       <Screen header={header} onRefresh={query.refetch}>
-        <QueryContent query={query} skeleton={<TicketSkeleton />}>
+        <QueryContent query={query} skeleton={<PickupSkeleton />}>
           {({ state }) => (
             <NoPickupCode state={state} onViewApplication={openDetail} />
           )}

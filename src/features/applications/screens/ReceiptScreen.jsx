@@ -7,7 +7,7 @@ import {
 } from '../../../components';
 import { ReceiptCard } from '../components/ReceiptCard';
 import { SaveReceiptButton } from '../components/SaveReceiptButton';
-import { TicketSkeleton } from '../components/Ticket';
+import { ReceiptSkeleton } from '../components/TicketSkeletons';
 import { useApplication } from '../hooks/useApplication';
 
 export function ReceiptScreen({ route }) {
@@ -27,7 +27,7 @@ export function ReceiptScreen({ route }) {
       footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query} skeleton={<TicketSkeleton />}>
+      <QueryContent query={query} skeleton={<ReceiptSkeleton />}>
         {application => (
           <>
             <ReceiptCard application={application} />

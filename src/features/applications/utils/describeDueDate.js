@@ -5,6 +5,9 @@ import { convertToOfficeTime, formatWithPattern } from '../../../utils/dates';
 export function describeDueDate(dueAt, office) {
   const isOverdue = Date.parse(dueAt) < Date.now();
   return i18n.t(isOverdue ? 'applications.overdue' : 'applications.expected', {
-    date: formatWithPattern(convertToOfficeTime(dueAt, office), 'EEE d MMM'),
+    date: formatWithPattern(
+      convertToOfficeTime(dueAt, office),
+      i18n.t('applications.dueDatePattern'),
+    ),
   });
 }

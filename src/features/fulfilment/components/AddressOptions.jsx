@@ -1,47 +1,45 @@
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
+  Column,
+  ErrorNotice,
   Icon,
-  QueryContent,
+  Notice,
   Row,
   Skeleton,
   SkeletonBlock,
   Text,
   Touchable,
 } from '../../../components';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { AddAddressButton } from '../../profile/components/AddAddressButton';
 import { AddressSummary } from '../../profile/components/AddressSummary';
 
 /** `selection` is the result of useAddressSelection. */
 export function AddressOptions({ selection }) {
   const { t } = useTranslation();
+  const addresses = selection.addressesQuery.data;
+  if (!addresses) return <AddressLoadStatus query={selection.addressesQuery} />;
   return (
-    <QueryContent
-      query={selection.addressesQuery}
-      skeleton={<AddressSkeleton />}
-    >
-      {addresses => (
-        <>
-          {addresses.length === 0 && (
-            <Text color="textSecondary">{t('fulfilment.noAddress')}</Text>
-          )}
-          {addresses.map(address => (
-            <AddressOption
-              key={address.id}
-              address={address}
-              isSelected={address.id === selection.addressId}
-              onPress={() => selection.selectAddress(address.id)}
-            />
-          ))}
-          <AddAddressButton
-            isCompact
-            variant="secondary"
-            addressCount={addresses.length}
-            onPress={selection.addAddress}
-          />
-        </>
+    <>
+      {addresses.length === 0 && (
+        <Text color="textSecondary">{t('fulfilment.noAddress')}</Text>
       )}
-    </QueryContent>
+      {addresses.map(address => (
+        <AddressOption
+          key={address.id}
+          address={address}
+          isSelected={address.id === selection.addressId}
+          onPress={() => selection.selectAddress(address.id)}
+        />
+      ))}
+      <AddAddressButton
+        isCompact
+        variant="secondary"
+        addressCount={addresses.length}
+        onPress={selection.addAddress}
+      />
+    </>
   );
 }
 
@@ -65,12 +63,46 @@ function AddressOption({ address, isSelected, onPress }) {
   );
 }
 
+// QueryContent's states are cards, which do not fit inside an OptionCard.
+function AddressLoadStatus({ query }) {
+  const { t } = useTranslation();
+  if (query.isPaused) {
+    return (
+      <Notice
+        tone="warning"
+        icon="cloud-offline-outline"
+        message={t('fulfilment.addressesOffline')}
+      />
+    );
+  }
+  if (!query.isError) return <AddressSkeleton />;
+  return (
+    <>
+      <ErrorNotice error={query.error} />
+      <Button
+        isCompact
+        variant="secondary"
+        icon="refresh"
+        label={t('common.retry')}
+        onPress={query.refetch}
+      />
+    </>
+  );
+}
+
 function AddressSkeleton() {
+  const styles = useStyles();
   return (
     <Skeleton>
-      <SkeletonBlock width="30%" />
-      <SkeletonBlock width="50%" />
-      <SkeletonBlock width="85%" />
+      <Row align="flex-start" style={styles.option}>
+        <SkeletonBlock width={20} height={20} />
+        <Column fill gap="sm">
+          <SkeletonBlock width="30%" height={16} />
+          <SkeletonBlock width="50%" />
+          <SkeletonBlock width="90%" />
+        </Column>
+      </Row>
+      <SkeletonBlock height={sizes.touchTarget} borderRadius={radius.pill} />
     </Skeleton>
   );
 }

@@ -87,7 +87,7 @@ export function FulfilmentForm({ application }) {
       <OptionCard icon="bicycle-outline" {...getOptionProps('delivery')}>
         <AddressOptions selection={selection} />
       </OptionCard>
-      {fulfilment && <NextSteps fulfilment={fulfilment} />}
+      <NextSteps fulfilment={fulfilment ?? 'unselected'} />
     </Screen>
   );
 }

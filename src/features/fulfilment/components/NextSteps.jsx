@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { SectionLabel, Timeline } from '../../../components';
+import { NumberedSteps, SectionLabel } from '../../../components';
 
-/** @param {{ fulfilment: 'pickup' | 'delivery' }} props */
+/** @param {{ fulfilment: 'pickup' | 'delivery' | 'unselected' }} props */
 export function NextSteps({ fulfilment }) {
   const { t } = useTranslation();
   const steps = [
-    { title: t('fulfilment.nextSteps.print'), status: 'current' },
-    { title: t(`fulfilment.${fulfilment}.notifyStep`), status: 'upcoming' },
-    { title: t(`fulfilment.${fulfilment}.receiveStep`), status: 'upcoming' },
+    t('fulfilment.nextSteps.print'),
+    t(`fulfilment.${fulfilment}.notifyStep`),
+    t(`fulfilment.${fulfilment}.receiveStep`),
   ];
   return (
     <>
       <SectionLabel>{t('fulfilment.nextSteps.title')}</SectionLabel>
-      <Timeline steps={steps} />
+      <NumberedSteps steps={steps} />
     </>
   );
 }

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import {
+  Card,
   EmptyState,
   QueryContent,
   Screen,
   ScreenHeader,
   ScreenTitle,
-  SkeletonCards,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonListRow,
 } from '../../../components';
 import { useApplication } from '../../applications/hooks/useApplication';
 import { FulfilmentForm } from '../components/FulfilmentForm';
@@ -20,10 +23,7 @@ export function FulfilmentScreen({ navigation, route }) {
   return (
     <Screen header={<ScreenHeader />}>
       <ScreenTitle title={t('fulfilment.title')} />
-      <QueryContent
-        query={applicationQuery}
-        skeleton={<SkeletonCards count={2} />}
-      >
+      <QueryContent query={applicationQuery} skeleton={<OptionsSkeleton />}>
         {() => (
           <EmptyState
             icon="print-outline"
@@ -40,5 +40,19 @@ export function FulfilmentScreen({ navigation, route }) {
         )}
       </QueryContent>
     </Screen>
+  );
+}
+
+function OptionsSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="60%" />
+      <Card>
+        <SkeletonListRow />
+      </Card>
+      <Card>
+        <SkeletonListRow />
+      </Card>
+    </Skeleton>
   );
 }

@@ -72,6 +72,17 @@ test('leaves the screen after saving', async () => {
   expect(navigation.getCurrentRoute().name).not.toBe('Fulfilment');
 });
 
+test('loads the addresses again on Retry', async () => {
+  const { server } = await renderFulfilment({
+    routes: { 'GET /me/addresses': buildProblem(400, 'bad_request') },
+  });
+  await pressControl('radio', /Deliver/);
+  await screen.findByText(/We couldn’t read that/);
+  server.setRoutes(createAddressRoutes(twoAddresses));
+  await pressButton('Retry');
+  expect(await screen.findByRole('radio', { name: /Work/ })).toBeOnTheScreen();
+});
+
 test('disables Continue for delivery without a saved address', async () => {
   await renderFulfilment();
   await pressControl('radio', /Deliver to me/);

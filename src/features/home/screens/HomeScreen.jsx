@@ -1,7 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { getPagedItems } from '../../../api/queryOptions';
-import { QueryContent, Screen, SkeletonCards } from '../../../components';
+import {
+  QueryContent,
+  Screen,
+  SkeletonCards,
+  SkeletonLabel,
+} from '../../../components';
 import { NoApplications } from '../../applications/components/NoApplications';
 import { useApplications } from '../../applications/hooks/useApplications';
 import { isFinished, isOpen } from '../../applications/utils/stages';
@@ -35,7 +40,7 @@ export function HomeScreen() {
     >
       <ActionBanner applications={openRows} />
       <IdentityHero profile={profile} />
-      <QueryContent query={query} skeleton={<SkeletonCards count={2} />}>
+      <QueryContent query={query} skeleton={<HomeSkeleton />}>
         {() => isEmpty && <EmptyHome hasHistory={rows.some(isFinished)} />}
       </QueryContent>
       <ApplicationSection title={t('home.active')} applications={openRows} />
@@ -49,6 +54,14 @@ export function HomeScreen() {
       />
       <Shortcuts />
     </Screen>
+  );
+}
+
+function HomeSkeleton() {
+  return (
+    <SkeletonCards count={2}>
+      <SkeletonLabel />
+    </SkeletonCards>
   );
 }
 

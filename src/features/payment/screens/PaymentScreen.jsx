@@ -4,18 +4,18 @@ import {
   EmptyState,
   ErrorNotice,
   Notice,
+  NumberedSteps,
   QueryContent,
   Screen,
   ScreenHeader,
   ScreenTitle,
   SectionLabel,
-  SkeletonCards,
-  Timeline,
 } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
 import { useApplication } from '../../applications/hooks/useApplication';
 import { InvoiceCard } from '../components/InvoiceCard';
+import { InvoiceSkeleton } from '../components/InvoiceSkeleton';
 import { PayButton } from '../components/PayButton';
 import { useCheckout } from '../hooks/useCheckout';
 import { findPayment } from '../utils/paymentResults';
@@ -34,7 +34,8 @@ export function PaymentScreen({ navigation, route }) {
   if (!application?.allowedActions.includes('pay') && !isCheckingOut) {
     return (
       <Screen header={<ScreenHeader />}>
-        <QueryContent query={query} skeleton={<SkeletonCards count={2} />}>
+        {!application && <ScreenTitle title={t('payment.title')} />}
+        <QueryContent query={query} skeleton={<InvoiceSkeleton />}>
           {() => <NothingToPay onViewApplication={returnToDetail} />}
         </QueryContent>
       </Screen>
@@ -82,11 +83,11 @@ export function PaymentScreen({ navigation, route }) {
         message={t('payment.safety')}
       />
       <SectionLabel>{t('payment.nextSteps.title')}</SectionLabel>
-      <Timeline
+      <NumberedSteps
         steps={[
-          { title: t('payment.nextSteps.checkout'), status: 'current' },
-          { title: t('payment.nextSteps.fulfilment'), status: 'upcoming' },
-          { title: t('payment.nextSteps.printing'), status: 'upcoming' },
+          t('payment.nextSteps.checkout'),
+          t('payment.nextSteps.fulfilment'),
+          t('payment.nextSteps.printing'),
         ]}
       />
     </Screen>

@@ -1,19 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import {
-  Card,
-  Column,
-  Row,
-  Skeleton,
-  SkeletonBlock,
-} from '../../../components';
-import {
-  createThemedStyles,
-  radius,
-  sizes,
-  spacing,
-  useTheme,
-} from '../../../theme';
+import { Column, Row } from '../../../components';
+import { createThemedStyles, radius, spacing, useTheme } from '../../../theme';
 
 const NOTCH_SIZE = 20;
 
@@ -40,23 +28,6 @@ export function TicketDivider() {
       </Column>
       <View style={[styles.notch, styles.rightNotch]} />
     </Row>
-  );
-}
-
-export function TicketSkeleton() {
-  return (
-    <Skeleton>
-      <Card>
-        <Column align="center">
-          <SkeletonBlock width="60%" height={22} />
-          <SkeletonBlock width="80%" />
-          <SkeletonBlock width={200} height={200} borderRadius={radius.card} />
-        </Column>
-        <TicketDivider />
-        <SkeletonBlock height={sizes.tile} />
-        <SkeletonBlock height={sizes.tile} />
-      </Card>
-    </Skeleton>
   );
 }
 
