@@ -71,10 +71,26 @@ captureInEachVariant('pickup and receipt', async context => {
   await getButton(page, t('applications.actions.pickup')).click();
   await captureScreen('detail/pickup');
 
+  if (context.isSmall) {
+    await getButton(
+      page,
+      t('applications.detail.progress'),
+    ).scrollIntoViewIfNeeded();
+    await captureScreen('detail/pickup-end');
+  }
+
   await page
     .getByRole('button', { name: t('applications.receipt.title') })
     .click();
   await captureScreen('detail/receipt');
+
+  if (context.isSmall) {
+    await getVisibleText(
+      page,
+      t('applications.receipt.disclaimer'),
+    ).scrollIntoViewIfNeeded();
+    await captureScreen('detail/receipt-end');
+  }
 });
 
 captureInLightVariant('pickup offline and collected', async context => {

@@ -1,4 +1,5 @@
-import { getButton, openApp } from '../support/app';
+import { getButton, getVisibleText, openApp } from '../support/app';
+import { performAction } from '../support/applications';
 import {
   APPLICATION_ROUTE,
   failRequests,
@@ -19,6 +20,7 @@ for (const { name, state, homeButtonName } of [
     homeButtonName: /^Show code/,
   },
   { name: 'payment/invoice', state: 'AwaitingPayment', homeButtonName: /^Pay/ },
+  { name: 'fulfilment/choice', state: 'Paid', homeButtonName: /^Choose/ },
 ]) {
   captureInLightVariant(
     `${name} loading and failed`,
@@ -49,6 +51,36 @@ captureInLightVariant('detail and receipt offline', async context => {
   await getButton(page, t('applications.receipt.title')).click();
   await captureScreen('detail/receipt-offline');
 });
+
+captureInLightVariant('failed receipt download', async context => {
+  const { page, captureScreen, t } = context;
+  await failRequests(page, /\/receipt$/);
+  await openNewDetail(context, 'Submitted');
+  await getButton(page, t('applications.actions.receipt')).click();
+  await getButton(page, t('applications.receipt.save')).click();
+  await getVisibleText(page, t('errors.codes.service_unavailable')).waitFor();
+  await captureScreen('detail/receipt-download-error');
+});
+
+captureInLightVariant(
+  'failed cancellation with a pending payment',
+  async context => {
+    const { page, captureScreen, t } = context;
+    await failRequests(page, /\/cancel$/);
+    const { resident, application } = await openNewDetail(
+      context,
+      'AwaitingPayment',
+    );
+    await performAction(resident, application, 'payments');
+    await getButton(page, t('payment.checkStatus')).waitFor();
+    await getButton(page, t('applications.cancel.action')).click();
+    await captureScreen('detail/cancel-sheet-pending-payment');
+
+    await getButton(page, t('applications.cancel.confirm')).click();
+    await page.getByRole('alert').waitFor();
+    await captureScreen('detail/cancel-sheet-error');
+  },
+);
 
 captureInLightVariant('rendering error', async context => {
   const { page, captureScreen, t } = context;

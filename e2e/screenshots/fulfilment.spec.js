@@ -10,14 +10,17 @@ import {
   captureInLightVariant,
 } from '../support/screenshots';
 
-async function openFulfilment({ page, t }, resident, option) {
+function chooseOption({ page, t }, option) {
+  return page
+    .getByRole('radio', { name: t(`fulfilment.${option}.title`) })
+    .click();
+}
+
+async function openFulfilment({ page, t }, resident) {
   const application = await createApplicationInState(resident, 'Paid');
   await openApp(page, resident);
   await openDetail(page, application);
   await getButton(page, t('applications.actions.fulfilment')).click();
-  await page
-    .getByRole('radio', { name: t(`fulfilment.${option}.title`) })
-    .click();
   return application;
 }
 
@@ -26,12 +29,13 @@ captureInEachVariant(
   async ({ page, captureScreen, t, isSmall }) => {
     const resident = await createResident();
     await createSampleAddresses(resident, isSmall);
-    await openFulfilment({ page, t }, resident, 'pickup');
+    await openFulfilment({ page, t }, resident);
+    await captureScreen('fulfilment/choice');
+
+    await chooseOption({ page, t }, 'pickup');
     await captureScreen('fulfilment/pickup');
 
-    await page
-      .getByRole('radio', { name: t('fulfilment.delivery.title') })
-      .click();
+    await chooseOption({ page, t }, 'delivery');
     await page.getByRole('radio', { name: 'Rumah' }).waitFor();
     await captureScreen('fulfilment/delivery');
   },
@@ -42,7 +46,8 @@ captureInLightVariant(
   async ({ page, captureScreen, t }) => {
     const stopFailing = await failRequests(page, 'GET /me/addresses');
     const releaseRequests = await holdRequests(page, 'GET /me/addresses');
-    await openFulfilment({ page, t }, await createResident(), 'delivery');
+    await openFulfilment({ page, t }, await createResident());
+    await chooseOption({ page, t }, 'delivery');
     await captureScreen('fulfilment/addresses-loading');
 
     releaseRequests();
@@ -57,13 +62,20 @@ captureInLightVariant(
 );
 
 captureInLightVariant(
-  'fulfilment offline and after printing',
+  'fulfilment offline, failed and after printing',
   async ({ page, captureScreen, t }) => {
     const resident = await createResident();
-    const application = await openFulfilment({ page, t }, resident, 'pickup');
+    const application = await openFulfilment({ page, t }, resident);
+    await chooseOption({ page, t }, 'pickup');
     await page.context().setOffline(true);
     await getVisibleText(page, t('common.needsConnection')).waitFor();
     await captureScreen('fulfilment/offline');
+
+    await page.context().setOffline(false);
+    await failRequests(page, /\/fulfilment$/);
+    await getButton(page, t('common.continue')).click();
+    await page.getByRole('alert').waitFor();
+    await captureScreen('fulfilment/save-error');
 
     await performAction(resident, application, 'fulfilment', {
       fulfilment: 'pickup',
@@ -73,7 +85,6 @@ captureInLightVariant(
       application,
       'printed',
     );
-    await page.context().setOffline(false);
     await getVisibleText(page, t('fulfilment.closed.title')).waitFor();
     await captureScreen('fulfilment/closed');
   },

@@ -1,5 +1,7 @@
-import { createResident } from '../support/api';
+import { addDays } from 'date-fns/addDays';
+import { createResident, signInAsTestLogin } from '../support/api';
 import { getButton, getVisibleText, openApp, openTab } from '../support/app';
+import { performAction } from '../support/applications';
 import { failRequests, holdRequests } from '../support/network';
 import { createResidentWithApplications } from '../support/sampleApplications';
 import {
@@ -76,6 +78,52 @@ captureInEachVariant('banners', async ({ page, captureScreen, t, isSmall }) => {
   await captureScreen('home/home-banners');
 });
 
+captureInEachVariant('ready document', async context => {
+  const { page, captureScreen, t, isSmall } = context;
+  const {
+    resident,
+    applications: [application],
+  } = await createResidentWithApplications([['ReadyForPickup']], isSmall);
+  await openApp(page, resident);
+  await getVisibleText(page, t('home.documentReady')).waitFor();
+  await getButton(page, t('home.identity.showNik')).click();
+  await captureScreen('home/home-ready');
+
+  const { items } = await resident.send('GET', '/notifications');
+  await resident.send('POST', '/notifications/read', { lastId: items[0].id });
+  await performAction(
+    await signInAsTestLogin('officer'),
+    application,
+    'collect',
+    { pickupCode: application.pickupCode },
+  );
+  await getButton(page, t('notifications.open', { count: 1 })).click();
+  await getVisibleText(page, t('notifications.sections.read')).waitFor();
+  await captureScreen('home/inbox-earlier');
+});
+
+captureInLightVariant('filter without a match', async context => {
+  const { page, captureScreen, t } = context;
+  const { resident, applications } = await createResidentWithApplications([
+    ['Submitted'],
+  ]);
+  await openApp(page, resident);
+  await openTab(page, t('common.tabs.Applications'));
+  await page.getByRole('radio', { name: t('domain.states.Submitted') }).click();
+  await performAction(resident, applications[0], 'cancel');
+  await getButton(page, t('applications.list.showAll')).waitFor();
+  await captureScreen('home/applications-no-match');
+});
+
+captureInLightVariant('only old applications', async context => {
+  const { page, captureScreen, t } = context;
+  const { resident } = await createResidentWithApplications([['Cancelled']]);
+  await page.clock.setSystemTime(addDays(new Date(), 8));
+  await openApp(page, resident);
+  await getVisibleText(page, t('home.nothingActive.title')).waitFor();
+  await captureScreen('home/home-nothing-active');
+});
+
 captureInLightVariant('empty lists', async context => {
   await openApp(context.page, await createResident());
   const title = context.page.getByRole('heading', { name: /^No \w+ yet$/ });
@@ -103,4 +151,17 @@ captureInLightVariant('offline lists', async context => {
   await getVisibleText(page, 'Dispatched').waitFor();
   await page.context().setOffline(true);
   await captureLists(context, 'offline', page.getByRole('status'));
+});
+
+captureInLightVariant('offline lists without a cache', async context => {
+  const { page, t } = context;
+  await failRequests(page, LIST_ROUTES);
+  await openApp(page, await createResident());
+  const retryButton = getButton(page, t('common.retry'));
+  await retryButton.waitFor();
+  await page.context().setOffline(true);
+  await page.getByRole('status').waitFor();
+  await retryButton.click();
+  const title = page.getByRole('heading', { name: t('common.offlineTitle') });
+  await captureLists(context, 'offline-uncached', title);
 });

@@ -45,6 +45,33 @@ captureInEachVariant('payment and its results', async context => {
   }
 });
 
+captureInEachVariant('reopened payment with a note', async context => {
+  const { page, captureScreen, t, isSmall } = context;
+  const note = isSmall
+    ? 'Termasuk denda administrasi karena kehilangan baru dilaporkan setelah lebih dari 30 hari.'
+    : 'Includes the charge for a late report.';
+  const { resident, application } = await openNewDetail(
+    context,
+    'AwaitingPayment',
+    { approval: { fee: 125_000, note } },
+  );
+  const payment = await performAction(resident, application, 'payments');
+  await getButton(page, t('payment.resume', { amount: 'Rp125.000' })).click();
+  await captureScreen('payment/payment-reopened');
+
+  if (isSmall) {
+    await getVisibleText(
+      page,
+      t('payment.nextSteps.printing'),
+    ).scrollIntoViewIfNeeded();
+    await captureScreen('payment/payment-reopened-end');
+  }
+
+  await settleCharge(resident, payment, 'paid');
+  await getVisibleText(page, t('payment.notDueTitle')).waitFor();
+  await captureScreen('payment/nothing-to-pay');
+});
+
 captureInLightVariant('expired payment', async context => {
   // Parallel tests share the server's clock, so the expiry is written into the response.
   await context.page.route(`${API_URL}/applications/*`, async route => {
@@ -56,7 +83,7 @@ captureInLightVariant('expired payment', async context => {
   await captureResult(context, 'expired');
 });
 
-captureInLightVariant('refund', async context => {
+captureInEachVariant('refund', async context => {
   const { resident, application } = await openNewDetail(
     context,
     'AwaitingPayment',

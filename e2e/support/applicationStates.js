@@ -54,9 +54,10 @@ const stepsByState = {
   },
   AwaitingPayment: {
     previousState: 'Submitted',
-    runStep: ({ officer, application }) =>
+    runStep: ({ officer, application, approval }) =>
       performAction(officer, application, 'approve', {
         expectedVersion: application.version,
+        ...approval,
       }),
   },
   Paid: {
@@ -86,7 +87,9 @@ const stepsByState = {
   Printed: {
     previousState: 'Paid',
     async runStep({ resident, officer, application }) {
-      const address = await createAddress(resident);
+      const address = await createAddress(resident, {
+        recipient: application.applicant.fullName,
+      });
       await performAction(resident, application, 'fulfilment', {
         fulfilment: 'delivery',
         addressId: address.id,
@@ -109,7 +112,7 @@ const stepsByState = {
   },
 };
 
-/** `options` are those of createDraft, plus the officer's `returnedItems` and `note`. */
+/** `options` are those of createDraft, plus the officer's `returnedItems`, `note` and `approval` body. */
 export async function createApplicationInState(resident, state, options) {
   const officer = await signInAsTestLogin('officer');
 
