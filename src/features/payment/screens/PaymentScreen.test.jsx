@@ -25,7 +25,7 @@ async function renderPayment(overrides) {
     buildApplicationInState('AwaitingPayment', overrides),
     { routes: { [START_ROUTE]: pendingPayment, [SYNC_ROUTE]: pendingPayment } },
   );
-  await screen.findByText('Pay the fee');
+  await screen.findByText('Total');
   return app;
 }
 
