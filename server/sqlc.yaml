@@ -16,6 +16,7 @@ sql:
         # Rows that a query aggregates with json_agg decode into the table models.
         emit_json_tags: true
         initialisms: [id, uid, url, nik]
+        rename: { application_ids: ApplicationIDs, skipped_ids: SkippedIDs }
         overrides:
           - db_type: uuid
             go_type: github.com/google/uuid.UUID

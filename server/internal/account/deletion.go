@@ -72,6 +72,7 @@ func (s *Service) erasePersonalData(ctx context.Context, tx *database.Tx, uid uu
 		tx.DetachAttachmentsOfUser,
 		tx.DeleteDraftsOfUser,
 		tx.EraseApplicationsOfUser,
+		tx.DeleteApplicantNamesOfUser,
 		tx.EraseStageEventNotesOfUser,
 		tx.ErasePaymentDetailsOfUser,
 	} {

@@ -91,7 +91,7 @@ func (s *Service) LeaseNext(ctx context.Context, actor auth.Actor, input api.Nex
 			FlaggedOnly: input.Flagged != nil && *input.Flagged,
 			OfficerUID:  actor.UID,
 			Now:         now,
-			SkippedIds:  input.SkippedIDs,
+			SkippedIDs:  input.SkippedIDs,
 		})
 		// The releases commit even when no application follows.
 		if errors.Is(err, pgx.ErrNoRows) {
@@ -139,7 +139,7 @@ func releaseLeases(ctx context.Context, tx *database.Tx, actor auth.Actor, appli
 	if len(applicationIDs) == 0 {
 		return nil
 	}
-	rows, err := tx.ClearOfficerLeases(ctx, database.ClearOfficerLeasesParams{ApplicationIds: applicationIDs, OfficerUID: actor.UID})
+	rows, err := tx.ClearOfficerLeases(ctx, database.ClearOfficerLeasesParams{ApplicationIDs: applicationIDs, OfficerUID: actor.UID})
 	if err != nil {
 		return fmt.Errorf("clear leases of officer %s: %w", actor.UID, err)
 	}

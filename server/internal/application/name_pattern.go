@@ -7,8 +7,8 @@ import (
 	"lontar/server/internal/normalize"
 )
 
-// With fewer long words, one trigram of each matches too many rows.
-const minLongWordsToAbbreviate = 3
+// A single trigram matches too many rows.
+const minLongWordsToAbbreviate = 2
 
 var (
 	likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
@@ -19,25 +19,26 @@ var (
 
 // namePatterns are the LIKE patterns of one search term.
 type namePatterns struct {
-	// index selects rows through the trigram index.
+	// complete decides whether a name matches.
+	complete string
+	// index selects candidates through the trigram index. It matches every name that complete does.
 	index string
-	// filter is the complete pattern where index is abbreviated, and otherwise nil.
-	filter *string
 }
 
 // buildNamePatterns returns the patterns of a search term. A term without a trigram, such as
 // punctuation or two letters, is not searchable, because it would scan every application.
 //
 // An index scan reads the entries of each trigram, and the trigrams of one word select mostly the
-// same rows. The index pattern of a full name therefore has one trigram per word.
+// same rows. The index pattern of several words therefore has one trigram per word.
 func buildNamePatterns(term string) (patterns namePatterns, isSearchable bool) {
 	name := normalize.FoldName(term)
 	words := strings.Fields(name)
-	completePattern := buildCompletePattern(words)
+	patterns.complete = buildCompletePattern(words)
+	patterns.index = patterns.complete
 	if trigrams := listFirstTrigrams(words); len(trigrams) >= minLongWordsToAbbreviate {
-		return namePatterns{index: "%" + strings.Join(trigrams, "%") + "%", filter: &completePattern}, true
+		patterns.index = "%" + strings.Join(trigrams, "%") + "%"
 	}
-	return namePatterns{index: completePattern}, trigramPattern.MatchString(name)
+	return patterns, trigramPattern.MatchString(name)
 }
 
 // buildCompletePattern allows any text between two long words. That finds a name whose middle part

@@ -7,7 +7,6 @@ import (
 
 	"lontar/server/api"
 	"lontar/server/internal/database"
-	"lontar/server/internal/normalize"
 	"lontar/server/internal/problem"
 )
 
@@ -37,10 +36,9 @@ func (s *Service) decryptPersonalData(row database.Application) (personalData, e
 	return data, nil
 }
 
-// setSubmittedData stores the applicant snapshot with its search keys, and the validated form.
+// setSubmittedData stores the applicant snapshot with its NIK index, and the validated form.
 func (s *Service) setSubmittedData(row *database.Application, applicant api.Applicant, formData api.FormData) (err error) {
 	row.NIKIndex = s.ComputeNIKIndex(applicant.NIK)
-	row.SearchName = new(normalize.FoldName(applicant.FullName))
 	if row.ApplicantCiphertext, err = s.Keyring.EncryptJSON(applicant); err != nil {
 		return err
 	}

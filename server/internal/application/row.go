@@ -77,7 +77,6 @@ func saveRow(ctx context.Context, tx *database.Tx, row database.Application, upd
 		AddressCiphertext:        row.AddressCiphertext,
 		PreviousValuesCiphertext: row.PreviousValuesCiphertext,
 		NIKIndex:                 row.NIKIndex,
-		SearchName:               row.SearchName,
 		AddressID:                row.AddressID,
 		Courier:                  row.Courier,
 		TrackingNo:               row.TrackingNo,

@@ -154,3 +154,21 @@ func TestSearchPagesNewestFirst(t *testing.T) {
 	requireQueueItems(t, firstPage.Items, applications[:20]...)
 	requireQueueItems(t, secondPage.Items, applications[20])
 }
+
+func TestSearchFindsNameBeyondTheRecentOnes(t *testing.T) {
+	t.Parallel()
+	const laterApplicationCount = 3001
+	server := apitest.NewServer(t)
+	application := server.NewApplicationInState(api.StateRejected, withFullName(server, "Wulan Sari"))
+	_, err := server.DB.Pool.Exec(t.Context(), `
+		WITH later AS (
+			INSERT INTO applications (id, uid, type_id, reason, state, created_at, updated_at, submitted_at)
+			SELECT gen_random_uuid(), uid, type_id, reason, state, created_at, updated_at, submitted_at + interval '1 hour'
+			FROM applications, generate_series(1, $1)
+			RETURNING id, submitted_at
+		)
+		INSERT INTO applicant_names SELECT id, submitted_at, 'budi santoso' FROM later`, laterApplicationCount)
+	require.NoError(t, err)
+
+	requireOnlyMatch(t, application, "Wulan")
+}

@@ -83,6 +83,9 @@ func (s *Service) storeSubmission(ctx context.Context, t *transition, content su
 	if err := s.setSubmittedData(&t.row, content.applicant, content.formData); err != nil {
 		return err
 	}
+	if err := t.storeApplicantName(ctx, content.applicant.FullName); err != nil {
+		return err
+	}
 	err := t.tx.DetachUnusedAttachments(ctx, database.DetachUnusedAttachmentsParams{
 		ApplicationID: t.row.ID,
 		UsedKinds:     listApplicableKinds(content.documentType, t.row.Reason),

@@ -36,7 +36,6 @@ UPDATE applications SET
     address_ciphertext = NULL,
     previous_values_ciphertext = NULL,
     nik_index = NULL,
-    search_name = NULL,
     address_id = NULL,
     courier = NULL,
     tracking_no = NULL,
@@ -44,6 +43,9 @@ UPDATE applications SET
     reject_reason = NULL,
     duplicate_reference = NULL
 WHERE uid = $1;
+
+-- name: DeleteApplicantNamesOfUser :exec
+DELETE FROM applicant_names WHERE application_id IN (SELECT id FROM applications WHERE uid = $1);
 
 -- name: EraseStageEventNotesOfUser :exec
 UPDATE stage_events SET note = ''

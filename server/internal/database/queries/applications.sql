@@ -70,7 +70,6 @@ UPDATE applications SET
     address_ciphertext = @address_ciphertext,
     previous_values_ciphertext = @previous_values_ciphertext,
     nik_index = @nik_index,
-    search_name = @search_name,
     address_id = @address_id,
     courier = @courier,
     tracking_no = @tracking_no,
