@@ -1463,6 +1463,7 @@ components:
           type: integer
           description: The revision that was edited. Only the first save may omit it.
           x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags: { validate: 'min=0,max=2147483647' }
 
     Office:
       type: object

@@ -120,8 +120,15 @@ func withRefundDue(f fixture) routeInput {
 
 func withOfficeInput(f fixture) routeInput {
 	office := apitest.Decode[api.Office](f.owner.Get("/office"))
-	office.Address = "Jl. Merdeka No. 17"
-	return routeInput{body: office}
+	return routeInput{body: api.OfficeInput{
+		Name:             office.Name,
+		Regency:          office.Regency,
+		Address:          "Jl. Merdeka No. 17",
+		TimeZone:         office.TimeZone,
+		Hours:            office.Hours,
+		Holidays:         []api.Holiday{{Date: "2027-08-17", Name: "Hari Kemerdekaan"}},
+		ExpectedRevision: office.Revision,
+	}}
 }
 
 func withDocumentType(f fixture) routeInput {

@@ -19,7 +19,7 @@ import (
 )
 
 var (
-	badJSONValues = []any{nil, "", "a\x00bc", "0000-01-01", -1, math.MaxInt64, []any{nil}, object{}}
+	badJSONValues = []any{nil, "", "a\x00bc", "0000-01-01", -1, math.MinInt64, math.MaxInt64, []any{nil}, object{}}
 	// The last two are the cursors of the JSON values null and {}.
 	badQueryValues = []string{"", "a\x00bc", "\xff", "-1", "9223372036854775807", "bnVsbA", "e30"}
 )
