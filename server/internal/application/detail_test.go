@@ -86,6 +86,7 @@ func TestNoResponseToStaffContainsPickupCode(t *testing.T) {
 
 	for _, response := range []*apitest.Response{
 		printedResponse,
+		startReview(application.Officer, application),
 		application.Officer.Post("/queue/search", api.SearchInput{Term: *application.Reference}),
 		lookUpPickupCode(application.Officer, code),
 		application.Officer.Post(application.GetPath("collect"), api.CollectInput{PickupCode: code}),

@@ -121,7 +121,7 @@ func TestSkipIsAnnouncedToColleagues(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	skipped := newLeasedApplication(server)
-	server.StartBackgroundWork()
+	server.StartLiveUpdates()
 	socket := server.NewUser(api.RoleOfficer).SubscribeToUpdates()
 
 	requestNextReview(skipped.Officer, skipped.ID).RequireStatus(http.StatusNoContent)

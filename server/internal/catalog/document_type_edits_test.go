@@ -34,14 +34,20 @@ func TestCreateTypeReturnsEmptyListsForNullOnes(t *testing.T) {
 	assert.NotContains(t, string(response.Body), "null")
 }
 
-func TestCreateTypeTrimsTextAndDropsABlankTranslation(t *testing.T) {
+func TestCreateTypeTrimsText(t *testing.T) {
 	t.Parallel()
 	input := newTypeInput()
-	input.Name = api.LocalizedText{ID: " Akta Perkawinan\n", En: new("  ")}
+	input.Name.ID = " Akta Perkawinan\n"
 
-	created := createDocumentType(newAdmin(t), input)
+	assert.Equal(t, "Akta Perkawinan", createDocumentType(newAdmin(t), input).Name.ID)
+}
 
-	assert.Equal(t, api.LocalizedText{ID: "Akta Perkawinan"}, created.Name)
+func TestCreateTypeDropsABlankTranslation(t *testing.T) {
+	t.Parallel()
+	input := newTypeInput()
+	input.Name.En = new("  ")
+
+	assert.Nil(t, createDocumentType(newAdmin(t), input).Name.En)
 }
 
 func TestUpdatedTypeKeepsItsIndexInTheList(t *testing.T) {

@@ -83,16 +83,20 @@ func TestOfficeReportsTheUTCOffsetOfItsTimeZone(t *testing.T) {
 	}
 }
 
-func TestUpdateOfficeSortsHoursAndHolidays(t *testing.T) {
+func TestUpdateOfficeSortsHoursByWeekday(t *testing.T) {
 	t.Parallel()
 	input := newOfficeInput()
 	input.Hours = []api.OpeningHours{{Weekday: 5, Opens: "08:00", Closes: "11:00"}, {Weekday: 1, Opens: "08:00", Closes: "15:00"}}
+
+	assert.Equal(t, []api.OpeningHours{input.Hours[1], input.Hours[0]}, updateOffice(newAdmin(t), input).Hours)
+}
+
+func TestUpdateOfficeSortsHolidaysByDate(t *testing.T) {
+	t.Parallel()
+	input := newOfficeInput()
 	input.Holidays = []api.Holiday{{Date: "2027-08-17", Name: "Hari Kemerdekaan"}, {Date: "2027-01-01", Name: "Tahun Baru"}}
 
-	office := updateOffice(newAdmin(t), input)
-
-	assert.Equal(t, []api.OpeningHours{input.Hours[1], input.Hours[0]}, office.Hours)
-	assert.Equal(t, []api.Holiday{input.Holidays[1], input.Holidays[0]}, office.Holidays)
+	assert.Equal(t, []api.Holiday{input.Holidays[1], input.Holidays[0]}, updateOffice(newAdmin(t), input).Holidays)
 }
 
 func TestUpdateOfficePadsASingleDigitHour(t *testing.T) {

@@ -16,7 +16,7 @@ import (
 
 // PDFium runs as WebAssembly, so the tests read receipts with a real viewer and no external program.
 var getPDFiumPool = sync.OnceValues(func() (pdfium.Pool, error) {
-	return webassembly.Init(webassembly.Config{MaxTotal: 4})
+	return webassembly.Init(webassembly.Config{MaxTotal: 4, MaxIdle: 4, ReuseWorkers: true})
 })
 
 func visitPages(t *testing.T, content []byte, visitPage func(viewer pdfium.Pdfium, page requests.Page)) {

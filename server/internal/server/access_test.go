@@ -73,9 +73,14 @@ func TestEachRouteReturnsListedStatusToEachCaller(t *testing.T) {
 			t.Parallel()
 			testServer := newServerForRoute(t, route)
 			method, pattern, _ := strings.Cut(route, " ")
+			var owner *apitest.Client
+			var input routeInput
 			for index, callerName := range callerNames {
-				owner := testServer.NewResident()
-				input := row.arrange(fixture{Server: testServer, owner: owner})
+				// A refused request must change nothing, so the next caller reuses its input.
+				if index == 0 || row.expected[index-1] < http.StatusBadRequest {
+					owner = testServer.NewResident()
+					input = row.arrange(fixture{Server: testServer, owner: owner})
+				}
 				path := pathParameterPattern.ReplaceAllString(pattern, input.id.String()) + input.query
 
 				response := newCaller(testServer, callerName, owner).Do(method, path, input.body)

@@ -54,7 +54,7 @@ func TestStaffStartupWritesNoAccessLogEntry(t *testing.T) {
 
 	getStartupData(application.Officer)
 
-	require.Empty(t, apitest.Decode[api.AccessLogPage](application.Resident.Get("/me/access-log")).Items)
+	require.Empty(t, application.Resident.ListAccessLog())
 }
 
 func TestStartupDataHasNoDetailOfFinishedApplication(t *testing.T) {
