@@ -1,50 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
-  buildDocumentType,
-  buildOffice,
-  buildPayment,
-  buildStaffProfile,
-} from './factories';
+  administrator,
+  buildOfficeStatus,
+  buildStaffMember,
+} from './adminFactories';
+import { buildDocumentType, buildStaffProfile } from './factories';
 import { pressButton, pressControl } from './interactions';
 import { renderApp } from './renderApp';
 
 export const UPDATE_TYPE_ROUTE = 'PUT /document-types/type-ktp';
-
-export function buildStaffMember(overrides) {
-  return {
-    uid: 'officer-1',
-    identifier: 'budi@example.com',
-    fullName: 'Budi Santoso',
-    role: 'officer',
-    active: true,
-    createdAt: '2027-01-04T02:00:00Z',
-    ...overrides,
-  };
-}
-
-export function buildRefund(overrides) {
-  return {
-    payment: buildPayment({
-      status: 'refund_due',
-      paidAt: '2027-01-06T02:00:00Z',
-    }),
-    reference: 'KTP-27-00418',
-    typeCode: 'KTP',
-    typeName: buildDocumentType().name,
-    applicantName: 'Siti Rahma',
-    ...overrides,
-  };
-}
-
-export function buildOfficeStatus(overrides) {
-  return {
-    office: buildOffice(),
-    staffCount: 2,
-    villageCount: 3,
-    refundDueCount: 0,
-    ...overrides,
-  };
-}
 
 export function buildOfficeReport() {
   return {
@@ -71,13 +35,6 @@ export function buildOfficeReport() {
     refundDueCount: 2,
   };
 }
-
-export const administrator = buildStaffMember({
-  uid: 'admin-1',
-  identifier: 'ratna@example.com',
-  fullName: 'Ratna Dewi',
-  role: 'admin',
-});
 
 /** Renders the app for `administrator`, in an office that has one officer and no refund due. */
 export function renderAsAdministrator({ routes, ...options } = {}) {

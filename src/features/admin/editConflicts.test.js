@@ -1,5 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   renderAsAdministrator,
   renderTypeEditor,
@@ -12,7 +11,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../testkit/interactions';
-import { advanceTime } from '../../../testkit/renderApp';
+import { advanceTime, setForeground } from '../../../testkit/renderApp';
 
 const CONFLICT_TITLE = 'Someone saved first';
 const CONFLICT_MESSAGE = /Another administrator has just changed this/;
@@ -42,8 +41,6 @@ function saveOfficeAsColleague(server, changes) {
 }
 
 describe('a document type', () => {
-  afterEach(() => act(async () => focusManager.setFocused(undefined)));
-
   async function saveFeeAfterColleague(colleagueChanges) {
     const app = await renderTypeEditor();
     await fillInput('Fee', '10000');
@@ -121,10 +118,10 @@ describe('a document type', () => {
 
   test('conflicts with a revision that a refetch loaded during the edit', async () => {
     const { server } = await renderTypeEditor();
-    await act(async () => focusManager.setFocused(false));
+    await setForeground(false);
     saveTypeAsColleague(server, { name: { id: 'KTP', en: 'ID card' } });
     await advanceTime(60_000);
-    await act(async () => focusManager.setFocused(true));
+    await setForeground(true);
     await screen.findByRole('heading', { name: 'ID card' });
     await pressButton('Save');
     expect(await screen.findByText(CONFLICT_TITLE)).toBeOnTheScreen();

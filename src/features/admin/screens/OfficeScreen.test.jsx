@@ -117,7 +117,7 @@ describe('holidays', () => {
     const { saveOffice } = await renderOffice();
     await fillHoliday(upcomingHoliday);
     await saveOffice();
-    expect(screen.getByText('Tuesday, 17 August 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Tue, 17 Aug 2027')).toBeOnTheScreen();
   });
 
   test('refuses a second holiday on one date', async () => {

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import {
   buildOfficeStatus,
   buildStaffMember,
-  renderAsAdministrator,
-} from '../../../../testkit/administration';
+} from '../../../../testkit/adminFactories';
+import { renderAsAdministrator } from '../../../../testkit/administration';
 import { buildOffice, buildStaffProfile } from '../../../../testkit/factories';
 import { fillInput, pressButton } from '../../../../testkit/interactions';
 import { advanceTime } from '../../../../testkit/renderApp';

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import {
   administrator,
   buildStaffMember,
-  renderAsAdministrator,
-} from '../../../../testkit/administration';
+} from '../../../../testkit/adminFactories';
+import { renderAsAdministrator } from '../../../../testkit/administration';
 import { buildProblem } from '../../../../testkit/fakeServer';
 import { pressButton, pressControl } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import {
   administrator,
   buildStaffMember,
-  renderAsAdministrator,
-} from '../../../../testkit/administration';
+} from '../../../../testkit/adminFactories';
+import { renderAsAdministrator } from '../../../../testkit/administration';
 import { buildOffice } from '../../../../testkit/factories';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
 import {

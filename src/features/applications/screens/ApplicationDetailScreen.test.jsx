@@ -12,7 +12,7 @@ import {
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
-import { findButton } from '../../../../testkit/interactions';
+import { findButton, pressButton } from '../../../../testkit/interactions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -56,7 +56,7 @@ test('confirms a submission with its reference', async () => {
   expect(await findButton(/Reference number: KTP-27-00418/)).toBeOnTheScreen();
 });
 
-test('drops the confirmation once an officer has acted', async () => {
+test('hides the confirmation once an officer has acted', async () => {
   const app = await renderDetail(buildApplication(), {
     params: { isJustSubmitted: true },
   });
@@ -103,12 +103,12 @@ test('shows the reason for a rejection', async () => {
 });
 
 test('prefills a new application from a rejected one', async () => {
-  const { user } = await renderDetail(buildApplicationInState('Rejected'), {
+  await renderDetail(buildApplicationInState('Rejected'), {
     routes: { 'POST /applications': PENDING_RESPONSE },
   });
 
-  await user.press(await findButton('Apply again'));
-  await user.press(await findButton('Continue'));
+  await pressButton('Apply again');
+  await pressButton('Continue');
 
   expect(await screen.findByDisplayValue('Sleman')).toBeOnTheScreen();
 });
@@ -121,11 +121,11 @@ test('never mentions a payment for a free application', async () => {
 });
 
 test('lets the resident change the fulfilment before printing', async () => {
-  const { navigation, user } = await renderDetail(
+  const { navigation } = await renderDetail(
     buildApplicationInState('Paid', { fulfilment: 'pickup' }),
   );
 
-  await user.press(await findButton(/Change pickup or delivery/));
+  await pressButton(/Change pickup or delivery/);
 
   expect(navigation.getCurrentRoute().name).toBe('Fulfilment');
 });
@@ -138,50 +138,50 @@ test('offers no change of fulfilment after printing', async () => {
 });
 
 test('copies the tracking number', async () => {
-  const { user } = await renderDetail(buildApplicationInState('Dispatched'));
+  await renderDetail(buildApplicationInState('Dispatched'));
 
-  await user.press(await findButton(/Copy Tracking number/));
+  await pressButton(/Copy Tracking number/);
 
   expect(setStringAsync).toHaveBeenCalledWith('P2701080012345');
 });
 
 test('asks before it cancels', async () => {
-  const { server, user } = await renderDetail(buildApplication());
+  const { server } = await renderDetail(buildApplication());
 
-  await user.press(await findButton('Cancel application'));
+  await pressButton('Cancel application');
 
   expect(screen.getByText('Cancel this application?')).toBeOnTheScreen();
   expect(server.getRequests(CANCEL_ROUTE)).toEqual([]);
 });
 
 test('cancels after the confirmation', async () => {
-  const { user } = await renderDetail(buildApplication(), {
+  await renderDetail(buildApplication(), {
     routes: { [CANCEL_ROUTE]: buildApplicationInState('Cancelled') },
   });
-  await user.press(await findButton('Cancel application'));
+  await pressButton('Cancel application');
 
-  await user.press(await findButton('Yes, cancel it'));
+  await pressButton('Yes, cancel it');
 
   expect(await screen.findByText('You cancelled this')).toBeOnTheScreen();
 });
 
 test('shows why a cancellation failed', async () => {
-  const { user } = await renderDetail(buildApplication(), {
+  await renderDetail(buildApplication(), {
     routes: { [CANCEL_ROUTE]: NETWORK_FAILURE },
   });
-  await user.press(await findButton('Cancel application'));
+  await pressButton('Cancel application');
 
-  await user.press(await findButton('Yes, cancel it'));
+  await pressButton('Yes, cancel it');
 
   expect(await screen.findByText(/can’t reach the office/)).toBeOnTheScreen();
 });
 
 test('warns about a pending payment before it cancels', async () => {
-  const { user } = await renderDetail(
+  await renderDetail(
     buildApplicationInState('AwaitingPayment', { payments: [buildPayment()] }),
   );
 
-  await user.press(await findButton('Cancel application'));
+  await pressButton('Cancel application');
 
   expect(screen.getByText(/the office refunds it/)).toBeOnTheScreen();
 });
@@ -201,7 +201,7 @@ test('shows a skeleton while the application loads', async () => {
   expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
 });
 
-test('says so when the application is not the resident’s', async () => {
+test('shows the not-found state when the server answers 404', async () => {
   await renderDetail(buildApplication(), {
     routes: { [DETAIL_ROUTE]: buildProblem(404, 'not_found') },
   });

@@ -1,11 +1,12 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {
   buildApplicationInState,
   publishApplication,
   renderApplicationScreen,
 } from '../../../../testkit/applications';
+import { pressButton } from '../../../../testkit/interactions';
+import { setForeground } from '../../../../testkit/renderApp';
 
 async function renderTicket() {
   const restoreBrightness = jest.fn();
@@ -17,8 +18,6 @@ async function renderTicket() {
   await screen.findByRole('img', { name: 'Pickup QR code' });
   return { ...app, restoreBrightness };
 }
-
-afterEach(() => act(async () => focusManager.setFocused(undefined)));
 
 test('encodes the pickup code in the QR code', async () => {
   await renderTicket();
@@ -50,9 +49,9 @@ test('raises the brightness', async () => {
 test.each([['Back'], [/Receipt/]])(
   'restores the brightness after leaving through %s',
   async name => {
-    const { restoreBrightness, user } = await renderTicket();
+    const { restoreBrightness } = await renderTicket();
 
-    await user.press(screen.getByRole('button', { name }));
+    await pressButton(name);
 
     expect(restoreBrightness).toHaveBeenCalledTimes(1);
   },
@@ -61,22 +60,22 @@ test.each([['Back'], [/Receipt/]])(
 test('restores the brightness when the app leaves the foreground', async () => {
   const { restoreBrightness } = await renderTicket();
 
-  await act(async () => focusManager.setFocused(false));
+  await setForeground(false);
 
   expect(restoreBrightness).toHaveBeenCalledTimes(1);
 });
 
 test('saves the pickup code as the receipt’s PDF', async () => {
-  const { adapters, user } = await renderTicket();
+  const { adapters } = await renderTicket();
 
-  await user.press(screen.getByRole('button', { name: 'Save pickup code' }));
+  await pressButton('Save pickup code');
 
   expect(adapters.downloads.downloadAndShare).toHaveBeenCalledWith(
     expect.objectContaining({ fileName: 'Lontar-KTP-27-00418.pdf' }),
   );
 });
 
-test('confirms the handover as the officer makes it', async () => {
+test('shows the handover when its live update arrives', async () => {
   const app = await renderTicket();
 
   await publishApplication(app, buildApplicationInState('Collected'));

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildRefund,
-  renderAsAdministrator,
-} from '../../../../testkit/administration';
+import { buildRefund } from '../../../../testkit/adminFactories';
+import { renderAsAdministrator } from '../../../../testkit/administration';
 import { buildPayment } from '../../../../testkit/factories';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
 import {
@@ -108,7 +106,8 @@ test('confirms a refund whose applicant name is erased', async () => {
 
 test('opens the application of a refund', async () => {
   await renderRefunds({
-    'GET /applications/application-1': buildStaffApplication('Cancelled'),
+    'POST /applications/application-1/review':
+      buildStaffApplication('Cancelled'),
   });
   await pressButton(/KTP-27-00418/);
   expect(await screen.findByText('History')).toBeOnTheScreen();
