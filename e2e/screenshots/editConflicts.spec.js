@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { openSettings, pressRow } from '../support/admin';
 import { getButton, getVisibleText } from '../support/app';
 import { failRequests, rewriteResponses } from '../support/network';
@@ -27,7 +28,9 @@ captureInEachVariant(
     await captureScreen('admin/type-conflict-sheet');
 
     await getButton(page, t('admin.conflict.merge')).click();
-    await getVisibleText(page, t('admin.conflict.merged')).waitFor();
+    await expect(
+      getVisibleText(page, t('admin.conflict.merged')),
+    ).toBeInViewport({ ratio: 1 });
     await captureScreen('admin/type-merged');
   },
 );
