@@ -1,13 +1,12 @@
 import { openSettings, pressRow } from '../support/admin';
 import { createStaffMember } from '../support/api';
 import { getButton, getVisibleText } from '../support/app';
+import { LONG_NAME } from '../support/longName';
 import { rewriteResponses } from '../support/network';
 import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
-
-const LONG_NAME = 'Raden Ayu Kusumawardhani Prameswari, S.Sos.';
 
 captureInEachVariant('settings', async ({ page, captureScreen, t }) => {
   await openSettings(page);

@@ -3,6 +3,7 @@ import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp, openTab } from '../support/app';
 import { createApplicationInState } from '../support/applicationStates';
 import { scanImage } from '../support/handover';
+import { LONG_NAME } from '../support/longName';
 import { failRequests, holdRequests } from '../support/network';
 import {
   captureInEachVariant,
@@ -25,7 +26,7 @@ captureInEachVariant(
   'handover',
   async ({ page, captureScreen, t, isSmall }) => {
     const resident = await createResident(
-      isSmall ? { fullName: 'Raden Ajeng Siti Rahmawati Kusumaningrum' } : {},
+      isSmall ? { fullName: LONG_NAME } : {},
     );
     const { pickupCode } = await createApplicationInState(
       resident,
@@ -67,7 +68,7 @@ captureInLightVariant('handover states', async ({ page, captureScreen, t }) => {
   await captureScreen('handover/foreign-code');
   await getButton(page, t('handover.scanAnother')).click();
 
-  const restoreRequests = await failRequests(page, LOOKUP_ROUTE);
+  const stopFailing = await failRequests(page, LOOKUP_ROUTE);
   const releaseRequests = await holdRequests(page, LOOKUP_ROUTE);
   await scanImage(page, readFileSync('e2e/fixtures/qr-code-unknown.png'));
   await getVisibleText(page, t('handover.checking')).waitFor();
@@ -77,7 +78,7 @@ captureInLightVariant('handover states', async ({ page, captureScreen, t }) => {
   await getButton(page, t('common.retry')).waitFor();
   await captureScreen('handover/error');
 
-  await restoreRequests();
+  await stopFailing();
   await getButton(page, t('common.retry')).click();
   await getVisibleText(page, t('handover.results.unknown.title')).waitFor();
   await captureScreen('handover/unknown-code');

@@ -1,6 +1,7 @@
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { createApplicationInState } from '../support/applicationStates';
+import { LONG_NAME } from '../support/longName';
 import {
   APPLICATION_ROUTE,
   failRequests,
@@ -16,7 +17,7 @@ captureInEachVariant(
   'delivery',
   async ({ page, captureScreen, t, isSmall }) => {
     const resident = await createResident(
-      isSmall ? { fullName: 'Raden Ajeng Siti Rahmawati Kusumaningrum' } : {},
+      isSmall ? { fullName: LONG_NAME } : {},
     );
     const application = await createApplicationInState(resident, 'Printed');
     await openApp(page, await createStaffMember());
@@ -50,7 +51,7 @@ captureInEachVariant(
 );
 
 captureInLightVariant('delivery states', async ({ page, captureScreen, t }) => {
-  const restoreRequests = await failRequests(page, APPLICATION_ROUTE);
+  const stopFailing = await failRequests(page, APPLICATION_ROUTE);
   const releaseRequests = await holdRequests(page, APPLICATION_ROUTE);
   await openApp(page, await createStaffMember());
   await page.getByRole('tab', { name: t('queue.segments.delivery') }).click();
@@ -61,7 +62,7 @@ captureInLightVariant('delivery states', async ({ page, captureScreen, t }) => {
   await getButton(page, t('common.retry')).waitFor();
   await captureScreen('production/error');
 
-  await restoreRequests();
+  await stopFailing();
   await getButton(page, t('common.retry')).click();
   await getButton(page, t('production.dispatch.action')).click();
   await page.getByRole('alert').first().waitFor();

@@ -1,5 +1,6 @@
 import { openSettings, pressRow } from '../support/admin';
 import { getButton, getVisibleText, openTab } from '../support/app';
+import { LONG_NAME } from '../support/longName';
 import { rewriteResponses } from '../support/network';
 import {
   captureInEachVariant,
@@ -7,7 +8,6 @@ import {
 } from '../support/screenshots';
 
 const REPORT_ROUTE = 'GET /reports/office';
-const LONG_NAME = 'Raden Ayu Kartika Kusumawardhani Prameswari';
 const LONG_NOTE =
   'Ditransfer ke rekening asal pembayaran melalui bank daerah. Dana masuk paling lambat tiga hari kerja.';
 const DAILY_COUNTS = [38, 52, 96, 84, 77, 69, 58, 73, 88, 64, 45];

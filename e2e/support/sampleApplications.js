@@ -2,12 +2,13 @@ import { createResident } from './api';
 import { openApp } from './app';
 import { createApplicationInState } from './applicationStates';
 import { openDetail } from './detail';
+import { LONG_NAME } from './longName';
 
 const LONG_NOTE =
   'Bagian bawah Kartu Keluarga terpotong sehingga tanda tangan dan kode QR tidak terbaca. Mohon foto ulang seluruh halaman di tempat yang terang.';
 
 const longProfile = {
-  fullName: 'Raden Ayu Nur’aini Kusumawardhani Prameswari, S.Pd.',
+  fullName: LONG_NAME,
 };
 
 /** Creates a resident with an application for each `[state, options]` of createApplicationInState. */
