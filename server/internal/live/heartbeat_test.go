@@ -48,7 +48,9 @@ func openSocketPair(t *testing.T) (serverSocket socket, client *websocket.Conn) 
 func openIdleStream(t *testing.T) *websocket.Conn {
 	serverSocket, client := openSocketPair(t)
 	hub := &Hub{clock: clock.System{}}
-	go func() { serverSocket.close(hub.forwardUpdates(serverSocket, newOfficerSubscriber(), readyMessage{Ready: true})) }()
+	go func() {
+		serverSocket.close(hub.forwardUpdates(serverSocket, newOfficerSubscriber(), readyMessage{Ready: true}))
+	}()
 	require.NoError(t, client.ReadJSON(&readyMessage{}))
 	return client
 }
