@@ -58,7 +58,8 @@ captureInLightVariant('failed receipt download', async context => {
   await openNewDetail(context, 'Submitted');
   await getButton(page, t('applications.actions.receipt')).click();
   await getButton(page, t('applications.receipt.save')).click();
-  await getVisibleText(page, t('errors.codes.service_unavailable')).waitFor();
+  // hover waits for the toast's animation to end.
+  await getVisibleText(page, t('errors.codes.service_unavailable')).hover();
   await captureScreen('detail/receipt-download-error');
 });
 

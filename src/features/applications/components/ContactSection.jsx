@@ -3,6 +3,9 @@ import { Card, ListRow, SectionLabel } from '../../../components';
 import { useOffice } from '../../catalog/hooks/useOffice';
 import { callOffice, emailOffice } from '../utils/officeLinks';
 
+// Lets a long email address wrap before its domain.
+const ZERO_WIDTH_SPACE = '\u200B';
+
 /** Renders nothing when the office has neither a phone number nor an email address. */
 export function ContactSection({ reference }) {
   const { t } = useTranslation();
@@ -24,7 +27,7 @@ export function ContactSection({ reference }) {
           <ListRow
             icon="mail-outline"
             title={t('applications.contact.email')}
-            subtitle={office.email}
+            subtitle={office.email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
             onPress={() =>
               emailOffice(
                 office,

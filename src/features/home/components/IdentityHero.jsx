@@ -95,5 +95,7 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     paddingTop: spacing.lg,
+    // Overlaps the card's padding, so that 16 digits fit one line at a width of 320.
+    marginRight: -spacing.lg,
   },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Column, DetailRow, ListRow, Notice } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
-import { formatRupiah } from '../../../utils/format';
+import { formatInGroups, formatRupiah } from '../../../utils/format';
 import {
   getFeeStatus,
   resultAppearances,
@@ -42,7 +42,7 @@ export function FeeStatement({ application }) {
           />
           <DetailRow
             label={t('payment.transaction')}
-            value={payment.providerRef}
+            value={formatInGroups(payment.providerRef)}
             copyText={payment.providerRef}
           />
         </Column>

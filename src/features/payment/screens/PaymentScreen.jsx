@@ -33,10 +33,22 @@ export function PaymentScreen({ navigation, route }) {
 
   if (!application?.allowedActions.includes('pay') && !isCheckingOut) {
     return (
-      <Screen header={<ScreenHeader />}>
+      <Screen
+        header={
+          <ScreenHeader
+            title={localizeText(application?.documentType.name)}
+            subtitle={application?.reference}
+          />
+        }
+      >
         {!application && <ScreenTitle title={t('payment.title')} />}
         <QueryContent query={query} skeleton={<InvoiceSkeleton />}>
-          {() => <NothingToPay onViewApplication={returnToDetail} />}
+          {() => (
+            <NothingToPay
+              application={application}
+              onViewApplication={returnToDetail}
+            />
+          )}
         </QueryContent>
       </Screen>
     );
@@ -94,14 +106,18 @@ export function PaymentScreen({ navigation, route }) {
   );
 }
 
-function NothingToPay({ onViewApplication }) {
+function NothingToPay({ application, onViewApplication }) {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="wallet-outline"
       tone="success"
       title={t('payment.notDueTitle')}
-      message={t('payment.notDueMessage')}
+      message={t(
+        findPayment(application, 'paid')
+          ? 'payment.alreadyPaidMessage'
+          : 'payment.notDueMessage',
+      )}
       action={{
         label: t('applications.viewApplication'),
         onPress: onViewApplication,

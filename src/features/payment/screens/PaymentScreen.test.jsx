@@ -3,6 +3,7 @@ import {
   buildApplicationInState,
   buildApplicationRoutes,
   buildPaidPayment,
+  publishApplication,
   renderApplicationScreen,
 } from '../../../../testkit/applications';
 import { buildPayment, buildStageEvent } from '../../../../testkit/factories';
@@ -161,6 +162,14 @@ test('has nothing to pay after a payment on another device', async () => {
   await user.press(getPayButton());
 
   expect(await screen.findByText('Nothing to pay')).toBeOnTheScreen();
+});
+
+test('confirms a payment that settles while the invoice is open', async () => {
+  const app = await renderPayment({ payments: [pendingPayment] });
+
+  await publishApplication(app, buildApplicationInState('Paid'));
+
+  expect(await screen.findByText(/received your payment/)).toBeOnTheScreen();
 });
 
 test('disables Pay offline and says why', async () => {
