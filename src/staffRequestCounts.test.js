@@ -6,7 +6,7 @@ import {
 import { sendSocketMessage } from '../testkit/applications';
 import { createDeferredResponse } from '../testkit/fakeServer';
 import { findButton, pressButton, pressControl } from '../testkit/interactions';
-import { advanceTime } from '../testkit/renderApp';
+import { recordRequests } from '../testkit/recordRequests';
 import { renderAsOfficer, renderQueue } from '../testkit/renderAsOfficer';
 import {
   LOOKUP_ROUTE,
@@ -22,23 +22,8 @@ import {
 const NEXT_ROUTE = 'POST /queue/next';
 const START_REVIEW_ROUTE = 'POST /applications/application-1/review';
 
-// Longer than the cache's stale time, so that a query which refetches on mount is counted.
-const IDLE_DURATION_MS = 60_000;
-
 const lease = buildLease({ officerUid: 'officer-1' });
 const leasedApplication = buildStaffApplication('Submitted', { lease });
-
-/** Returns the routes that `showScreen` requests, attachments aside. */
-async function recordRequests({ server }, showScreen) {
-  await advanceTime(IDLE_DURATION_MS);
-  const previousCount = server.listRequestedRoutes().length;
-  await showScreen();
-  await advanceTime(1000);
-  return server
-    .listRequestedRoutes()
-    .slice(previousCount)
-    .filter(route => !route.includes('/attachments/'));
-}
 
 /** The server announces a lease to all staff, its holder included. */
 function announceLeaseChange({ adapters }, { id, version }) {

@@ -1,22 +1,34 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildApplicationInState,
   buildApplicationRoutes,
+  getLatestSocket,
   sendSocketMessage,
 } from '../testkit/applications';
-import { buildApplication } from '../testkit/factories';
-import { PENDING_RESPONSE } from '../testkit/fakeServer';
-import { pressButton } from '../testkit/interactions';
+import {
+  buildApplication,
+  buildCredentials,
+  buildOffice,
+  buildProfile,
+} from '../testkit/factories';
+import {
+  createDeferredResponse,
+  NETWORK_FAILURE,
+  PENDING_RESPONSE,
+} from '../testkit/fakeServer';
+import { fillInput, pressButton } from '../testkit/interactions';
 import {
   advanceTime,
   renderApp,
+  setOnline,
   waitForCacheWrite,
 } from '../testkit/renderApp';
-import { renderReview } from '../testkit/renderAsOfficer';
+import { renderQueue, renderReview } from '../testkit/renderAsOfficer';
+import { buildQueueItem } from '../testkit/staffFactories';
+import { buildStartupResponse, CHANGE_CURSOR } from '../testkit/startupRoute';
 import { QUERY_CACHE_ITEM } from './store/userStorage';
 
-const LIST_ROUTE = 'GET /applications';
-const DETAIL_ROUTE = 'GET /applications/application-1';
+const STARTUP_ROUTE = 'GET /startup';
 const submittedRoutes = buildApplicationRoutes([buildApplication()]);
 const approvedRoutes = buildApplicationRoutes([
   buildApplicationInState('AwaitingPayment', { version: 4 }),
@@ -28,26 +40,109 @@ async function renderHome() {
   return app;
 }
 
-async function restartApp({ routes, closedDurationMs = 60_000 }) {
+/** Shows Home, closes the app, and returns the adapters that hold its storage. */
+async function closeApp(closedDurationMs = 60_000) {
   const { adapters } = await renderHome();
   await waitForCacheWrite();
   screen.unmount();
   await advanceTime(closedDurationMs);
-  const app = await renderApp({ adapters, routes });
+  return adapters;
+}
+
+async function restartApp({ closedDurationMs, ...options }) {
+  const adapters = await closeApp(closedDurationMs);
+  const app = await renderApp({ adapters, ...options });
   await waitForCacheWrite();
   return app;
 }
 
-test.each([LIST_ROUTE, DETAIL_ROUTE, 'GET /notifications'])(
-  'sends %s once to show Home',
-  async route => {
-    const { server } = await renderHome();
+/** Returns every requested route, once the WebSocket has reported that nothing changed. */
+async function listRoutesAfterConnection({ adapters, server }) {
+  await sendSocketMessage(adapters, { ready: true, unchanged: true });
+  await waitForCacheWrite();
+  return server.listRequestedRoutes();
+}
 
-    await waitForCacheWrite();
+describe('sends one request', () => {
+  test('to show Home with an empty cache', async () => {
+    const app = await renderHome();
 
-    expect(server.getRequests(route)).toHaveLength(1);
-  },
-);
+    expect(await listRoutesAfterConnection(app)).toEqual([STARTUP_ROUTE]);
+  });
+
+  test.each([
+    ['an unchanged', submittedRoutes],
+    ['a changed', approvedRoutes],
+  ])('to show %s application after a restart', async (_description, routes) => {
+    const app = await restartApp({ routes });
+
+    expect(await listRoutesAfterConnection(app)).toEqual([STARTUP_ROUTE]);
+  });
+
+  test('when the connection returns after an offline restart', async () => {
+    const adapters = await closeApp();
+    await setOnline(false);
+    const app = await renderApp({ adapters, routes: approvedRoutes });
+
+    await setOnline(true);
+    await screen.findByText('Awaiting payment');
+
+    expect(await listRoutesAfterConnection(app)).toEqual([STARTUP_ROUTE]);
+  });
+
+  test('to show the queue', async () => {
+    const app = await renderQueue([buildQueueItem()]);
+    await screen.findByText('Siti Rahma');
+
+    expect(await listRoutesAfterConnection(app)).toEqual([STARTUP_ROUTE]);
+  });
+
+  test('to show Home after sign-in', async () => {
+    const verifyRoute = 'POST /auth/verify';
+    const app = await renderApp({
+      profile: null,
+      route: [
+        'CodeEntry',
+        { method: 'phone', identifier: '081200000001', resendAfterSeconds: 60 },
+      ],
+      routes: {
+        ...submittedRoutes,
+        [verifyRoute]: buildCredentials(),
+        'GET /me': buildProfile(),
+      },
+    });
+
+    fireEvent.changeText(screen.getByLabelText('6-digit code'), '482913');
+    await screen.findByText('Submitted');
+
+    const routes = await listRoutesAfterConnection(app);
+    expect(routes.slice(-2)).toEqual([verifyRoute, STARTUP_ROUTE]);
+  });
+});
+
+test('prefetches an open application that the startup response omits', async () => {
+  const applications = [1, 2, 3, 4, 5, 6].map(number =>
+    buildApplication({ id: `application-${number}` }),
+  );
+
+  const app = await renderApp({ routes: buildApplicationRoutes(applications) });
+
+  expect(await listRoutesAfterConnection(app)).toEqual([
+    STARTUP_ROUTE,
+    'GET /applications/application-6',
+  ]);
+});
+
+test('sends the change cursor of the startup response over the WebSocket', async () => {
+  const { adapters } = await renderHome();
+  const socket = getLatestSocket(adapters);
+
+  socket.onopen();
+
+  expect(JSON.parse(socket.send.mock.lastCall[0])).toMatchObject({
+    changeCursor: CHANGE_CURSOR,
+  });
+});
 
 test('shows a change made between the first response and the first WebSocket connection', async () => {
   const { adapters, server } = await renderHome();
@@ -58,32 +153,24 @@ test('shows a change made between the first response and the first WebSocket con
   expect(await screen.findByText('Awaiting payment')).toBeOnTheScreen();
 });
 
-test.each(['GET /me', 'GET /office'])(
-  'does not repeat %s to show a later screen',
-  async route => {
-    const { server } = await renderHome();
-    await advanceTime(60_000);
+test.each([
+  ['GET /me', buildProfile({ fullName: 'Wulan Sari' }), 'Wulan Sari'],
+  [
+    'GET /office',
+    buildOffice({ regency: { id: 'Bantul', en: 'Bantul' } }),
+    'Bantul',
+  ],
+])(
+  'shows the current data of %s after a restart',
+  async (route, body, expectedText) => {
+    await restartApp({ routes: { ...submittedRoutes, [route]: body } });
 
-    await pressButton(/KTP-27-00418/);
-    await screen.findByText('What you submitted');
-
-    expect(server.getRequests(route)).toHaveLength(1);
-  },
-);
-
-test.each(['GET /me', 'GET /office'])(
-  'refreshes %s after a restart',
-  async route => {
-    const { server } = await restartApp({ routes: submittedRoutes });
-
-    expect(server.getRequests(route)).toHaveLength(1);
+    expect(screen.getAllByText(expectedText)[0]).toBeOnTheScreen();
   },
 );
 
 test('shows cached content before any response arrives', async () => {
-  await restartApp({
-    routes: { 'GET /me': PENDING_RESPONSE, [LIST_ROUTE]: PENDING_RESPONSE },
-  });
+  await restartApp({ routes: { [STARTUP_ROUTE]: PENDING_RESPONSE } });
 
   expect(screen.getByText('KTP-27-00418')).toBeOnTheScreen();
 });
@@ -95,18 +182,39 @@ test('shows a change made while the app was closed for one second', async () => 
 });
 
 test.each([
-  ['an unchanged', 0, submittedRoutes],
-  ['a changed', 1, approvedRoutes],
+  ['with an empty cache', renderApp],
+  ['after a restart', restartApp],
 ])(
-  'prefetches %s application %i times after a restart',
-  async (_description, expectedCount, routes) => {
-    const { server } = await restartApp({ routes });
+  'uses the separate routes when the startup request fails %s',
+  async (_description, startApp) => {
+    await startApp({
+      routes: { ...approvedRoutes, [STARTUP_ROUTE]: NETWORK_FAILURE },
+    });
 
-    await waitForCacheWrite();
-
-    expect(server.getRequests(DETAIL_ROUTE)).toHaveLength(expectedCount);
+    expect(await screen.findByText('Awaiting payment')).toBeOnTheScreen();
   },
 );
+
+test('keeps a profile saved while the startup request was in flight', async () => {
+  const savedProfile = buildProfile({ fullName: 'Wulan Sari' });
+  const { response, resolveResponse } = createDeferredResponse();
+  function delayStartupResponse(request, callRoute) {
+    const body = buildStartupResponse(request, callRoute);
+    return response.then(() => body);
+  }
+  const { server } = await restartApp({
+    route: ['EditProfile'],
+    routes: { [STARTUP_ROUTE]: delayStartupResponse, 'PUT /me': savedProfile },
+  });
+  server.setRoutes({ 'GET /me': PENDING_RESPONSE });
+  await fillInput('Full name', savedProfile.fullName);
+  await pressButton(/^Save/);
+
+  await act(async () => resolveResponse());
+
+  await screen.findByText('No applications yet');
+  expect(screen.getAllByText('Wulan Sari')[0]).toBeOnTheScreen();
+});
 
 test('stores no query or mutation for an officer', async () => {
   const { runtime } = await renderReview();

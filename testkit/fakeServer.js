@@ -30,13 +30,31 @@ export function createDeferredResponse() {
   return { response, resolveResponse };
 }
 
+/** False for a route result that fails or is in flight. */
+export function isResponseBody(result) {
+  return !(result instanceof FailedResponse) && !result?.then;
+}
+
 /**
  * An axios adapter that answers from `routes`, keyed as "GET /me".
  * A route is a response body, or a function from `{ body, params, headers }` to one.
+ * The function also receives `callRoute(route, params)`, which returns the result of another route and records no request.
  */
 export function createFakeServer(initialRoutes) {
   const routes = { ...initialRoutes };
   const requests = [];
+
+  function handleRequest(request) {
+    const handler =
+      request.route in routes
+        ? routes[request.route]
+        : buildProblem(404, 'not_found');
+    const callRoute = (route, params) =>
+      handleRequest({ route, params, headers: request.headers });
+    return typeof handler === 'function'
+      ? handler(request, callRoute)
+      : handler;
+  }
 
   async function httpAdapter(config) {
     const request = {
@@ -46,13 +64,7 @@ export function createFakeServer(initialRoutes) {
       headers: config.headers,
     };
     requests.push(request);
-    const handler =
-      request.route in routes
-        ? routes[request.route]
-        : buildProblem(404, 'not_found');
-    const result = await (typeof handler === 'function'
-      ? handler(request)
-      : handler);
+    const result = await handleRequest(request);
     if (result instanceof FailedResponse) {
       throw new AxiosError(
         `${request.route} failed`,

@@ -14,6 +14,7 @@ import {
 } from './factories';
 import { createFakeAdapters } from './fakeAdapters';
 import { createFakeServer } from './fakeServer';
+import { buildStartupResponse } from './startupRoute';
 
 // Longer than the query persister's throttle.
 const CACHE_WRITE_DELAY_MS = 3000;
@@ -25,6 +26,7 @@ export async function createTestRuntime({
   adapters,
 } = {}) {
   const server = createFakeServer({
+    'GET /startup': buildStartupResponse,
     'GET /office': buildOffice(),
     'GET /me': profile,
     'GET /me/addresses': { items: [] },

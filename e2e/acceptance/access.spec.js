@@ -5,6 +5,7 @@ import { getApplication } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
 import { openDetail } from '../support/detail';
 import { API_URL } from '../support/environment';
+import { disableStartupRoute } from '../support/network';
 
 test('a resident cannot read another resident’s application', async ({
   page,
@@ -15,6 +16,7 @@ test('a resident cannot read another resident’s application', async ({
     await createResident({ fullName: 'Wulan Sari' }),
     'Submitted',
   );
+  await disableStartupRoute(page);
   // The app has no input for an ID, so the test substitutes it in the detail's request.
   await page.route(`${API_URL}/applications/${ownApplication.id}`, route =>
     route.continue({ url: `${API_URL}/applications/${otherApplication.id}` }),

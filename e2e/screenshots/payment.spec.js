@@ -2,8 +2,12 @@ import { buildPayment } from '../../testkit/factories';
 import { signInAsTestLogin } from '../support/api';
 import { getButton, getVisibleText } from '../support/app';
 import { performAction } from '../support/applications';
-import { API_URL } from '../support/environment';
-import { failRequests, holdRequests } from '../support/network';
+import {
+  APPLICATION_ROUTE,
+  failRequests,
+  holdRequests,
+  rewriteResponses,
+} from '../support/network';
 import { settleCharge } from '../support/payments';
 import { openNewDetail } from '../support/sampleApplications';
 import {
@@ -74,11 +78,10 @@ captureInEachVariant('reopened payment with a note', async context => {
 
 captureInLightVariant('expired payment', async context => {
   // Parallel tests share the server's clock, so the expiry is written into the response.
-  await context.page.route(`${API_URL}/applications/*`, async route => {
-    const response = await route.fetch();
-    const payments = [buildPayment({ status: 'expired' })];
-    await route.fulfill({ json: { ...(await response.json()), payments } });
-  });
+  await rewriteResponses(context.page, APPLICATION_ROUTE, application => ({
+    ...application,
+    payments: [buildPayment({ status: 'expired' })],
+  }));
   await openNewDetail(context, 'AwaitingPayment');
   await captureResult(context, 'expired');
 });

@@ -148,7 +148,7 @@ captureInLightVariant('queue states', async ({ page, captureScreen, t }) => {
 
 captureInLightVariant('empty queue', async ({ page, captureScreen, t }) => {
   // Parallel tests share the real queue, so it is never empty.
-  await page.route('**/queue?*', route => route.fulfill({ json: emptyPage }));
+  await rewriteResponses(page, 'GET /queue', () => emptyPage);
   await openApp(page, await createStaffMember());
   await getVisibleText(page, t('queue.empty.review.title')).waitFor();
   await captureScreen('queue/empty');

@@ -2,7 +2,15 @@ import { API_URL } from './environment';
 
 export const APPLICATION_ROUTE = /^GET \/applications\/[^/]+$/;
 
-/** `route` reads "GET /me/addresses", or is a RegExp for such a string. The query string is ignored. */
+/** Fails GET /startup, so that the app requests each part of it from the part's own route. */
+export function disableStartupRoute(page) {
+  return page.route(`${API_URL}/startup`, route => route.abort());
+}
+
+/**
+ * `route` reads "GET /me/addresses", or is a RegExp for such a string. The query string is ignored.
+ * Also disables GET /startup, whose response would bypass the interception.
+ */
 async function interceptRequests(page, route, handleRequest) {
   const urlPattern = `${API_URL}/**`;
 
@@ -17,6 +25,7 @@ async function interceptRequests(page, route, handleRequest) {
       : interceptedRoute.fallback();
   }
 
+  await disableStartupRoute(page);
   await page.route(urlPattern, handleRoute);
   return () => page.unroute(urlPattern, handleRoute);
 }

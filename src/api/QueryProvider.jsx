@@ -1,8 +1,8 @@
 import { QueryClient, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
-import { invalidateApplicationLists } from '../features/applications/utils/applicationCache';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { queryKeys } from './queryKeys';
 import { createPersistOptions } from './queryPersistence';
 
 const STALE_TIME_MS = 30_000;
@@ -23,8 +23,6 @@ export function QueryProvider({ uid, children }) {
     <PersistQueryClientProvider
       client={queryClient}
       persistOptions={persistOptions}
-      // However recent the stored lists are, they missed the changes made while the app was closed.
-      onSuccess={() => invalidateApplicationLists(queryClient)}
     >
       <RestoredContent>{children}</RestoredContent>
     </PersistQueryClientProvider>
@@ -36,10 +34,16 @@ function RestoredContent({ children }) {
 }
 
 function createQueryClient() {
-  return new QueryClient({
+  // No query refetches by age while the startup request, which replaces or invalidates its data, is pending.
+  const getStaleTime = () =>
+    queryClient.getQueryState(queryKeys.startup)?.status === 'pending'
+      ? Infinity
+      : STALE_TIME_MS;
+
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
-        staleTime: STALE_TIME_MS,
+        staleTime: getStaleTime,
         gcTime: Infinity,
         retry: (failureCount, error) =>
           error.status === 0 && failureCount < MAX_RETRY_COUNT,
@@ -48,4 +52,5 @@ function createQueryClient() {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  return queryClient;
 }

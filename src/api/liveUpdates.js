@@ -5,18 +5,20 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /**
  * Keeps a WebSocket open, reconnecting with exponential backoff, until the returned function is called.
- * `onReady` runs after each connection, when the caller must refetch what it may have missed.
+ * `onUpdatesMissed` runs after each connection, unless the server confirms that nothing changed since `changeCursor`.
  * @param {{
  *   api: import('./client').ApiClient,
  *   createWebSocket: (url: string) => WebSocket,
- *   onReady: () => void,
+ *   changeCursor?: string,
+ *   onUpdatesMissed: () => void,
  *   onUpdate: (update: { applicationId: string, version: number }) => void,
  * }} options
  */
 export function subscribeToUpdates({
   api,
   createWebSocket,
-  onReady,
+  changeCursor,
+  onUpdatesMissed,
   onUpdate,
 }) {
   const url = api.resolveUrl('/application-updates').replace(/^http/, 'ws');
@@ -33,7 +35,7 @@ export function subscribeToUpdates({
       socket.onopen = () =>
         isStopped
           ? socket.close()
-          : socket.send(JSON.stringify({ accessToken }));
+          : socket.send(JSON.stringify({ accessToken, changeCursor }));
       socket.onmessage = event => handleMessage(JSON.parse(event.data));
       socket.onclose = event =>
         event.code === UNAUTHORIZED_CLOSE_CODE
@@ -45,7 +47,7 @@ export function subscribeToUpdates({
   function handleMessage(message) {
     if (message.ready) {
       failureCount = 0;
-      onReady();
+      if (!message.unchanged) onUpdatesMissed();
     } else {
       onUpdate(message);
     }

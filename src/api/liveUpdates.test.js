@@ -12,7 +12,7 @@ async function openSubscription() {
   const options = {
     api: runtime.api,
     createWebSocket: adapters.createWebSocket,
-    onReady: jest.fn(),
+    onUpdatesMissed: jest.fn(),
     onUpdate: jest.fn(),
   };
   const getSocket = () => getLatestSocket(adapters);
@@ -32,15 +32,24 @@ test('reports an update', async () => {
   expect(onUpdate).toHaveBeenCalledWith({ applicationId: 'a', version: 3 });
 });
 
-test('reports readiness after reconnecting', async () => {
-  const { createWebSocket, getSocket, onReady } = await openSubscription();
+test('reports missed updates after reconnecting', async () => {
+  const { createWebSocket, getSocket, onUpdatesMissed } =
+    await openSubscription();
 
   getSocket().onclose({ code: 1006 });
   await jest.advanceTimersByTimeAsync(1000);
   getSocket().onmessage({ data: '{"ready":true}' });
 
   expect(createWebSocket).toHaveBeenCalledTimes(2);
-  expect(onReady).toHaveBeenCalledTimes(1);
+  expect(onUpdatesMissed).toHaveBeenCalledTimes(1);
+});
+
+test('reports no missed updates when the server confirms that nothing changed', async () => {
+  const { getSocket, onUpdatesMissed } = await openSubscription();
+
+  getSocket().onmessage({ data: '{"ready":true,"unchanged":true}' });
+
+  expect(onUpdatesMissed).not.toHaveBeenCalled();
 });
 
 test('reconnects one to two seconds after a second failure', async () => {

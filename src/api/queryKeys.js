@@ -1,5 +1,6 @@
 /** Keys that more than one feature reads or invalidates. A feature appends its filters to a prefix. */
 export const queryKeys = {
+  startup: ['startup'],
   office: ['office'],
   profile: ['profile'],
   documentTypes: ['documentTypes'],
@@ -16,4 +17,8 @@ export function getApplicationKey(applicationId) {
 /** Empty `states` means every state. */
 export function getApplicationListKey(states = []) {
   return [...queryKeys.applicationLists, { states }];
+}
+
+export function getQueueKey(segment, filters = {}) {
+  return [...queryKeys.queue, segment, filters];
 }

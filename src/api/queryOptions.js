@@ -3,7 +3,8 @@ export const persistedQueryOptions = { meta: { isPersisted: true } };
 
 /** For data that most screens read. While one screen keeps it current, opening another sends no request. */
 export const sharedQueryOptions = {
-  refetchOnMount: query => query.getObserversCount() <= 1,
+  refetchOnMount: query =>
+    query.getObserversCount() <= 1 || query.state.isInvalidated,
 };
 
 /** Options of useInfiniteQuery for a `{ items, nextCursor }` list. */

@@ -11,7 +11,7 @@ import { listApplications } from '../api/applicationsApi';
 const PAGE_SIZE = 100;
 
 /** Pages of the resident's applications, unfinished first. Empty `states` means every state. */
-export function useApplications({ states = [], select } = {}) {
+export function useApplications({ states = [], ...queryOptions } = {}) {
   const api = useApi();
   return useInfiniteQuery({
     ...persistedQueryOptions,
@@ -23,6 +23,6 @@ export function useApplications({ states = [], select } = {}) {
         cursor: pageParam,
         limit: PAGE_SIZE,
       }),
-    select,
+    ...queryOptions,
   });
 }

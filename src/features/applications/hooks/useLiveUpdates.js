@@ -13,15 +13,18 @@ import {
 // Staff receive every change in the office, so a burst of updates shares one list refetch.
 const LIST_REFETCH_DELAY_MS = 400;
 
-/** Refetches applications as the server reports changes, while the app is online and in the foreground. */
-export function useLiveUpdates() {
+/**
+ * Refetches applications as the server reports changes, while the app is online and in the foreground.
+ * The cache must already hold every change before `changeCursor`.
+ */
+export function useLiveUpdates({ isEnabled, changeCursor }) {
   const { adapters, api } = useRuntime();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (!isOnline || !isForeground) return undefined;
+    if (!isEnabled || !isOnline || !isForeground) return undefined;
     let listRefetchTimer = null;
 
     function refetchLists() {
@@ -37,7 +40,8 @@ export function useLiveUpdates() {
     const unsubscribe = subscribeToUpdates({
       api,
       createWebSocket: adapters.createWebSocket,
-      onReady: refetchMissedChanges,
+      changeCursor,
+      onUpdatesMissed: refetchMissedChanges,
       onUpdate: update => {
         invalidateUpdatedApplication(queryClient, update);
         listRefetchTimer ??= setTimeout(refetchLists, LIST_REFETCH_DELAY_MS);
@@ -47,5 +51,13 @@ export function useLiveUpdates() {
       clearTimeout(listRefetchTimer);
       unsubscribe();
     };
-  }, [adapters, api, queryClient, isOnline, isForeground]);
+  }, [
+    adapters,
+    api,
+    queryClient,
+    changeCursor,
+    isEnabled,
+    isOnline,
+    isForeground,
+  ]);
 }

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { sharedQueryOptions } from '../../../api/queryOptions';
 import {
   selectDeletedIds,
   selectLocalDraft,
@@ -12,12 +13,14 @@ import { applyCurrentType, mergeDraft } from '../utils/draftMerging';
  * `unsavedDraft` stands for a new draft that neither the phone nor the server has stored.
  */
 export function useDraft(applicationId, unsavedDraft) {
-  const documentTypes = useDocumentTypes().data;
+  const documentTypes = useDocumentTypes(sharedQueryOptions).data;
   const deletedIds = useSelector(selectDeletedIds);
   const localDraft =
     useSelector(state => selectLocalDraft(state, applicationId)) ??
     unsavedDraft;
   const query = useApplication(applicationId, {
+    // A draft follows its document type, whose edits send no live update.
+    refetchOnMount: cachedQuery => cachedQuery.state.data.state === 'Draft',
     enabled: !localDraft?.isLocalOnly,
   });
   const draft = mergeDraft(query.data, localDraft);

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { sharedQueryOptions } from '../../../api/queryOptions';
 import { showErrorToast } from '../../../components';
 import { useDocumentTypes } from '../../catalog/hooks/useDocumentTypes';
 import { useFindExistingApplication } from './useFindExistingApplication';
@@ -9,7 +10,7 @@ export const ShowConflictContext = createContext(null);
 
 export function useStartApplication() {
   const showConflict = useContext(ShowConflictContext);
-  const documentTypes = useDocumentTypes().data;
+  const documentTypes = useDocumentTypes(sharedQueryOptions).data;
   const findExistingApplication = useFindExistingApplication();
   const { openNewDraft, resumeDraft } = useOpenWizard();
 

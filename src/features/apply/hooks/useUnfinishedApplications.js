@@ -1,9 +1,13 @@
+import { sharedQueryOptions } from '../../../api/queryOptions';
 import { useApplications } from '../../applications/hooks/useApplications';
 import { isFinished } from '../../applications/utils/stages';
 
 /** The server's drafts and open applications, as ApplicationSummary rows. */
 export function useUnfinishedApplications() {
-  return useApplications({ select: selectUnfinishedRows });
+  return useApplications({
+    ...sharedQueryOptions,
+    select: selectUnfinishedRows,
+  });
 }
 
 function selectUnfinishedRows({ pages: [firstPage] }) {

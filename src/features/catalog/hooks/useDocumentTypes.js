@@ -4,11 +4,12 @@ import { persistedQueryOptions } from '../../../api/queryOptions';
 import { useApi } from '../../../runtime/RuntimeContext';
 import { listDocumentTypes } from '../api/catalogApi';
 
-export function useDocumentTypes() {
+export function useDocumentTypes(queryOptions) {
   const api = useApi();
   return useQuery({
     ...persistedQueryOptions,
     queryKey: queryKeys.documentTypes,
     queryFn: () => listDocumentTypes(api),
+    ...queryOptions,
   });
 }

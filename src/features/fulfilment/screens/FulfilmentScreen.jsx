@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { sharedQueryOptions } from '../../../api/queryOptions';
 import {
   Card,
   EmptyState,
@@ -15,7 +16,10 @@ import { FulfilmentForm } from '../components/FulfilmentForm';
 
 export function FulfilmentScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const applicationQuery = useApplication(route.params.applicationId);
+  const applicationQuery = useApplication(
+    route.params.applicationId,
+    sharedQueryOptions,
+  );
   const application = applicationQuery.data;
   if (application?.allowedActions.includes('fulfilment'))
     return <FulfilmentForm application={application} />;

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { queryKeys } from '../../../api/queryKeys';
 import { getPagedItems } from '../../../api/queryOptions';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useApi } from '../../../runtime/RuntimeContext';
 import { buildSectionRows } from '../../../utils/sectionRows';
 import { markNotificationsRead } from '../api/notificationsApi';
+import { storeReadMarker } from '../utils/notificationCache';
 import { useNotifications } from './useNotifications';
 
 /** Marks the inbox as read while it is on screen. Its rows stay unread until the resident leaves. */
@@ -40,8 +40,7 @@ function useReadMarker(latestUnreadId) {
   const isOnline = useIsOnline();
   const { mutate: markRead } = useMutation({
     mutationFn: lastId => markNotificationsRead(api, lastId),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: queryKeys.notifications }),
+    onSuccess: (_result, lastId) => storeReadMarker(queryClient, lastId),
   });
 
   useEffect(() => {

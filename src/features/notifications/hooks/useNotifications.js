@@ -3,6 +3,7 @@ import { queryKeys } from '../../../api/queryKeys';
 import {
   pagedQueryOptions,
   persistedQueryOptions,
+  sharedQueryOptions,
 } from '../../../api/queryOptions';
 import { useApi } from '../../../runtime/RuntimeContext';
 import { listNotifications } from '../api/notificationsApi';
@@ -12,6 +13,7 @@ export function useNotifications() {
   return useInfiniteQuery({
     ...persistedQueryOptions,
     ...pagedQueryOptions,
+    ...sharedQueryOptions,
     queryKey: queryKeys.notifications,
     queryFn: ({ pageParam }) => listNotifications(api, pageParam),
   });

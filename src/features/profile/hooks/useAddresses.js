@@ -5,11 +5,12 @@ import { listAddresses } from '../api/addressesApi';
 
 export const addressesKey = ['addresses'];
 
-export function useAddresses() {
+export function useAddresses(queryOptions) {
   const api = useApi();
   return useQuery({
     ...persistedQueryOptions,
     queryKey: addressesKey,
     queryFn: () => listAddresses(api),
+    ...queryOptions,
   });
 }

@@ -1,5 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { persistedQueryOptions } from '../../../api/queryOptions';
+import {
+  persistedQueryOptions,
+  sharedQueryOptions,
+} from '../../../api/queryOptions';
 import { useApi } from '../../../runtime/RuntimeContext';
 import { listRegions } from '../api/profileApi';
 
@@ -8,6 +11,7 @@ export function useRegions() {
   const api = useApi();
   return useQuery({
     ...persistedQueryOptions,
+    ...sharedQueryOptions,
     queryKey: ['regions'],
     queryFn: () => listRegions(api),
   });

@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { sharedQueryOptions } from '../../../api/queryOptions';
 import {
   DiscardGuard,
   Notice,
@@ -20,7 +21,9 @@ import { getAddressValues } from '../utils/addressValues';
 export function EditAddressScreen({ route }) {
   const { t } = useTranslation();
   const addressId = route.params?.addressId;
-  const address = useAddresses().data.find(({ id }) => id === addressId);
+  const address = useAddresses(sharedQueryOptions).data.find(
+    ({ id }) => id === addressId,
+  );
   const form = useForm({ defaultValues: getAddressValues(address) });
   const save = useSaveAddress(addressId, {
     onSuccess: () => {

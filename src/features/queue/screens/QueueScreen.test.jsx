@@ -42,7 +42,7 @@ describe('the list', () => {
     server.setRoutes({ 'GET /queue': buildQueuePage([nextItem]) });
     await pressButton('Back');
     await screen.findByText('Wulan Sari');
-    expect(server.getRequests('GET /queue')).toHaveLength(2);
+    expect(server.getRequests('GET /queue')).toHaveLength(1);
   });
 
   test('shows no earlier counts on returning to a segment', async () => {
