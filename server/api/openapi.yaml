@@ -1573,10 +1573,13 @@ components:
 
     TokenPair:
       type: object
-      required: [uid, accessToken, refreshToken]
+      required: [uid, accessToken, expiresInSeconds, refreshToken]
       properties:
         uid: { type: string, format: uuid }
         accessToken: { type: string }
+        expiresInSeconds:
+          type: integer
+          description: The lifetime of `accessToken`.
         refreshToken: { type: string }
 
     RefreshTokenInput:

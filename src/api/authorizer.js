@@ -34,15 +34,18 @@ export function createAuthorizer({
 
   /**
    * Calls `sendRequest` with the access token, and once more with a renewed token after a 401.
+   * An expired token is renewed without the first call.
    * @template T
    * @param {(accessToken: string) => Promise<T>} sendRequest
    */
   return async function runAuthorized(sendRequest) {
     const credentials = requireCredentials();
-    try {
-      return await sendRequest(credentials.accessToken);
-    } catch (error) {
-      if (error.status !== 401) throw error;
+    if (!isAccessTokenExpired(credentials)) {
+      try {
+        return await sendRequest(credentials.accessToken);
+      } catch (error) {
+        if (error.status !== 401) throw error;
+      }
     }
     if (requireCredentials(credentials.uid) === credentials) {
       pendingRefresh ??= refreshCredentials(credentials).finally(() => {
@@ -52,4 +55,9 @@ export function createAuthorizer({
     }
     return sendRequest(requireCredentials(credentials.uid).accessToken);
   };
+}
+
+// Only elapsed time counts, so a phone clock that differs from the server's has no effect.
+function isAccessTokenExpired({ savedAt, expiresInSeconds }) {
+  return Date.now() - savedAt >= expiresInSeconds * 1000;
 }

@@ -88,3 +88,23 @@ test.each([
   const { runtime } = await createTestRuntime();
   expect(runtime.api.resolveUrl(url)).toBe(expectedUrl);
 });
+
+test.each([
+  [599, ['GET /me']],
+  [600, ['POST /auth/refresh', 'GET /me']],
+])(
+  'a request %i s into a token lifetime of 600 s sends %j',
+  async (tokenAgeSeconds, expectedRoutes) => {
+    const { runtime, server } = await createTestRuntime({
+      routes: { 'POST /auth/refresh': renewedCredentials },
+    });
+    await runtime.credentialStore.saveCredentials(
+      buildCredentials({ expiresInSeconds: 600 }),
+    );
+    jest.advanceTimersByTime(tokenAgeSeconds * 1000);
+
+    await runtime.api.get('/me');
+
+    expect(server.listRequestedRoutes()).toEqual(expectedRoutes);
+  },
+);

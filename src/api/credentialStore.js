@@ -1,4 +1,4 @@
-/** @typedef {import('./schema').components['schemas']['TokenPair']} Credentials */
+/** @typedef {import('./schema').components['schemas']['TokenPair'] & { savedAt: number }} Credentials */
 
 const STORAGE_KEY = 'lontar.credentials.v1';
 
@@ -15,9 +15,9 @@ export function createCredentialStore(secureStore) {
       return credentials;
     },
 
-    async saveCredentials(newCredentials) {
-      credentials = newCredentials;
-      await secureStore.setItem(STORAGE_KEY, JSON.stringify(newCredentials));
+    async saveCredentials(tokenPair) {
+      credentials = { ...tokenPair, savedAt: Date.now() };
+      await secureStore.setItem(STORAGE_KEY, JSON.stringify(credentials));
     },
 
     async clearCredentials() {

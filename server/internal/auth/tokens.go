@@ -98,5 +98,10 @@ func (s *Service) signTokenPair(uid, familyID uuid.UUID, expiresAt time.Time) (a
 	if err != nil {
 		return api.TokenPair{}, nil, err
 	}
-	return api.TokenPair{UID: uid, AccessToken: accessToken, RefreshToken: refreshToken}, refreshHash, nil
+	return api.TokenPair{
+		UID:              uid,
+		AccessToken:      accessToken,
+		ExpiresInSeconds: int(accessTokenLifetime.Seconds()),
+		RefreshToken:     refreshToken,
+	}, refreshHash, nil
 }

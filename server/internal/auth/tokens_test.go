@@ -14,6 +14,14 @@ import (
 	"lontar/server/api"
 )
 
+func TestTokenPairReportsAccessTokenLifetime(t *testing.T) {
+	t.Parallel()
+
+	tokens := newSignInServer(t).obtainTokens(emailAddress)
+
+	require.Equal(t, 600, tokens.ExpiresInSeconds)
+}
+
 func TestAccessTokenExpiresAfterTenMinutes(t *testing.T) {
 	t.Parallel()
 	s := newSignInServer(t)
