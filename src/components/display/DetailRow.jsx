@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { showToast } from '../feedback/ToastHost';
+import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { Text } from '../text/Text';
 import { Icon } from './Icon';
@@ -16,14 +17,9 @@ export function DetailRow({ label, value, copyText }) {
       <Text color="textSecondary" style={styles.shrinkable}>
         {label}
       </Text>
-      <Row gap="sm" style={styles.shrinkable}>
-        <Text variant="bodyStrong" style={styles.shrinkable}>
-          {value}
-        </Text>
-        {copyText ? (
-          <Icon name="copy-outline" size={16} color="accent" />
-        ) : null}
-      </Row>
+      <Text variant="bodyStrong" style={styles.shrinkable}>
+        {value}
+      </Text>
     </Row>
   );
   if (!copyText) return content;
@@ -39,7 +35,8 @@ export function DetailRow({ label, value, copyText }) {
       style={styles.button}
       onPress={copyValue}
     >
-      {content}
+      <Column fill>{content}</Column>
+      <Icon name="copy-outline" size={16} color="accent" />
     </Touchable>
   );
 }
@@ -47,7 +44,9 @@ export function DetailRow({ label, value, copyText }) {
 const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
   button: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },

@@ -18,7 +18,7 @@ export function SectionLabel({ action, children }) {
         {children}
       </Text>
       <View style={styles.rule} />
-      {action && <TextButton {...action} />}
+      {action && <TextButton style={styles.action} {...action} />}
     </Row>
   );
 }
@@ -26,6 +26,7 @@ export function SectionLabel({ action, children }) {
 const useStyles = createThemedStyles(colors => ({
   row: { marginTop: spacing.sm },
   rowWithAction: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  action: { alignItems: 'flex-end' },
   label: { flexShrink: 1 },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
 }));

@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 import { Avatar, Column, Row, Text } from '../../../components';
 import { formatIdentifier } from '../../../utils/format';
 
-const MIN_SINGLE_ROW_WIDTH = 360;
+const MIN_SINGLE_ROW_WIDTH = 290;
+const TRAILING_WIDTH = 70;
 const MAX_LARGE_NAME_LENGTH = 16;
 
 /**
@@ -12,7 +13,8 @@ const MAX_LARGE_NAME_LENGTH = 16;
 export function AccountHeader({ account, subtitle, trailing }) {
   const { fullName, identifier } = account;
   const { width, fontScale } = useWindowDimensions();
-  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const requiredWidth = MIN_SINGLE_ROW_WIDTH + (trailing ? TRAILING_WIDTH : 0);
+  const isSingleRow = width / fontScale >= requiredWidth;
 
   const accountName = (
     <Column fill={isSingleRow} gap="xs">
