@@ -10,7 +10,7 @@ import {
   submitSummary,
 } from '../support/wizard';
 
-const SLOT_LABELS = ['Family card', 'Photo of you holding the family card'];
+const SLOT_LABELS = ['Family card', 'Selfie with the family card'];
 
 async function openAttachmentsStep(page) {
   const resident = await createResident();

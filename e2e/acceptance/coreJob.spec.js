@@ -22,7 +22,7 @@ test('a new resident registers, applies, is approved and pays', async ({
   await test.step('apply for an identity card with attachments', async () => {
     await fillIdentityCardForm(page);
     await pickFile(getSlot(page, 'Family card'));
-    await pickFile(getSlot(page, 'Photo of you holding the family card'));
+    await pickFile(getSlot(page, 'Selfie with the family card'));
     await getButton(page, 'Continue').click();
     await submitSummary(page);
     await expect(getVisibleText(page, 'Application submitted')).toBeVisible();

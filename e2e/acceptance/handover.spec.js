@@ -82,7 +82,7 @@ test('an officer dispatches a delivery, corrects its tracking number and marks i
   await page.getByRole('radio', { name: 'Pos Indonesia' }).click();
   await trackingField.fill('P2701080000001');
   await getButton(page, 'Mark dispatched').click();
-  await getButton(page, 'Correct the details').click();
+  await getButton(page, 'Edit').click();
   await trackingField.fill('P2701080000002');
   await getButton(page, 'Save correction').click();
   await getButton(page, 'Mark delivered').click();

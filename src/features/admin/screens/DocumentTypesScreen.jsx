@@ -4,8 +4,10 @@ import {
   QueryContent,
   Screen,
   ScreenHeader,
+  SkeletonLabel,
 } from '../../../components';
 import { DocumentTypeCard } from '../../apply/components/DocumentTypeCard';
+import { DocumentTypesSkeleton } from '../../apply/components/DocumentTypesSkeleton';
 import { useDocumentTypes } from '../../catalog/hooks/useDocumentTypes';
 import { ActivationGroups } from '../components/ActivationGroups';
 
@@ -37,7 +39,15 @@ export function DocumentTypesScreen({ navigation }) {
       footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
+      <QueryContent
+        query={query}
+        skeleton={
+          <>
+            <SkeletonLabel />
+            <DocumentTypesSkeleton />
+          </>
+        }
+      >
         {documentTypes => (
           <ActivationGroups
             items={documentTypes}

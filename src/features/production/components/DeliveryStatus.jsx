@@ -14,11 +14,7 @@ export function DeliveryStatus({ application, onCorrect, onRefresh }) {
   const navigation = useNavigation();
   const { allowedActions, courier, trackingNo } = application;
 
-  const correctAction = {
-    label: t('production.tracking.correctShort'),
-    'aria-label': t('production.tracking.correct'),
-    onPress: onCorrect,
-  };
+  const editAction = { label: t('common.edit'), onPress: onCorrect };
   const footer = allowedActions.includes('deliver') ? (
     <MarkDeliveredButton application={application} />
   ) : (
@@ -32,7 +28,7 @@ export function DeliveryStatus({ application, onCorrect, onRefresh }) {
     >
       <DeliveryHero application={application} />
       <SectionLabel
-        action={allowedActions.includes('tracking') ? correctAction : undefined}
+        action={allowedActions.includes('tracking') ? editAction : undefined}
       >
         {t('production.tracking.title')}
       </SectionLabel>

@@ -6,11 +6,11 @@ import {
   ListRow,
   showToast,
 } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
 import { playSuccessHaptic } from '../../../utils/haptics';
 import { DocumentSummary } from '../../applications/components/DocumentSummary';
 import { useApplicationAction } from '../../applications/hooks/useApplicationAction';
+import { getShortTypeName } from '../../applications/utils/getShortTypeName';
 import { fulfilmentIcons } from '../utils/fulfilmentIcons';
 
 /** Confirms that the document of `item`, which has the fields of a QueueItem, is printed. */
@@ -41,7 +41,10 @@ export function PrintedSheet({ item, onClose }) {
         <DocumentSummary
           code={typeCode}
           title={applicantName}
-          subtitle={joinWithDots(reference, localizeText(typeName))}
+          subtitle={joinWithDots(
+            reference,
+            getShortTypeName(typeName, typeCode),
+          )}
         />
         <Divider />
         <ListRow

@@ -50,6 +50,17 @@ test('calls the applicant', async () => {
   expect(openURL).toHaveBeenCalledWith('tel:+6281200000001');
 });
 
+test('names the officer who dispatched the document', async () => {
+  await renderDelivery('Dispatched');
+  expect(await screen.findByText(/· Rina Wijaya$/)).toBeOnTheScreen();
+});
+
+test('opens the application', async () => {
+  await renderDelivery('Dispatched');
+  await pressButton(/View application/);
+  expect(await screen.findByText('History')).toBeOnTheScreen();
+});
+
 test('offers Retry when the application fails to load', async () => {
   await renderDelivery('Printed', {
     'GET /applications/application-1': buildProblem(503, 'service_unavailable'),
@@ -91,7 +102,7 @@ test('asks before typed values are discarded', async () => {
 
 test('corrects the tracking number while Dispatched', async () => {
   const { getRequestBodies } = await renderDelivery('Dispatched');
-  await pressButton('Correct the details');
+  await pressButton('Edit');
   await fillInput('Tracking number', 'P999');
   await pressButton('Save correction');
   expect(await screen.findByText('P999')).toBeOnTheScreen();
@@ -112,7 +123,7 @@ test('closes the delivery once it is confirmed', async () => {
   await pressButton('Mark delivered');
   await pressButton('Yes, it’s delivered');
   expect(await screen.findByText('Delivery complete')).toBeOnTheScreen();
-  expect(screen.queryByText('Correct the details')).toBeNull();
+  expect(screen.queryByText('Edit')).toBeNull();
 });
 
 test.each([

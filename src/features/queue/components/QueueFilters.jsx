@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ChoiceChip, ScrollRow } from '../../../components';
-import { localizeText } from '../../../i18n';
+import { getShortTypeName } from '../../applications/utils/getShortTypeName';
 
 /** @param {{ filters: { typeId?: string, flagged?: boolean } }} props */
 export function QueueFilters({
@@ -26,10 +26,10 @@ export function QueueFilters({
         isSelected={!filters.typeId}
         onPress={() => onChange({ ...filters, typeId: undefined })}
       />
-      {documentTypes.map(({ id, name }) => (
+      {documentTypes.map(({ id, code, name }) => (
         <ChoiceChip
           key={id}
-          label={localizeText(name)}
+          label={getShortTypeName(name, code)}
           isSelected={filters.typeId === id}
           onPress={() => onChange({ ...filters, typeId: id })}
         />

@@ -42,7 +42,8 @@ function formatSummary(segment, counts, t) {
   if (segment === 'production') {
     const waitingCount = counts.production - counts.readyToPrint;
     return joinWithDots(
-      formatCount('readyToPrint', counts.readyToPrint),
+      counts.readyToPrint > 0 &&
+        formatCount('readyToPrint', counts.readyToPrint),
       waitingCount > 0 && formatCount('waiting', waitingCount),
     );
   }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { getPagedItems } from '../../../api/queryOptions';
 import { Chip, PagedList, SectionLabel } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
 import { buildSectionRows, getRowType } from '../../../utils/sectionRows';
+import { getShortTypeName } from '../../applications/utils/getShortTypeName';
 import { PrintedRowAction } from '../../production/components/PrintedRowAction';
 import { useServerTime } from '../hooks/useServerTime';
 import { formatAge } from '../utils/formatAge';
@@ -29,7 +29,7 @@ export function QueueList({
         <SectionLabel>{t(`production.sections.${item.section}`)}</SectionLabel>
       );
     }
-    const typeName = localizeText(item.typeName);
+    const typeName = getShortTypeName(item.typeName, item.typeCode);
     const printedButton = isReadyToPrint(item) && (
       <PrintedRowAction
         reference={item.reference}

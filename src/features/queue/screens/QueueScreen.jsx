@@ -79,7 +79,9 @@ export function QueueScreen({ navigation }) {
         emptyState={
           <QueueEmptyState
             segment={segment}
+            counts={counts}
             filters={filters}
+            onChangeSegment={setSegment}
             onClearFilters={() => changeFilters({})}
           />
         }

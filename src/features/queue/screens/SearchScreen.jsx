@@ -7,12 +7,13 @@ import {
   ScreenFrame,
   ScreenHeader,
 } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
 import { joinWithDots } from '../../../utils/format';
 import { StateChip } from '../../applications/components/StateChip';
+import { getShortTypeName } from '../../applications/utils/getShortTypeName';
 import { QueueCard } from '../components/QueueCard';
+import { QueueSkeleton } from '../components/QueueSkeleton';
 import { SearchInput } from '../components/SearchInput';
 import { useSearch } from '../hooks/useSearch';
 
@@ -31,7 +32,10 @@ export function SearchScreen({ navigation, route }) {
   const renderItem = ({ item }) => (
     <QueueCard
       item={item}
-      subtitle={joinWithDots(item.reference, localizeText(item.typeName))}
+      subtitle={joinWithDots(
+        item.reference,
+        getShortTypeName(item.typeName, item.typeCode),
+      )}
       time={formatShortDate(item.submittedAt)}
       onPress={() => openResult(item)}
     >
@@ -51,6 +55,7 @@ export function SearchScreen({ navigation, route }) {
           query={query}
           renderItem={renderItem}
           contentContainerStyle={styles.content}
+          skeleton={<QueueSkeleton />}
           emptyState={
             <EmptyState
               icon="search"

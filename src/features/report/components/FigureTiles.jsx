@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, Row, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatFigure, formatShare } from '../utils/reportFigures';
+
+const MIN_WIDTH_FOR_LONG_COUNT = 380;
 
 export function FigureTiles({ report }) {
   const { t } = useTranslation();
@@ -11,7 +13,9 @@ export function FigureTiles({ report }) {
     daysToReady: formatFigure(report.medianDaysToReady),
     onTime: formatShare(report.onTimeShare),
   };
-  const isCountLong = report.receivedCount >= 10_000;
+  const { width } = useWindowDimensions();
+  const isCompact =
+    report.receivedCount >= 10_000 && width < MIN_WIDTH_FOR_LONG_COUNT;
   return (
     <Row gap="sm" align="stretch">
       {Object.entries(figuresByName).map(([name, figure]) => (
@@ -19,7 +23,7 @@ export function FigureTiles({ report }) {
           <Text
             adjustsFontSizeToFit
             numberOfLines={1}
-            variant={isCountLong ? 'subheading' : 'title'}
+            variant={isCompact ? 'subheading' : 'title'}
           >
             {figure}
           </Text>

@@ -12,11 +12,11 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { sizes } from '../../../theme';
 import { formatDateTime } from '../../../utils/dates';
 import { formatRupiah, joinWithDots } from '../../../utils/format';
 import { DocumentSummary } from '../../applications/components/DocumentSummary';
+import { getShortTypeName } from '../../applications/utils/getShortTypeName';
 
 export function RefundCard({ refund, onOpenApplication, onMarkRefunded }) {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function RefundCard({ refund, onOpenApplication, onMarkRefunded }) {
               title={refund.applicantName || t('queue.deletedAccount')}
               subtitle={joinWithDots(
                 refund.reference,
-                localizeText(refund.typeName),
+                getShortTypeName(refund.typeName, refund.typeCode),
               )}
             />
           </Column>

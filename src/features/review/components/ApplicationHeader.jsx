@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, ScreenHeader, Text } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
 import { StateChip } from '../../applications/components/StateChip';
+import { getShortTypeName } from '../../applications/utils/getShortTypeName';
 
 const MIN_NAME_WIDTH = 120;
 
@@ -30,7 +30,7 @@ export function ApplicationHeader({ application, trailing }) {
       <Text variant="caption" color="textSecondary">
         {joinWithDots(
           reference,
-          localizeText(documentType.name),
+          getShortTypeName(documentType.name, documentType.code),
           t(`domain.reasons.${reason}`),
         )}
       </Text>

@@ -1,7 +1,7 @@
 import { Card, Chip, Row } from '../../../components';
-import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
 import { DocumentSummary } from '../../applications/components/DocumentSummary';
+import { getShortTypeName } from '../../applications/utils/getShortTypeName';
 import { buildFlagChips } from '../../queue/utils/queueChips';
 
 /** Names the application that a sheet decides, and repeats its flags. */
@@ -13,7 +13,10 @@ export function DecisionSummary({ application }) {
       <DocumentSummary
         code={documentType.code}
         title={applicant?.fullName}
-        subtitle={joinWithDots(reference, localizeText(documentType.name))}
+        subtitle={joinWithDots(
+          reference,
+          getShortTypeName(documentType.name, documentType.code),
+        )}
       />
       {flagChips.length > 0 && (
         <Row wrap gap="sm" rowGap="xs">

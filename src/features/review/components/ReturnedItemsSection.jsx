@@ -6,6 +6,7 @@ import {
   Column,
   DetailRow,
   Divider,
+  Icon,
   Row,
   SectionLabel,
   Text,
@@ -44,7 +45,12 @@ export function ReturnedItemsSection({ application }) {
             {isResubmitted ? (
               <ItemChange reviewItem={reviewItem} />
             ) : (
-              <Text variant="bodyStrong">{reviewItem.label}</Text>
+              <Row>
+                <Icon name="flag" color="warning" />
+                <Text fill variant="bodyStrong">
+                  {reviewItem.label}
+                </Text>
+              </Row>
             )}
           </Fragment>
         ))}

@@ -28,10 +28,7 @@ function ApplicationReview({ applicationId, leasedApplication }) {
   if (!query.data) {
     return (
       <Screen header={<ScreenHeader title={t('review.title')} />}>
-        <QueryContent
-          query={query}
-          skeleton={<ApplicationSkeleton hasAttachments />}
-        />
+        <QueryContent query={query} skeleton={<ApplicationSkeleton />} />
       </Screen>
     );
   }

@@ -139,6 +139,11 @@ test('explains the missing details of a deleted account', async () => {
   expect(screen.getByText(/deleted their account/)).toBeOnTheScreen();
 });
 
+test('shows why an application was rejected', async () => {
+  await renderInState('Rejected', { rejectReason: 'Already issued.' });
+  expect(screen.getByText('Already issued.')).toBeOnTheScreen();
+});
+
 describe('the lease', () => {
   test('is renewed before it expires', async () => {
     const { server } = await renderReview();

@@ -15,7 +15,7 @@ const explainersByCheckName = {
     }),
 };
 
-/** Returns a sentence with the values that the failed check `checkName` compared. */
+/** Returns text with the values that the failed check `checkName` compared. */
 export function explainFlag(checkName, application) {
   return explainersByCheckName[checkName](application);
 }

@@ -9,7 +9,7 @@ test.each([
 ])('compares the date in NIK %s with the profile', (nik, expectedStart) => {
   const applicant = buildApplicant({ nik, birthDate: '2010-02-04' });
   expect(explainFlag('birthDate', { applicant })).toBe(
-    `${expectedStart}; profile says 4 Feb 2010`,
+    `${expectedStart}\nProfile says 4 Feb 2010`,
   );
 });
 

@@ -13,7 +13,7 @@ requiredAttachments:
   - kind: applicantPhoto
     label:
       id: Swafoto dengan Kartu Keluarga
-      en: Photo of you holding the family card
+      en: Selfie with the family card
     hint:
       id: Wajah dan tulisan pada kartu harus terlihat jelas.
       en: Your face and the text on the card must both be clear.
