@@ -10,6 +10,9 @@ captureInLightVariant(
     await getButton(page, t('admin.staff.title')).click();
     await getButton(page, t('admin.staff.add')).click();
     await page
+      .getByLabel(t('domain.profileFields.fullName'))
+      .fill('Wahyu Nugroho');
+    await page
       .getByLabel(t('admin.staff.identifiers.any.label'))
       .fill('wahyu@');
     await getButton(page, t('admin.staff.create')).click();
@@ -45,9 +48,9 @@ captureInLightVariant(
 );
 
 captureInLightVariant('first holiday', async ({ page, captureScreen, t }) => {
-  await rewriteResponses(page, 'GET /office', office => ({
-    ...office,
-    holidays: [],
+  await rewriteResponses(page, 'GET /office/status', status => ({
+    ...status,
+    office: { ...status.office, holidays: [] },
   }));
   await openSettings(page);
   await pressRow(page, t('admin.office.title'));
@@ -67,7 +70,10 @@ captureInLightVariant(
     await openSettings(page);
     await getVisibleText(page, 'Sukamaju').waitFor();
     await page.context().setOffline(true);
-    await getVisibleText(page, t('common.offlineBannerReadOnly')).waitFor();
+    await page
+      .getByRole('status')
+      .getByText(t('common.offlineBannerReadOnly'))
+      .waitFor();
     await captureScreen('admin/settings-offline');
   },
 );

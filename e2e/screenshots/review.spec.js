@@ -2,22 +2,15 @@ import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { performAction, uploadAttachment } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
+import { LONG_NAME } from '../support/longName';
 import { failRequests, holdRequests } from '../support/network';
-import { openReview, searchQueue } from '../support/officer';
+import { openAsOfficer, openReview, searchQueue } from '../support/officer';
 import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
 
 const START_REVIEW_ROUTE = /^POST \/applications\/[^/]+\/review$/;
-const LONG_NAME = 'Raden Mas Dimas Aditya Wicaksono Prawirodiningrat';
-
-async function openAsOfficer(page, application) {
-  await openApp(page, await createStaffMember());
-  const imageResponse = page.waitForResponse(/\/attachments\/.*\/content/);
-  await openReview(page, application);
-  await (await imageResponse).finished();
-}
 
 captureInEachVariant(
   'review and its sheets',

@@ -1,15 +1,16 @@
-import { createResident, createStaffMember } from '../support/api';
-import { getButton, getVisibleText, openApp } from '../support/app';
+import { createResident } from '../support/api';
+import { getButton, getVisibleText } from '../support/app';
 import { performAction } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
-import { openReview } from '../support/officer';
+import { LONG_NAME } from '../support/longName';
+import { openAsOfficer } from '../support/officer';
 import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
 
 const LONG_PROFILE = {
-  fullName: 'Raden Mas Dimas Aditya Wicaksono Prawirodiningrat',
+  fullName: LONG_NAME,
   addressLine: 'Perumahan Griya Taman Asri Blok C-12 No. 148, RT 012 RW 034',
 };
 const LONG_NOTE =
@@ -25,8 +26,7 @@ for (const state of ['Returned', 'Rejected']) {
         state,
         isSmall ? { note: LONG_NOTE } : {},
       );
-      await openApp(page, await createStaffMember());
-      await openReview(page, application);
+      await openAsOfficer(page, application);
       await captureScreen(`review/${state.toLowerCase()}`);
     },
   );
@@ -44,8 +44,7 @@ captureInEachVariant(
       ...(isSmall && LONG_PROFILE),
     });
     const application = await createApplicationInState(resident, 'Submitted');
-    await openApp(page, await createStaffMember());
-    await openReview(page, application);
+    await openAsOfficer(page, application);
     await captureScreen('review/duplicate');
 
     await getVisibleText(
@@ -64,8 +63,7 @@ captureInLightVariant(
     await performAction(resident, application, 'fulfilment', {
       fulfilment: 'pickup',
     });
-    await openApp(page, await createStaffMember());
-    await openReview(page, application);
+    await openAsOfficer(page, application);
     await captureScreen('review/ready-to-print');
 
     await getButton(page, t('production.printed.action')).click();
@@ -82,8 +80,7 @@ captureInLightVariant(
       await createResident(),
       'Submitted',
     );
-    await openApp(page, await createStaffMember());
-    await openReview(page, application);
+    await openAsOfficer(page, application);
     await getButton(page, t('review.return.action')).click();
     await getButton(page, t('review.return.confirm')).click();
     await getVisibleText(page, t('review.return.itemsRequired')).waitFor();

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { getButton } from './app';
+import { createStaffMember } from './api';
+import { getButton, openApp } from './app';
 
 /** Searches for `term` from the Queue, in either language. */
 export async function searchQueue(page, term) {
@@ -12,6 +13,14 @@ export async function openReview(page, { reference }) {
   await searchQueue(page, reference);
   await page.getByRole('button', { name: reference }).click();
   await page.getByRole('heading', { name: /^(History|Riwayat)$/ }).waitFor();
+}
+
+/** Opens Review as a new officer, and waits for its first thumbnail. */
+export async function openAsOfficer(page, application) {
+  await openApp(page, await createStaffMember());
+  const imageResponse = page.waitForResponse(/\/attachments\/.*\/content/);
+  await openReview(page, application);
+  await (await imageResponse).finished();
 }
 
 /** Approves the application on screen, for the type's fee unless `fee` is given. */
