@@ -1,6 +1,7 @@
 import { createResident, createStaffMember } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { createApplicationInState } from '../support/applicationStates';
+import { LONG_NAME } from '../support/longName';
 import {
   failRequests,
   holdRequests,
@@ -11,8 +12,6 @@ import {
   captureInEachVariant,
   captureInLightVariant,
 } from '../support/screenshots';
-
-const LONG_NAME = 'Raden Ajeng Nur’aini Kusumaningrum Prawirodiningrat, S.Pd.';
 
 const emptyPage = {
   items: [],
@@ -122,7 +121,7 @@ captureInLightVariant(
 );
 
 captureInLightVariant('queue states', async ({ page, captureScreen, t }) => {
-  const restoreRequests = await failRequests(page, 'GET /queue');
+  const stopFailing = await failRequests(page, 'GET /queue');
   const releaseRequests = await holdRequests(page, 'GET /queue');
   await openApp(page, await createStaffMember());
   await page.getByRole('radio', { name: 'Family card' }).waitFor();
@@ -132,7 +131,7 @@ captureInLightVariant('queue states', async ({ page, captureScreen, t }) => {
   await getButton(page, t('common.retry')).waitFor();
   await captureScreen('queue/error');
 
-  await restoreRequests();
+  await stopFailing();
   await page.getByLabel(t('queue.filters.flagged')).click();
   await getButton(page, t('queue.reviewNext')).waitFor();
   await captureScreen('queue/flagged');

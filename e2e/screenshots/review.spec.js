@@ -138,7 +138,7 @@ captureInLightVariant('review states', async ({ page, captureScreen, t }) => {
     await createResident(),
     'Submitted',
   );
-  const restoreRequests = await failRequests(page, START_REVIEW_ROUTE);
+  const stopFailing = await failRequests(page, START_REVIEW_ROUTE);
   const releaseRequests = await holdRequests(page, START_REVIEW_ROUTE);
   await openApp(page, await createStaffMember());
   await searchQueue(page, reference);
@@ -149,7 +149,7 @@ captureInLightVariant('review states', async ({ page, captureScreen, t }) => {
   await getButton(page, t('common.retry')).waitFor();
   await captureScreen('review/error');
 
-  await restoreRequests();
+  await stopFailing();
   await getButton(page, t('common.retry')).click();
   await getButton(page, t('review.approve.action')).waitFor();
   await page.context().setOffline(true);
