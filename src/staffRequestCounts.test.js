@@ -1,9 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import {
-  buildOfficeReport,
-  renderAsAdministrator,
-} from '../testkit/administration';
-import { sendSocketMessage } from '../testkit/applications';
+import { buildOfficeReport } from '../testkit/adminFactories';
+import { renderAsAdministrator } from '../testkit/administration';
 import { createDeferredResponse } from '../testkit/fakeServer';
 import { findButton, pressButton, pressControl } from '../testkit/interactions';
 import { recordRequests } from '../testkit/recordRequests';
@@ -13,6 +10,7 @@ import {
   renderHandover,
   scanPayload,
 } from '../testkit/renderHandover';
+import { sendSocketMessage } from '../testkit/socketMessages';
 import {
   buildLease,
   buildQueueItem,

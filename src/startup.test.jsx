@@ -2,8 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildApplicationInState,
   buildApplicationRoutes,
-  getLatestSocket,
-  sendSocketMessage,
 } from '../testkit/applications';
 import {
   buildApplication,
@@ -24,6 +22,7 @@ import {
   waitForCacheWrite,
 } from '../testkit/renderApp';
 import { renderQueue, renderReview } from '../testkit/renderAsOfficer';
+import { getLatestSocket, sendSocketMessage } from '../testkit/socketMessages';
 import { buildQueueItem } from '../testkit/staffFactories';
 import { buildStartupResponse, CHANGE_CURSOR } from '../testkit/startupRoute';
 import { QUERY_CACHE_ITEM } from './store/userStorage';

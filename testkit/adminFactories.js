@@ -36,6 +36,32 @@ export function buildOfficeStatus(overrides) {
   };
 }
 
+export function buildOfficeReport() {
+  return {
+    period: 'week',
+    receivedCount: 412,
+    completedCount: 390,
+    medianDaysToReady: 1.42,
+    onTimeShare: 0.96,
+    buckets: [
+      { startDate: '2027-01-07', receivedCount: 300, completedCount: 290 },
+      { startDate: '2027-01-08', receivedCount: 112, completedCount: 100 },
+    ],
+    backlog: [{ state: 'AwaitingPayment', count: 9 }],
+    mostReturnedItems: [
+      {
+        item: 'attachment:familyCard',
+        label: { id: 'KK', en: 'Family card' },
+        count: 31,
+      },
+      { item: 'profile:birthDate', count: 7 },
+    ],
+    paidAmount: 2_150_000,
+    paidCount: 86,
+    refundDueCount: 2,
+  };
+}
+
 export const administrator = buildStaffMember({
   uid: 'admin-1',
   identifier: 'ratna@example.com',

@@ -10,32 +10,6 @@ import { renderApp } from './renderApp';
 
 export const UPDATE_TYPE_ROUTE = 'PUT /document-types/type-ktp';
 
-export function buildOfficeReport() {
-  return {
-    period: 'week',
-    receivedCount: 412,
-    completedCount: 390,
-    medianDaysToReady: 1.42,
-    onTimeShare: 0.96,
-    buckets: [
-      { startDate: '2027-01-07', receivedCount: 300, completedCount: 290 },
-      { startDate: '2027-01-08', receivedCount: 112, completedCount: 100 },
-    ],
-    backlog: [{ state: 'AwaitingPayment', count: 9 }],
-    mostReturnedItems: [
-      {
-        item: 'attachment:familyCard',
-        label: { id: 'KK', en: 'Family card' },
-        count: 31,
-      },
-      { item: 'profile:birthDate', count: 7 },
-    ],
-    paidAmount: 2_150_000,
-    paidCount: 86,
-    refundDueCount: 2,
-  };
-}
-
 /** Renders the app for `administrator`, in an office that has one officer and no refund due. */
 export function renderAsAdministrator({ routes, ...options } = {}) {
   return renderApp({

@@ -1,4 +1,3 @@
-import { act } from '@testing-library/react-native';
 import { buildApplication, buildPayment, buildStageEvent } from './factories';
 import { renderApp } from './renderApp';
 
@@ -116,24 +115,5 @@ export function renderApplicationScreen(
     route: [routeName, { applicationId: application.id, ...params }],
     routes: { ...buildApplicationRoutes([application]), ...routes },
     adapters,
-  });
-}
-
-export function getLatestSocket(adapters) {
-  return adapters.createWebSocket.mock.results.at(-1).value;
-}
-
-export function sendSocketMessage(adapters, message) {
-  return act(async () =>
-    getLatestSocket(adapters).onmessage({ data: JSON.stringify(message) }),
-  );
-}
-
-/** Replaces the application on the fake server and reports the change over the WebSocket. */
-export function publishApplication({ server, adapters }, application) {
-  server.setRoutes(buildApplicationRoutes([application]));
-  return sendSocketMessage(adapters, {
-    applicationId: application.id,
-    version: application.version,
   });
 }

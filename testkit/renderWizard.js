@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildWizardParams } from '../src/features/apply/utils/wizardSteps';
-import { sendSocketMessage } from './applications';
 import { createDraftBackend, DRAFT_ID } from './fakeDraftBackend';
 import { advanceTime, renderApp } from './renderApp';
+import { sendSocketMessage } from './socketMessages';
 
 // Longer than the sync's debounce delay and the query persister's throttle.
 const SAVE_DELAY_MS = 2000;

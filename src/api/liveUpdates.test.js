@@ -1,6 +1,6 @@
-import { getLatestSocket } from '../../testkit/applications';
 import { buildCredentials } from '../../testkit/factories';
 import { createTestRuntime } from '../../testkit/renderApp';
+import { getLatestSocket } from '../../testkit/socketMessages';
 import { subscribeToUpdates } from './liveUpdates';
 
 async function openSubscription() {

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import {
   buildApplicationInState,
-  publishApplication,
   renderApplicationScreen,
 } from '../../../../testkit/applications';
 import { buildDraft } from '../../../../testkit/draftFactories';
@@ -13,6 +12,7 @@ import {
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
 import { findButton, pressButton } from '../../../../testkit/interactions';
+import { publishApplication } from '../../../../testkit/socketMessages';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import {
   buildApplicationInState,
   buildApplicationRoutes,
-  publishApplication,
 } from '../../../../testkit/applications';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
 import {
@@ -11,6 +10,7 @@ import {
   pressControl,
 } from '../../../../testkit/interactions';
 import { renderApp, setOnline } from '../../../../testkit/renderApp';
+import { publishApplication } from '../../../../testkit/socketMessages';
 
 const submittedApplication = buildApplicationInState('Submitted');
 const rejectedApplication = buildApplicationInState('Rejected', {

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {
   buildApplicationInState,
-  publishApplication,
   renderApplicationScreen,
 } from '../../../../testkit/applications';
 import { pressButton } from '../../../../testkit/interactions';
 import { setForeground } from '../../../../testkit/renderApp';
+import { publishApplication } from '../../../../testkit/socketMessages';
 
 async function renderTicket() {
   const restoreBrightness = jest.fn();

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { createAddressRoutes } from '../../../../testkit/addressRoutes';
 import {
   buildApplicationInState,
-  publishApplication,
   renderApplicationScreen,
 } from '../../../../testkit/applications';
 import { buildAddress } from '../../../../testkit/factories';
@@ -13,6 +12,7 @@ import {
 } from '../../../../testkit/fakeServer';
 import { pressButton, pressControl } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
+import { publishApplication } from '../../../../testkit/socketMessages';
 
 const SAVE_ROUTE = 'POST /applications/application-1/fulfilment';
 const twoAddresses = [

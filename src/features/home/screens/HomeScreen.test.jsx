@@ -2,9 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import {
   buildApplicationInState,
   buildApplicationRoutes,
-  getLatestSocket,
-  publishApplication,
-  sendSocketMessage,
 } from '../../../../testkit/applications';
 import { buildDraft } from '../../../../testkit/draftFactories';
 import { buildApplication, buildOffice } from '../../../../testkit/factories';
@@ -15,6 +12,11 @@ import {
   pressControl,
 } from '../../../../testkit/interactions';
 import { advanceTime, renderApp } from '../../../../testkit/renderApp';
+import {
+  getLatestSocket,
+  publishApplication,
+  sendSocketMessage,
+} from '../../../../testkit/socketMessages';
 
 function renderHome(application, routes) {
   return renderApp({

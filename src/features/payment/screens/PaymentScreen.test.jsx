@@ -3,7 +3,6 @@ import {
   buildApplicationInState,
   buildApplicationRoutes,
   buildPaidPayment,
-  publishApplication,
   renderApplicationScreen,
 } from '../../../../testkit/applications';
 import { buildPayment, buildStageEvent } from '../../../../testkit/factories';
@@ -15,6 +14,7 @@ import {
 } from '../../../../testkit/fakeServer';
 import { pressButton } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';
+import { publishApplication } from '../../../../testkit/socketMessages';
 
 const START_ROUTE = 'POST /applications/application-1/payments';
 const SYNC_ROUTE = 'POST /payments/payment-1/sync';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { sendSocketMessage } from '../../../../testkit/applications';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
 import { pressButton } from '../../../../testkit/interactions';
 import { advanceTime, setOnline } from '../../../../testkit/renderApp';
 import { renderQueue } from '../../../../testkit/renderAsOfficer';
+import { sendSocketMessage } from '../../../../testkit/socketMessages';
 import {
   buildLease,
   buildQueueItem,

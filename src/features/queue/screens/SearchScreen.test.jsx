@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { sendSocketMessage } from '../../../../testkit/applications';
 import { buildProblem } from '../../../../testkit/fakeServer';
 import { pressButton } from '../../../../testkit/interactions';
 import { advanceTime, setOnline } from '../../../../testkit/renderApp';
 import { renderAsOfficer } from '../../../../testkit/renderAsOfficer';
+import { sendSocketMessage } from '../../../../testkit/socketMessages';
 import { buildQueueItem } from '../../../../testkit/staffFactories';
 
 const SEARCH_ROUTE = 'POST /queue/search';

@@ -1,8 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  buildOfficeReport,
-  renderAsAdministrator,
-} from '../../../../testkit/administration';
+import { buildOfficeReport } from '../../../../testkit/adminFactories';
+import { renderAsAdministrator } from '../../../../testkit/administration';
 import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
 import { pressButton, pressControl } from '../../../../testkit/interactions';
 import { setOnline } from '../../../../testkit/renderApp';

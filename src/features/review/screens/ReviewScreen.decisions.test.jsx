@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { publishApplication } from '../../../../testkit/applications';
 import {
   buildProblem,
   NETWORK_FAILURE,
@@ -11,6 +10,7 @@ import {
   openDecisionSheet,
   renderReview,
 } from '../../../../testkit/renderAsOfficer';
+import { publishApplication } from '../../../../testkit/socketMessages';
 import { buildStaffApplication } from '../../../../testkit/staffFactories';
 
 const APPROVE_ROUTE = 'POST /applications/application-1/approve';

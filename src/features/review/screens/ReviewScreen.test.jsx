@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { publishApplication } from '../../../../testkit/applications';
 import {
   buildProblem,
   createDeferredResponse,
@@ -12,6 +11,7 @@ import {
   renderAsOfficer,
   renderReview,
 } from '../../../../testkit/renderAsOfficer';
+import { publishApplication } from '../../../../testkit/socketMessages';
 import {
   buildAutoCheck,
   buildLease,
