@@ -72,8 +72,7 @@ func parseStateFilter(filter *[]api.State) ([]string, error) {
 }
 
 func getListKey(entry database.ListApplicationsOfOwnerRow) listKey {
-	row := entry.Application
-	return listKey{IsUnfinished: row.IsOpen || row.State == api.StateDraft, CreatedAt: row.CreatedAt, ID: row.ID}
+	return listKey{IsUnfinished: entry.IsOpen || entry.State == api.StateDraft, CreatedAt: entry.CreatedAt, ID: entry.ID}
 }
 
 func (s *Service) countByState(ctx context.Context, uid uuid.UUID) (map[string]int, error) {
@@ -89,28 +88,32 @@ func (s *Service) countByState(ctx context.Context, uid uuid.UUID) (map[string]i
 }
 
 func (s *Service) convertSummary(entry database.ListApplicationsOfOwnerRow, actor auth.Actor) (api.ApplicationSummary, error) {
-	row := entry.Application
+	// These are the columns that determine the fee, the due date and the allowed actions.
+	row := database.Application{
+		State: entry.State, Fee: entry.Fee, Fulfilment: entry.Fulfilment, DueAt: entry.DueAt, ReadyAt: entry.ReadyAt,
+		IsOpen: entry.IsOpen, IsWaitingForResident: entry.IsWaitingForResident,
+	}
 	var formData api.FormData
-	if err := s.Keyring.DecryptJSON(row.FormCiphertext, &formData); err != nil {
-		return api.ApplicationSummary{}, fmt.Errorf("decrypt form of application %s: %w", row.ID, err)
+	if err := s.Keyring.DecryptJSON(entry.FormCiphertext, &formData); err != nil {
+		return api.ApplicationSummary{}, fmt.Errorf("decrypt form of application %s: %w", entry.ID, err)
 	}
 	return api.ApplicationSummary{
-		ID:             row.ID,
-		TypeID:         row.TypeID,
+		ID:             entry.ID,
+		TypeID:         entry.TypeID,
 		TypeCode:       entry.TypeCode,
 		TypeName:       entry.TypeName,
-		Reference:      row.Reference,
+		Reference:      entry.Reference,
 		ChildName:      normalize.ConvertEmptyToNil(formData[catalog.FieldKeyChildName]),
-		Reason:         row.Reason,
-		State:          row.State,
-		Version:        row.Version,
+		Reason:         entry.Reason,
+		State:          entry.State,
+		Version:        entry.Version,
 		Fee:            getFee(row, entry.TypeFee),
-		Fulfilment:     row.Fulfilment,
+		Fulfilment:     entry.Fulfilment,
 		DueAt:          getVisibleDueAt(row),
 		AheadCount:     getVisibleAheadCount(row, entry.AheadCount),
 		AllowedActions: listAllowedActions(row, actor),
-		CreatedAt:      row.CreatedAt,
-		SubmittedAt:    row.SubmittedAt,
-		UpdatedAt:      row.UpdatedAt,
+		CreatedAt:      entry.CreatedAt,
+		SubmittedAt:    entry.SubmittedAt,
+		UpdatedAt:      entry.UpdatedAt,
 	}, nil
 }

@@ -11,6 +11,7 @@ import (
 	"fmt"
 	"maps"
 	"slices"
+	"sync"
 
 	"github.com/bytedance/sonic"
 )
@@ -25,6 +26,8 @@ type Keyring struct {
 	fingerprints map[byte][]byte
 	activeKeyID  byte
 	rootKey      []byte
+	// derivedKeys maps a purpose to its key.
+	derivedKeys sync.Map
 }
 
 // NewKeyring builds a Keyring from master keys by key ID.
@@ -105,7 +108,12 @@ func (k *Keyring) DecryptJSON(ciphertext []byte, target any) error {
 
 // DeriveKey returns a stable 256-bit key that is independent for each purpose.
 func (k *Keyring) DeriveKey(purpose string) []byte {
-	return computeHMAC(k.rootKey, "derived:"+purpose)
+	key, isDerived := k.derivedKeys.Load(purpose)
+	if !isDerived {
+		key = computeHMAC(k.rootKey, "derived:"+purpose)
+		k.derivedKeys.Store(purpose, key)
+	}
+	return slices.Clone(key.([]byte))
 }
 
 // ComputeHMAC returns the HMAC-SHA256 of message under the key derived for purpose.

@@ -1,6 +1,10 @@
 -- name: ListApplicationsOfOwner :many
 SELECT
-    sqlc.embed(applications), revisions.type_code, revisions.type_name, revisions.type_fee,
+    applications.id, applications.type_id, applications.reference, applications.reason, applications.state,
+    applications.version, applications.fee, applications.fulfilment, applications.form_ciphertext,
+    applications.is_open, applications.is_waiting_for_resident, applications.due_at, applications.ready_at,
+    applications.created_at, applications.submitted_at, applications.updated_at,
+    revisions.type_code, revisions.type_name, revisions.type_fee,
     (
         SELECT count(*) FROM applications AS ahead
         WHERE applications.queue_segment = 'review'
