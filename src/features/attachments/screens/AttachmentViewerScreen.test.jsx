@@ -203,3 +203,23 @@ test('reloads a photo that failed online after a reconnect', async () => {
 
   expect(await findPhoto()).toBeOnTheScreen();
 });
+
+describe('with a photo that failed to load', () => {
+  async function renderFailedPhoto() {
+    await renderViewer({
+      photoResult: buildProblem(503, 'service_unavailable'),
+    });
+    await screen.findByText('We couldn’t open this file');
+  }
+
+  test('hides Rotate', async () => {
+    await renderFailedPhoto();
+    expect(screen.queryByRole('button', { name: 'Rotate' })).toBeNull();
+  });
+
+  test('offers Rotate for the next file', async () => {
+    await renderFailedPhoto();
+    await pressControl('tab', 'Police loss report');
+    expect(screen.getByRole('button', { name: 'Rotate' })).toBeEnabled();
+  });
+});

@@ -36,6 +36,7 @@ export function CodeEntryScreen({ navigation, route }) {
   const verification = useMutation({
     mutationFn: enteredCode =>
       dispatch(signInWithCode({ identifier, code: enteredCode })),
+    onMutate: clearError,
     onError: verificationError => {
       playErrorHaptic();
       reportError(verificationError);

@@ -1,6 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCredentials } from '../../../../testkit/factories';
-import { buildProblem, PENDING_RESPONSE } from '../../../../testkit/fakeServer';
+import {
+  buildProblem,
+  NETWORK_FAILURE,
+  PENDING_RESPONSE,
+} from '../../../../testkit/fakeServer';
 import { fillInput, pressButton } from '../../../../testkit/interactions';
 import { advanceTime, renderApp } from '../../../../testkit/renderApp';
 import { selectUid } from '../../../store/slices/authSlice';
@@ -50,6 +54,17 @@ test('counts down the wait after too many attempts', async () => {
   await advanceTime(60_000);
 
   expect(screen.getByText(/Try again in 14:00/)).toBeOnTheScreen();
+});
+
+test('hides a connection error while the code is sent again', async () => {
+  const { server } = await renderCodeEntry(NETWORK_FAILURE);
+  await fillInput('6-digit code', '482913');
+  await screen.findByText(/Check your connection/);
+  server.setRoutes({ 'POST /auth/verify': PENDING_RESPONSE });
+
+  await pressButton('Verify');
+
+  expect(screen.queryByText(/Check your connection/)).toBeNull();
 });
 
 test('offers no resend during the cooldown', async () => {

@@ -12,7 +12,6 @@ import {
   Text,
 } from '../../../components';
 import { localizeText } from '../../../i18n';
-import { joinWithDots } from '../../../utils/format';
 import { useOffice } from '../../catalog/hooks/useOffice';
 
 const iconsBySection = {
@@ -51,11 +50,9 @@ export function PrivacyNoticeScreen() {
             <ListRow
               icon="business-outline"
               title={`${localizeText(office.name)}, ${localizeText(office.regency)}`}
-              subtitle={joinWithDots(
-                office.address,
-                office.phone,
-                office.email,
-              )}
+              subtitle={[office.address, office.phone, office.email]
+                .filter(Boolean)
+                .join('\n')}
             />
           </Card>
           <FooterHint>

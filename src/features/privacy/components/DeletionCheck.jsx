@@ -4,7 +4,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../utils/errors';
 import { DeletionBlockers } from './DeletionBlockers';
 
-const NOTICE_HEIGHT = 38;
+const NOTICE_HEIGHT = 40;
 
 /** Says whether the account can be deleted. Offline and without a result, it leaves that to the banner. */
 export function DeletionCheck({ blockersQuery }) {
