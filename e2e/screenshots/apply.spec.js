@@ -4,10 +4,15 @@ import { getButton, getVisibleText, openApp, openTab } from '../support/app';
 import { createDraft, getDocumentType } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
 import { getSlot, pickFile } from '../support/attachments';
+import { LONG_NAME } from '../support/longName';
 import { captureInEachVariant } from '../support/screenshots';
-import { chooseType, openDrafts, openFix } from '../support/wizard';
+import {
+  chooseType,
+  openDrafts,
+  openFix,
+  resumeDraft,
+} from '../support/wizard';
 
-const LONG_NAME = 'Raden Ayu Siti Nur’aini Kusumawardhani Prameswari';
 const LONG_NOTE =
   'Bagian bawah Kartu Keluarga terpotong sehingga tanda tangan tidak terlihat. Tempat lahir dan ejaan nama juga berbeda dari Kartu Keluarga.';
 
@@ -124,5 +129,21 @@ captureInEachVariant(
     await captureScreen('apply/fix');
     await page.getByLabel(t('domain.profileFields.fullName')).focus();
     await captureScreen('apply/fix-fields');
+  },
+);
+
+captureInEachVariant(
+  'amendment form',
+  async ({ page, captureScreen, t, language }) => {
+    const resident = await createResident();
+    const { documentType } = await createDraft(resident, {
+      reason: 'amendment',
+      formData: { newValue: '' },
+      hasAttachments: false,
+    });
+    await openApp(page, resident);
+    await resumeDraft(page, documentType.name[language], language);
+    await getVisibleText(page, t('apply.form.subtitles.KTP')).waitFor();
+    await captureScreen('apply/form-amendment');
   },
 );

@@ -51,6 +51,11 @@ captureInLightVariant('wizard failing', async ({ page, captureScreen, t }) => {
   await resumeDraft(page, TYPE_NAME);
   await getButton(page, t('common.retry')).waitFor();
   await captureScreen('apply/wizard-error');
+
+  await page.context().setOffline(true);
+  await getButton(page, t('common.retry')).click();
+  await getVisibleText(page, t('common.offlineTitle')).waitFor();
+  await captureScreen('apply/wizard-offline');
 });
 
 captureInLightVariant(

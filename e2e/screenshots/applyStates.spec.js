@@ -3,7 +3,11 @@ import { getButton, getVisibleText, openApp, openTab } from '../support/app';
 import { createDraft, performAction } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
 import { getSlot, pickFile } from '../support/attachments';
-import { failRequests, holdRequests } from '../support/network';
+import {
+  failRequests,
+  holdRequests,
+  rewriteResponses,
+} from '../support/network';
 import { captureInLightVariant } from '../support/screenshots';
 import {
   chooseType,
@@ -127,5 +131,33 @@ captureInLightVariant(
     await page.context().setOffline(false);
     await getVisibleText(page, t('apply.fix.nothingTitle')).waitFor();
     await captureScreen('apply/fix-nothing');
+  },
+);
+
+captureInLightVariant(
+  'a type without fields or attachments',
+  async ({ page, captureScreen, t }) => {
+    const resident = await createResident();
+    const { id } = await createDraft(resident, { hasAttachments: false });
+    await rewriteResponses(page, `GET /applications/${id}`, draft => ({
+      ...draft,
+      documentType: {
+        ...draft.documentType,
+        formFields: [],
+        requiredAttachments: [],
+        optionalAttachments: [],
+      },
+    }));
+    // A draft that has not loaded resumes at the form.
+    const releaseRequests = await holdRequests(page, `GET /applications/${id}`);
+    await openApp(page, resident);
+    await resumeDraft(page, TYPE_NAME);
+    releaseRequests();
+    await getVisibleText(page, t('apply.form.emptyTitle')).waitFor();
+    await captureScreen('apply/form-empty');
+
+    await getButton(page, t('common.continue')).click();
+    await getVisibleText(page, t('apply.attachments.emptyMessage')).waitFor();
+    await captureScreen('apply/attachments-empty');
   },
 );

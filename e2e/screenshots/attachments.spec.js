@@ -92,7 +92,7 @@ captureInEachVariant('slot states', async context => {
   await captureScreen('attachments/slots-uploading');
 });
 
-captureInLightVariant('slot sheets and offline', async context => {
+captureInEachVariant('slot sheets and offline', async context => {
   const { page, captureScreen, t } = context;
   const [slot] = await openSlots(context);
   await pressButton(slot, t('attachments.replace'));
@@ -108,8 +108,28 @@ captureInLightVariant('slot sheets and offline', async context => {
   await slot.getByText(t('attachments.status.offline')).waitFor();
   await captureScreen('attachments/slots-offline');
 
-  await pressButton(slot, 'Cancel upload');
+  await pressButton(slot, t('attachments.cancel.action', { label: '' }));
   await captureScreen('attachments/cancel-sheet');
+});
+
+captureInEachVariant('photo conversion', async context => {
+  const { page, captureScreen, t } = context;
+  const [slot] = await openSlots(context, { hasAttachments: false });
+  await page.evaluate(() => {
+    const encodingResult = new Promise(resolve => {
+      window.failEncoding = () => resolve(null);
+    });
+    HTMLCanvasElement.prototype.toBlob = callback =>
+      encodingResult.then(callback);
+  });
+  await pickFile(slot);
+  await slot.getByText(t('attachments.status.preparing')).waitFor();
+  await captureScreen('attachments/slot-preparing');
+
+  await page.evaluate(() => window.failEncoding());
+  await slot.getByText(t('attachments.status.conversionFailed')).waitFor();
+  await waitForImages(page, 1);
+  await captureScreen('attachments/slot-conversion-failed');
 });
 
 captureInEachVariant('camera', async context => {
@@ -132,6 +152,22 @@ captureInEachVariant('camera denied', async context => {
   await pressButton(slots[1], t('attachments.sources.camera'));
   await getButton(page, t('attachments.camera.openSettings')).waitFor();
   await captureScreen('attachments/camera-denied');
+});
+
+captureInLightVariant('camera unavailable', async context => {
+  const { page, captureScreen, t } = context;
+  await page.context().grantPermissions(['camera']);
+  const slots = await openSlots(context, { hasAttachments: false });
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('camera is in use', 'NotReadableError'));
+  });
+  await pressButton(slots[1], t('attachments.sources.camera'));
+  await getVisibleText(
+    page,
+    t('attachments.camera.unavailableTitle'),
+  ).waitFor();
+  await captureScreen('attachments/camera-unavailable');
 });
 
 captureInEachVariant('viewer', async context => {

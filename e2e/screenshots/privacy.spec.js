@@ -7,9 +7,9 @@ import {
 import { getButton, getVisibleText } from '../support/app';
 import { getApplication, performAction } from '../support/applications';
 import { createApplicationInState } from '../support/applicationStates';
+import { LONG_NAME } from '../support/longName';
 import { failRequests, holdRequests } from '../support/network';
 import { openProfileItem } from '../support/profileTab';
-import { LONG_NAME } from '../support/sampleAddresses';
 import {
   captureInEachVariant,
   captureInLightVariant,
@@ -126,5 +126,26 @@ captureInLightVariant(
       t('auth.signOutReasons.deletionUnconfirmed'),
     ).waitFor();
     await captureScreen('privacy/delete-unconfirmed');
+  },
+);
+
+captureInLightVariant(
+  'download pending and failing',
+  async ({ page, captureScreen, t }) => {
+    await failRequests(page, 'GET /me/export');
+    const releaseRequests = await holdRequests(page, 'GET /me/export');
+    await openProfileItem(
+      page,
+      await createResident(),
+      t('privacy.download.title'),
+    );
+    await getButton(page, t('privacy.download.action')).click();
+    await getVisibleText(page, t('privacy.download.pending')).waitFor();
+    await captureScreen('privacy/download-pending');
+
+    releaseRequests();
+    // hover waits for the toast's animation to end.
+    await getVisibleText(page, t('errors.codes.service_unavailable')).hover();
+    await captureScreen('privacy/download-error');
   },
 );

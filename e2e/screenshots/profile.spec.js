@@ -1,9 +1,10 @@
-import { createResident } from '../support/api';
+import { createAddress, createResident } from '../support/api';
 import { getButton, getVisibleText, openApp, openTab } from '../support/app';
 import { createDraft } from '../support/applications';
+import { LONG_NAME } from '../support/longName';
 import { failRequests, holdRequests } from '../support/network';
 import { openProfileItem } from '../support/profileTab';
-import { createSampleAddresses, LONG_NAME } from '../support/sampleAddresses';
+import { createSampleAddresses } from '../support/sampleAddresses';
 import {
   captureInEachVariant,
   captureInLightVariant,
@@ -88,3 +89,48 @@ captureInLightVariant(
     await captureScreen('profile/discard-sheet');
   },
 );
+
+captureInLightVariant(
+  'edit profile failing',
+  async ({ page, captureScreen, t }) => {
+    await failRequests(page, 'PUT /me');
+    await openProfileItem(page, await createResident(), 'Edit profile');
+    await page.getByLabel('District').waitFor();
+    await page.getByLabel('Full name').fill('Siti Rahmawati');
+    await getButton(page, t('profile.save')).click();
+    await getVisibleText(page, t('errors.codes.service_unavailable')).waitFor();
+    await captureScreen('profile/edit-profile-error');
+  },
+);
+
+captureInLightVariant(
+  'address form states',
+  async ({ page, captureScreen, t }) => {
+    const saveButton = getButton(page, t('profile.address.save'));
+    await failRequests(page, 'POST /me/addresses');
+    await openProfileItem(page, await createResident(), 'Addresses');
+    await getButton(page, t('profile.addresses.add')).click();
+    await saveButton.click();
+    await getVisibleText(page, t('profile.errors.postalCode')).waitFor();
+    await captureScreen('profile/new-address-invalid');
+
+    await getButton(page, t('profile.address.useHome')).click();
+    await page.context().setOffline(true);
+    await getVisibleText(page, t('common.needsConnection')).waitFor();
+    await captureScreen('profile/new-address-offline');
+
+    await page.context().setOffline(false);
+    await saveButton.click();
+    await getVisibleText(page, t('errors.codes.service_unavailable')).waitFor();
+    await captureScreen('profile/new-address-error');
+  },
+);
+
+captureInLightVariant('address limit', async ({ page, captureScreen, t }) => {
+  const resident = await createResident();
+  for (let count = 1; count <= 10; count += 1)
+    await createAddress(resident, { label: `Rumah ${count}` });
+  await openProfileItem(page, resident, 'Addresses');
+  await getButton(page, t('profile.addresses.add')).waitFor();
+  await captureScreen('profile/addresses-limit');
+});

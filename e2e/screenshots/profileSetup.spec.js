@@ -1,9 +1,9 @@
 import { generateEmail, signIn } from '../support/api';
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { API_URL } from '../support/environment';
+import { LONG_NAME } from '../support/longName';
 import { failRequests, holdRequests } from '../support/network';
 import { fillIdentityStep, fillResidenceStep } from '../support/profileSetup';
-import { LONG_NAME } from '../support/sampleAddresses';
 import {
   captureInEachVariant,
   captureInLightVariant,
@@ -78,9 +78,6 @@ captureInLightVariant(
     await page.context().setOffline(true);
     await getVisibleText(page, t('common.needsConnection')).waitFor();
     await captureScreen('profile/setup-offline');
-
-    await getButton(page, 'Close').click();
-    await captureScreen('profile/setup-sign-out-sheet');
   },
 );
 
@@ -93,5 +90,54 @@ captureInLightVariant(
     await openResidenceStep(page);
     await getVisibleText(page, t('profile.noRegions.title')).waitFor();
     await captureScreen('profile/setup-no-regions');
+  },
+);
+
+captureInLightVariant(
+  'profile setup with failing regions',
+  async ({ page, captureScreen, t }) => {
+    await failRequests(page, 'GET /regions');
+    await openResidenceStep(page);
+    await getButton(page, t('common.retry')).waitFor();
+    await captureScreen('profile/setup-regions-error');
+  },
+);
+
+captureInEachVariant(
+  'leaving profile setup',
+  async ({ page, captureScreen, t }) => {
+    await openApp(page, await signIn(generateEmail()));
+    await getButton(page, t('common.continue')).waitFor();
+    await captureScreen('profile/setup-identity');
+
+    await getButton(page, t('common.close')).click();
+    await captureScreen('profile/setup-leave-sheet');
+
+    await page
+      .getByRole('button', { name: t('privacy.deletion.title') })
+      .click();
+    await getButton(page, t('privacy.deletion.action')).waitFor();
+    await captureScreen('privacy/delete-new-account');
+  },
+);
+
+captureInLightVariant(
+  'deletion failures without a profile',
+  async ({ page, captureScreen, t }) => {
+    await failRequests(page, 'DELETE /me');
+    await openApp(page, await signIn(generateEmail()));
+    await getButton(page, t('common.close')).click();
+    await page
+      .getByRole('button', { name: t('privacy.deletion.title') })
+      .click();
+    await getButton(page, t('privacy.deletion.action')).click();
+    await getButton(page, t('privacy.deletion.confirm')).click();
+    await getVisibleText(page, t('errors.codes.service_unavailable')).waitFor();
+    await captureScreen('privacy/delete-sheet-error');
+
+    await getButton(page, t('privacy.deletion.keep')).click();
+    await page.context().setOffline(true);
+    await getVisibleText(page, t('common.needsConnection')).waitFor();
+    await captureScreen('privacy/delete-new-account-offline');
   },
 );

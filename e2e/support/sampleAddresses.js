@@ -1,7 +1,5 @@
 import { createAddress } from './api';
-
-export const LONG_NAME =
-  'Raden Ayu Nur’aini Kusumawardhani Prawirodirjo, S.Pd.';
+import { LONG_NAME } from './longName';
 
 /** Saves a home and an office address, the second with long text when `isSmall`. */
 export async function createSampleAddresses(resident, isSmall) {
