@@ -13,6 +13,12 @@ const PHONE_FRAME_CSS = `
   }
 `;
 
+// A covered screen keeps its layout, as on a phone. Under `display: none`, FlashList
+// measures each row as 0 high and renders the whole list.
+const COVERED_SCREEN_CSS = `
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+`;
+
 const searchParams = new URLSearchParams(window.location.search);
 const runtime = createRuntime({
   apiUrl: `http://${window.location.hostname}:${searchParams.get('apiPort') ?? DEV_API_PORT}`,
@@ -23,6 +29,7 @@ export default function BrowserRoot() {
   return (
     <>
       <style>{PHONE_FRAME_CSS}</style>
+      <style>{COVERED_SCREEN_CSS}</style>
       <DevApp
         runtime={runtime}
         hasTestLogins={searchParams.get('testLogins') !== 'off'}

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
 import {
   selectDeletedIds,
   selectLocalDrafts,
@@ -11,12 +11,7 @@ import { useUnfinishedApplications } from './useUnfinishedApplications';
 /** Returns an array of the local and the server's drafts, as ApplicationSummary rows. */
 export function useDrafts() {
   const serverRows = useUnfinishedApplications().data;
-  const isFocused = useIsFocused();
-  // Each keystroke in the wizard changes the local drafts, and must not render the screens behind it.
-  const localDrafts = useSelector(
-    selectLocalDrafts,
-    (previous, next) => previous === next || !isFocused,
-  );
+  const localDrafts = useLocalDraftsWhileFocused();
   const deletedIds = useSelector(selectDeletedIds);
   return useMemo(
     () =>
@@ -27,4 +22,22 @@ export function useDrafts() {
       }),
     [serverRows, localDrafts, deletedIds],
   );
+}
+
+// Each keystroke in the wizard changes the local drafts, and must not render the screens behind it.
+// useIsFocused would render them once for every screen that opens.
+function useLocalDraftsWhileFocused() {
+  const store = useStore();
+  const [localDrafts, setLocalDrafts] = useState(() =>
+    selectLocalDrafts(store.getState()),
+  );
+  useFocusEffect(
+    useCallback(() => {
+      const readLocalDrafts = () =>
+        setLocalDrafts(selectLocalDrafts(store.getState()));
+      readLocalDrafts();
+      return store.subscribe(readLocalDrafts);
+    }, [store]),
+  );
+  return localDrafts;
 }
