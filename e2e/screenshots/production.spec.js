@@ -37,7 +37,7 @@ captureInEachVariant(
     await toast.waitFor({ state: 'hidden' });
     await captureScreen('production/dispatched');
 
-    await getButton(page, t('production.tracking.correct')).click();
+    await getButton(page, t('common.edit')).click();
     await captureScreen('production/correction');
     await getButton(page, t('common.cancel')).click();
 
