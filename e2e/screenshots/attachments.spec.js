@@ -63,7 +63,8 @@ async function waitForPdfPage(page) {
     .toMatchObject({ red: 255 });
 }
 
-const pressButton = (slot, name) => slot.getByRole('button', { name }).click();
+const pressSlotButton = (slot, name) =>
+  slot.getByRole('button', { name }).click();
 
 captureInEachVariant('slot states', async context => {
   const { page, captureScreen, t } = context;
@@ -95,11 +96,11 @@ captureInEachVariant('slot states', async context => {
 captureInEachVariant('slot sheets and offline', async context => {
   const { page, captureScreen, t } = context;
   const [slot] = await openSlots(context);
-  await pressButton(slot, t('attachments.replace'));
+  await pressSlotButton(slot, t('attachments.replace'));
   await waitForImages(page, 3);
   await captureScreen('attachments/slot-replace');
 
-  await pressButton(slot, t('attachments.remove.action'));
+  await pressSlotButton(slot, t('attachments.remove.action'));
   await captureScreen('attachments/remove-sheet');
 
   await getButton(page, t('attachments.keepFile')).click();
@@ -108,7 +109,7 @@ captureInEachVariant('slot sheets and offline', async context => {
   await slot.getByText(t('attachments.status.offline')).waitFor();
   await captureScreen('attachments/slots-offline');
 
-  await pressButton(slot, t('attachments.cancel.action', { label: '' }));
+  await pressSlotButton(slot, t('attachments.cancel.action', { label: '' }));
   await captureScreen('attachments/cancel-sheet');
 });
 
@@ -136,7 +137,7 @@ captureInEachVariant('camera', async context => {
   const { page, captureScreen, t } = context;
   await installFakeCamera(page);
   const slots = await openSlots(context, { hasAttachments: false });
-  await pressButton(slots[1], t('attachments.sources.camera'));
+  await pressSlotButton(slots[1], t('attachments.sources.camera'));
   await waitForCameraFrame(page);
   await captureScreen('attachments/camera');
 
@@ -149,7 +150,7 @@ captureInEachVariant('camera denied', async context => {
   const { page, captureScreen, t } = context;
   await page.context().grantPermissions([]);
   const slots = await openSlots(context, { hasAttachments: false });
-  await pressButton(slots[1], t('attachments.sources.camera'));
+  await pressSlotButton(slots[1], t('attachments.sources.camera'));
   await getButton(page, t('attachments.camera.openSettings')).waitFor();
   await captureScreen('attachments/camera-denied');
 });
@@ -162,7 +163,7 @@ captureInLightVariant('camera unavailable', async context => {
     navigator.mediaDevices.getUserMedia = () =>
       Promise.reject(new DOMException('camera is in use', 'NotReadableError'));
   });
-  await pressButton(slots[1], t('attachments.sources.camera'));
+  await pressSlotButton(slots[1], t('attachments.sources.camera'));
   await getVisibleText(
     page,
     t('attachments.camera.unavailableTitle'),
@@ -173,7 +174,7 @@ captureInLightVariant('camera unavailable', async context => {
 captureInEachVariant('viewer', async context => {
   const { page, captureScreen, t } = context;
   const [slot] = await openSlots(context);
-  await pressButton(slot, t('attachments.replace'));
+  await pressSlotButton(slot, t('attachments.replace'));
   await pickFile(slot, { file: DOCUMENT_PDF_PATH, sourceName: 'PDF' });
   await slot.getByText('· 1 KB').waitFor();
   await getButton(page, t('common.continue')).click();
@@ -200,7 +201,7 @@ captureInLightVariant('viewer states', async context => {
   const { page, captureScreen, t } = context;
   await failRequests(page, CONTENT_ROUTE);
   const [slot] = await openSlots(context);
-  await pressButton(slot, 'View');
+  await pressSlotButton(slot, 'View');
   await getButton(page, t('common.retry')).waitFor();
   await captureScreen('attachments/viewer-error');
 
