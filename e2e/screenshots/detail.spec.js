@@ -41,6 +41,8 @@ captureInEachVariant('detail and cancellation', async context => {
     page,
     t('applications.hero.Cancelled.message'),
   ).waitFor();
+  // hover waits for the toast's animation to end.
+  await page.getByText(t('applications.cancel.done')).last().hover();
   await captureScreen('detail/Cancelled');
 });
 

@@ -24,14 +24,14 @@ export function ViewerPage({ file, onAvailabilityChange, ...viewProps }) {
 
   if (source.status === 'offline') {
     return (
-      <Column fill justify="center" style={styles.gutters}>
+      <Column fill style={styles.gutters}>
         <OfflineState />
       </Column>
     );
   }
   if (source.status === 'failed') {
     return (
-      <Column fill justify="center" style={styles.gutters}>
+      <Column fill style={styles.gutters}>
         <ErrorState
           title={t('attachments.viewer.failedTitle')}
           message={t('attachments.viewer.failedMessage')}
@@ -93,7 +93,7 @@ function FileView({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  gutters: { paddingHorizontal: spacing.lg },
+  gutters: { padding: spacing.lg, paddingTop: spacing.sm },
   spinner: { pointerEvents: 'none' },
   pdf: { flex: 1, backgroundColor: colors.background },
 }));
