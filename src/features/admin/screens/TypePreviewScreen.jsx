@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import {
   ChoiceChip,
   Notice,
+  Row,
   Screen,
   ScreenHeader,
-  ScrollRow,
   SectionLabel,
 } from '../../../components';
 import { localizeText } from '../../../i18n';
@@ -43,7 +43,7 @@ export function TypePreviewScreen() {
       )}
       {instructions && <Notice message={instructions} />}
       <SectionLabel>{t('admin.preview.reason')}</SectionLabel>
-      <ScrollRow>
+      <Row wrap gap="sm" rowGap="none">
         {REASONS.map(value => (
           <ChoiceChip
             key={value}
@@ -52,7 +52,7 @@ export function TypePreviewScreen() {
             onPress={() => setReason(value)}
           />
         ))}
-      </ScrollRow>
+      </Row>
       <SectionLabel>{t('admin.editor.sections.form')}</SectionLabel>
       {fields.length > 0 ? (
         <DocumentFields
