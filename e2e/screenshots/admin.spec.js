@@ -66,6 +66,7 @@ captureInEachVariant(
 
     await getButton(page, t('common.back')).click();
     await getButton(page, t('admin.staff.title')).click();
+    await getVisibleText(page, t('admin.staff.emptyTitle')).waitFor();
     await captureScreen('admin/staff-empty');
 
     await pressRow(page, t('admin.staff.adminChip'));

@@ -143,7 +143,7 @@ captureInEachVariant(
 
     await getButton(page, t('common.back')).click();
     await openTab(page, t('admin.editor.sections.attachments'));
-    await captureScreen('admin/type-attachments-empty');
+    await captureScreen('admin/type-new-attachments');
 
     await openTab(page, t('admin.editor.sections.form'));
     await page.context().setOffline(true);

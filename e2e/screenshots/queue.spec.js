@@ -162,3 +162,16 @@ captureInLightVariant('empty queue', async ({ page, captureScreen, t }) => {
     await captureScreen(`queue/${segment}-empty`);
   }
 });
+
+captureInEachVariant(
+  'empty segment beside one with work',
+  async ({ page, captureScreen, t }) => {
+    await rewriteResponses(page, 'GET /queue', ({ counts }) => ({
+      items: [],
+      counts: { ...counts, review: 0, overdue: 0 },
+    }));
+    await openApp(page, await createStaffMember());
+    await getButton(page, t('queue.openSegment.production')).waitFor();
+    await captureScreen('queue/review-empty');
+  },
+);
