@@ -1,8 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '../api/queryKeys';
-import { Column, QueryContent, Screen } from '../components';
 import { useLiveUpdates } from '../features/applications/hooks/useLiveUpdates';
-import { SignOutButton } from '../features/auth/components/SignOutButton';
+import { AccountLoadingScreen } from '../features/auth/screens/AccountLoadingScreen';
 import { useLanguageSync } from '../features/preferences/hooks/useLanguageSync';
 import { useProfile } from '../features/profile/hooks/useProfile';
 import { useStartup } from '../features/startup/hooks/useStartup';
@@ -33,15 +32,4 @@ function RoleNavigator() {
   if (profile.role !== 'resident') return <StaffNavigator />;
   if (!profile.profileComplete) return <ProfileSetupNavigator />;
   return <ResidentNavigator />;
-}
-
-function AccountLoadingScreen({ query }) {
-  const isBlocked = query.isError || query.isPaused;
-  return (
-    <Screen footer={isBlocked && <SignOutButton />}>
-      <Column fill justify={isBlocked ? 'center' : 'flex-start'}>
-        <QueryContent query={query} />
-      </Column>
-    </Screen>
-  );
 }

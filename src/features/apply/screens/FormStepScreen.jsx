@@ -32,7 +32,10 @@ export function FormStepScreen({ navigation }) {
   return (
     <WizardStep
       title={t(`apply.form.titles.${draft.documentType.code}`)}
-      subtitle={t(`apply.form.subtitles.${draft.documentType.code}`)}
+      subtitle={
+        fields.length > 0 &&
+        t(`apply.form.subtitles.${draft.documentType.code}`)
+      }
       footer={footer}
     >
       {fields.length > 0 ? (
