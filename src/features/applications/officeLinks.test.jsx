@@ -10,6 +10,8 @@ import { pressButton } from '../../../testkit/interactions';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
+beforeEach(() => openURL.mockClear());
+
 function renderDetail(officeOverrides) {
   return renderApplicationScreen(
     'ApplicationDetail',
@@ -27,6 +29,17 @@ test('dials the office’s number without its punctuation', async () => {
 
   expect(openURL).toHaveBeenLastCalledWith('tel:0274000170');
 });
+
+test.each(['0274 000170 ext. 12', '0274 000170 / 0812 0000 0001'])(
+  'dials only the first number of "%s"',
+  async phone => {
+    await renderDetail({ phone });
+
+    await pressButton(/Call the office/);
+
+    expect(openURL).toHaveBeenLastCalledWith('tel:0274000170');
+  },
+);
 
 test('puts the reference in the subject of an email to the office', async () => {
   await renderDetail({ email: 'dukcapil@sukamaju.example' });

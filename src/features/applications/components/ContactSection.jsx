@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, SectionLabel } from '../../../components';
 import { useOffice } from '../../catalog/hooks/useOffice';
-import { callOffice, emailOffice } from '../utils/officeLinks';
+import { dialNumber, emailOffice } from '../utils/contactLinks';
 
 // Lets a long email address wrap before its domain.
 const ZERO_WIDTH_SPACE = '\u200B';
@@ -20,7 +20,7 @@ export function ContactSection({ reference }) {
             icon="call-outline"
             title={t('applications.contact.call')}
             subtitle={office.phone}
-            onPress={() => callOffice(office)}
+            onPress={() => dialNumber(office.phone)}
           />
         ) : null}
         {office.email ? (

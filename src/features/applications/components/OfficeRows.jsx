@@ -6,7 +6,7 @@ import {
   getOpeningStatus,
   listOpeningHours,
 } from '../../catalog/utils/openingHours';
-import { showOfficeOnMap } from '../utils/officeLinks';
+import { showOfficeOnMap } from '../utils/contactLinks';
 
 /** Where and when a document can be collected. */
 export function OfficeRows() {

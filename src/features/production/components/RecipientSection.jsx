@@ -1,7 +1,7 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { DetailRow, SectionLabel, showToast } from '../../../components';
+import { DetailRow, SectionLabel } from '../../../components';
 import { extractDigits, formatIdentifier } from '../../../utils/format';
+import { dialNumber } from '../../applications/utils/contactLinks';
 import { formatAddress } from '../../profile/utils/formatAddress';
 import { ValueCard } from '../../review/components/ValueCard';
 
@@ -13,16 +13,10 @@ export function RecipientSection({ application }) {
   const address = formatAddress(deliveryAddress);
   const phone = formatIdentifier(applicant.phone);
 
-  function callApplicant() {
-    openURL(`tel:${applicant.phone}`).catch(() =>
-      showToast(t('production.recipient.cannotCall'), 'error'),
-    );
-  }
-
   const callAction = {
     label: t('production.recipient.callShort'),
     'aria-label': t('production.recipient.call'),
-    onPress: callApplicant,
+    onPress: () => dialNumber(applicant.phone),
   };
   return (
     <>
