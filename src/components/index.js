@@ -4,6 +4,7 @@ export { Button } from './buttons/Button';
 export { ChoiceChip } from './buttons/ChoiceChip';
 export { IconButton } from './buttons/IconButton';
 export { OnlineButton } from './buttons/OnlineButton';
+export { RetryButton } from './buttons/RetryButton';
 export { SegmentedControl } from './buttons/SegmentedControl';
 export { SubmitButton } from './buttons/SubmitButton';
 export { TextButton } from './buttons/TextButton';
@@ -17,6 +18,7 @@ export { ListRow } from './display/ListRow';
 export { NumberedSteps } from './display/NumberedSteps';
 export { PagedList } from './display/PagedList';
 export { Timeline } from './display/Timeline';
+export { EmptyListCard } from './feedback/EmptyListCard';
 export { EmptyState } from './feedback/EmptyState';
 export { ErrorBoundary } from './feedback/ErrorBoundary';
 export { ErrorNotice } from './feedback/ErrorNotice';
@@ -32,11 +34,13 @@ export { SegmentedProgress } from './feedback/SegmentedProgress';
 export {
   Skeleton,
   SkeletonBlock,
+  SkeletonButton,
   SkeletonCards,
   SkeletonDetailRow,
   SkeletonLabel,
   SkeletonListRow,
 } from './feedback/Skeleton';
+export { Spinner } from './feedback/Spinner';
 export { SuccessMark } from './feedback/SuccessMark';
 export { showToast, showErrorToast, ToastHost } from './feedback/ToastHost';
 export { useAnnouncement } from './feedback/useAnnouncement';

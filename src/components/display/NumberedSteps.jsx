@@ -12,7 +12,7 @@ export function NumberedSteps({ steps }) {
   return (
     <Column role="list">
       {steps.map((step, index) => (
-        <Row key={step} role="listitem">
+        <Row key={step} accessible role="listitem">
           <View style={styles.marker}>
             <Text variant="label" color="info" allowFontScaling={false}>
               {index + 1}

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getPagedItems } from '../../api/queryOptions';
-import { spacing, useTheme } from '../../theme';
-import { Button } from '../buttons/Button';
+import { spacing } from '../../theme';
+import { RetryButton } from '../buttons/RetryButton';
 import { FadeIn } from '../feedback/FadeIn';
 import { QueryContent } from '../feedback/QueryContent';
+import { Spinner } from '../feedback/Spinner';
 import { useRefreshControl } from '../screen/useRefreshControl';
 
 /**
@@ -55,26 +55,9 @@ export function PagedList({
 }
 
 function NextPageStatus({ query }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  if (query.isFetchingNextPage) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.accent}
-        style={styles.spinner}
-      />
-    );
-  }
+  if (query.isFetchingNextPage) return <Spinner style={styles.spinner} />;
   if (!query.isFetchNextPageError) return null;
-  return (
-    <Button
-      variant="secondary"
-      icon="refresh"
-      label={t('common.retry')}
-      onPress={query.fetchNextPage}
-    />
-  );
+  return <RetryButton onPress={query.fetchNextPage} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { Notice } from './Notice';
 import { useAnnouncement } from './useAnnouncement';
 
 /** Shows and announces a failed request. Renders nothing without an `error`. */
-export function ErrorNotice({ error }) {
+export function ErrorNotice({ title, error }) {
   const message = error ? getErrorMessage(error) : null;
   useAnnouncement(message);
   return (
@@ -12,6 +12,7 @@ export function ErrorNotice({ error }) {
         role="alert"
         tone="danger"
         icon="alert-circle-outline"
+        title={title}
         message={message}
       />
     )

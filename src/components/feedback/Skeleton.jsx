@@ -55,6 +55,17 @@ export function SkeletonLabel() {
   );
 }
 
+/** The shape of a compact Button, or of an IconButton when `width` equals its height. */
+export function SkeletonButton({ width }) {
+  return (
+    <SkeletonBlock
+      width={width}
+      height={sizes.touchTarget}
+      borderRadius={radius.pill}
+    />
+  );
+}
+
 /** The shape of a ListRow that has an icon and a subtitle. */
 export function SkeletonListRow() {
   return (

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldError, SectionLabel } from '../../../components';
+import { EmptyListCard, FieldError, SectionLabel } from '../../../components';
 import { getFieldErrorMessage } from '../../../utils/errors';
 import { useTypeEditor } from '../hooks/useTypeEditor';
 import { DefinitionRow } from './DefinitionRow';
 import { DividedCard } from './DividedCard';
-import { EmptyListCard } from './EmptyListCard';
 
 /** The editor's fields or attachments. `getRowProps(row, index)` gives a row's icon, subtitle and onPress. */
 export function DefinitionList({ listName, emptyIcon, getRowProps }) {

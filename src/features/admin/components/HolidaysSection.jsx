@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SectionLabel } from '../../../components';
+import { EmptyListCard, SectionLabel } from '../../../components';
 import { convertToOfficeTime } from '../../../utils/dates';
 import { MAX_HOLIDAY_COUNT } from '../utils/officeRules';
 import { AddButton } from './AddButton';
 import { AddHolidaySheet } from './AddHolidaySheet';
 import { DividedCard } from './DividedCard';
-import { EmptyListCard } from './EmptyListCard';
 import { HolidayRow } from './HolidayRow';
 
 export function HolidaysSection({ office }) {

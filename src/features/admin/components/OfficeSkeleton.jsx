@@ -1,13 +1,15 @@
 import { StyleSheet } from 'react-native';
 import {
   Card,
-  Column,
   Divider,
   Row,
   Skeleton,
   SkeletonBlock,
+  SkeletonButton,
+  SkeletonLabel,
+  SkeletonListRow,
 } from '../../../components';
-import { radius, sizes, spacing } from '../../../theme';
+import { sizes } from '../../../theme';
 import { WEEKDAYS } from '../utils/officeValues';
 import { DividedCard } from './DividedCard';
 
@@ -18,13 +20,7 @@ export function OfficeSkeleton() {
   return (
     <Skeleton>
       <Card>
-        <Row style={styles.listRow}>
-          <SkeletonBlock width={sizes.tile} height={sizes.tile} />
-          <Column fill gap="sm">
-            <SkeletonBlock width="80%" height={14} />
-            <SkeletonBlock width="45%" />
-          </Column>
-        </Row>
+        <SkeletonListRow />
         <Divider />
         {DETAIL_WIDTHS.map(width => (
           <Row key={width}>
@@ -32,11 +28,9 @@ export function OfficeSkeleton() {
             <SkeletonBlock width={width} />
           </Row>
         ))}
-        <SkeletonBlock height={sizes.touchTarget} borderRadius={radius.pill} />
+        <SkeletonButton />
       </Card>
-      <Row style={styles.sectionLabel}>
-        <SkeletonBlock width="35%" />
-      </Row>
+      <SkeletonLabel />
       <DividedCard gap="none">
         {WEEKDAYS.map(weekday => (
           <Row key={weekday} justify="space-between" style={styles.listRow}>
@@ -51,5 +45,4 @@ export function OfficeSkeleton() {
 
 const styles = StyleSheet.create({
   listRow: { minHeight: sizes.touchTarget },
-  sectionLabel: { marginTop: spacing.md },
 });

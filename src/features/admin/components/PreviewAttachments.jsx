@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow } from '../../../components';
+import { Card, EmptyListCard, ListRow } from '../../../components';
 import { localizeText } from '../../../i18n';
 import { joinWithDots } from '../../../utils/format';
 import { selectByReason } from '../../catalog/utils/selectByReason';
 import { useTypeEditor } from '../hooks/useTypeEditor';
-import { EmptyListCard } from './EmptyListCard';
 
 export function PreviewAttachments({ reason }) {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   ChoiceChip,
+  EmptyListCard,
   Notice,
   Row,
   Screen,
@@ -13,7 +14,6 @@ import { localizeText } from '../../../i18n';
 import { DocumentFields } from '../../apply/components/DocumentFields';
 import { DocumentTypeCard } from '../../apply/components/DocumentTypeCard';
 import { REASONS, selectByReason } from '../../catalog/utils/selectByReason';
-import { EmptyListCard } from '../components/EmptyListCard';
 import { PreviewAttachments } from '../components/PreviewAttachments';
 import { useTypeEditor } from '../hooks/useTypeEditor';
 import { buildPreviewField } from '../utils/definitionValues';

@@ -4,9 +4,9 @@ import {
   Row,
   Skeleton,
   SkeletonBlock,
+  SkeletonButton,
   SkeletonListRow,
 } from '../../../components';
-import { radius, sizes } from '../../../theme';
 
 const SOURCE_BUTTON_COUNT = 3;
 
@@ -26,10 +26,7 @@ export function CorrectionSkeleton() {
         <Row gap="sm">
           {Array.from({ length: SOURCE_BUTTON_COUNT }, (_, index) => (
             <Column key={index} fill>
-              <SkeletonBlock
-                height={sizes.touchTarget}
-                borderRadius={radius.pill}
-              />
+              <SkeletonButton />
             </Column>
           ))}
         </Row>

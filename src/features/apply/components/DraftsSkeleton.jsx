@@ -4,9 +4,10 @@ import {
   Row,
   Skeleton,
   SkeletonBlock,
+  SkeletonButton,
   SkeletonListRow,
 } from '../../../components';
-import { radius, sizes } from '../../../theme';
+import { sizes } from '../../../theme';
 
 export function DraftsSkeleton() {
   return (
@@ -24,16 +25,9 @@ function DraftCardSkeleton() {
       <SkeletonBlock width={148} height={24} />
       <Row gap="sm">
         <Column fill>
-          <SkeletonBlock
-            height={sizes.touchTarget}
-            borderRadius={radius.pill}
-          />
+          <SkeletonButton />
         </Column>
-        <SkeletonBlock
-          width={sizes.touchTarget}
-          height={sizes.touchTarget}
-          borderRadius={radius.pill}
-        />
+        <SkeletonButton width={sizes.touchTarget} />
       </Row>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Text } from '../../../components';
+import { RetryButton, Row, Text } from '../../../components';
 import { getFileErrorMessage } from '../utils/describeSlot';
 
 export function UploadFailure({ label, transfer, onRetry }) {
@@ -11,14 +11,7 @@ export function UploadFailure({ label, transfer, onRetry }) {
           ? t('attachments.retriesAutomatically')
           : getFileErrorMessage(transfer.errorCode)}
       </Text>
-      <Button
-        isCompact
-        variant="secondary"
-        icon="refresh"
-        label={t('common.retry')}
-        aria-label={`${t('common.retry')}: ${label}`}
-        onPress={onRetry}
-      />
+      <RetryButton itemName={label} onPress={onRetry} />
     </Row>
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Column, ErrorState, OfflineState } from '../../../components';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ErrorState, OfflineState, Spinner } from '../../../components';
 import { useAdapters } from '../../../runtime/RuntimeContext';
-import { createThemedStyles, spacing, useTheme } from '../../../theme';
+import { createThemedStyles, spacing } from '../../../theme';
 import { useFileSource } from '../hooks/useFileSource';
 import { PDF_MIME } from '../utils/fileRules';
 import { FullResolutionImage } from './FullResolutionImage';
@@ -13,7 +13,6 @@ import { ZoomableView } from './ZoomableView';
 /** One file of the viewer, or its loading, offline or failed state. The last two call `onAvailabilityChange(false)`. */
 export function ViewerPage({ file, onAvailabilityChange, ...viewProps }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const source = useFileSource(file);
   const isAvailable = !['offline', 'failed'].includes(source.status);
@@ -24,20 +23,20 @@ export function ViewerPage({ file, onAvailabilityChange, ...viewProps }) {
 
   if (source.status === 'offline') {
     return (
-      <Column fill style={styles.gutters}>
+      <ScrollView contentContainerStyle={styles.failure}>
         <OfflineState />
-      </Column>
+      </ScrollView>
     );
   }
   if (source.status === 'failed') {
     return (
-      <Column fill style={styles.gutters}>
+      <ScrollView contentContainerStyle={styles.failure}>
         <ErrorState
           title={t('attachments.viewer.failedTitle')}
           message={t('attachments.viewer.failedMessage')}
           onRetry={source.reloadFile}
         />
-      </Column>
+      </ScrollView>
     );
   }
   return (
@@ -46,10 +45,8 @@ export function ViewerPage({ file, onAvailabilityChange, ...viewProps }) {
         <FileView file={file} source={source} {...viewProps} />
       )}
       {!source.isLoaded && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
+        <Spinner
           size="large"
-          color={colors.accent}
           style={[StyleSheet.absoluteFill, styles.spinner]}
         />
       )}
@@ -93,7 +90,7 @@ function FileView({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  gutters: { padding: spacing.lg, paddingTop: spacing.sm },
-  spinner: { pointerEvents: 'none' },
+  failure: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.sm },
+  spinner: { justifyContent: 'center', pointerEvents: 'none' },
   pdf: { flex: 1, backgroundColor: colors.background },
 }));

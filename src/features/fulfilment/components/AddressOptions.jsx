@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   Column,
   ErrorNotice,
   Icon,
   Notice,
+  RetryButton,
   Row,
   Skeleton,
   SkeletonBlock,
+  SkeletonButton,
   Text,
   Touchable,
 } from '../../../components';
-import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
+import { createThemedStyles, radius, spacing } from '../../../theme';
 import { AddAddressButton } from '../../profile/components/AddAddressButton';
 import { AddressSummary } from '../../profile/components/AddressSummary';
 
@@ -79,13 +80,7 @@ function AddressLoadStatus({ query }) {
   return (
     <>
       <ErrorNotice error={query.error} />
-      <Button
-        isCompact
-        variant="secondary"
-        icon="refresh"
-        label={t('common.retry')}
-        onPress={query.refetch}
-      />
+      <RetryButton onPress={query.refetch} />
     </>
   );
 }
@@ -102,7 +97,7 @@ function AddressSkeleton() {
           <SkeletonBlock width="90%" />
         </Column>
       </Row>
-      <SkeletonBlock height={sizes.touchTarget} borderRadius={radius.pill} />
+      <SkeletonButton />
     </Skeleton>
   );
 }

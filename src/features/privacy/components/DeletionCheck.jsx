@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Skeleton, SkeletonBlock } from '../../../components';
+import {
+  ErrorNotice,
+  Notice,
+  RetryButton,
+  Skeleton,
+  SkeletonBlock,
+} from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { getErrorMessage } from '../../../utils/errors';
 import { DeletionBlockers } from './DeletionBlockers';
 
 const NOTICE_HEIGHT = 40;
@@ -25,20 +30,8 @@ export function DeletionCheck({ blockersQuery }) {
   if (error) {
     return (
       <>
-        <Notice
-          role="alert"
-          tone="danger"
-          icon="alert-circle-outline"
-          title={t('privacy.deletion.checkFailed')}
-          message={getErrorMessage(error)}
-        />
-        <Button
-          isCompact
-          variant="secondary"
-          icon="refresh"
-          label={t('common.retry')}
-          onPress={refetch}
-        />
+        <ErrorNotice title={t('privacy.deletion.checkFailed')} error={error} />
+        <RetryButton onPress={refetch} />
       </>
     );
   }

@@ -1,5 +1,11 @@
-import { Card, Column, ProgressBar, Row, Text } from '../../../components';
-import { EmptyListCard } from '../../admin/components/EmptyListCard';
+import {
+  Card,
+  Column,
+  EmptyListCard,
+  ProgressBar,
+  Row,
+  Text,
+} from '../../../components';
 import { formatFigure } from '../utils/reportFigures';
 
 /** @param {{ rows: { key: string, label: string, count: number }[] }} props Bars are relative to the largest count. */

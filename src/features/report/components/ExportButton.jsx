@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { IconButton } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { IconButton, Spinner } from '../../../components';
 import { useDownload } from '../../../hooks/useDownload';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { sizes, useTheme } from '../../../theme';
+import { sizes } from '../../../theme';
 import { getToday } from '../../../utils/dates';
 import { getExportPath } from '../api/reportApi';
 
 /** Downloads the spreadsheet of `period` and opens the share sheet. */
 export function ExportButton({ period }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const download = useDownload();
 
@@ -21,15 +20,7 @@ export function ExportButton({ period }) {
     });
   }
 
-  if (download.isPending) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.accent}
-        style={styles.spinner}
-      />
-    );
-  }
+  if (download.isPending) return <Spinner style={styles.spinner} />;
   return (
     <IconButton
       icon="share-outline"

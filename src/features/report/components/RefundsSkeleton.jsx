@@ -2,10 +2,9 @@ import {
   Card,
   Divider,
   Skeleton,
-  SkeletonBlock,
+  SkeletonButton,
   SkeletonDetailRow,
 } from '../../../components';
-import { radius, sizes } from '../../../theme';
 import { DocumentSummarySkeleton } from '../../applications/components/DocumentSummary';
 
 export function RefundsSkeleton() {
@@ -18,10 +17,7 @@ export function RefundsSkeleton() {
           <SkeletonDetailRow />
           <SkeletonDetailRow />
           <SkeletonDetailRow />
-          <SkeletonBlock
-            height={sizes.touchTarget}
-            borderRadius={radius.pill}
-          />
+          <SkeletonButton />
         </Card>
       ))}
     </Skeleton>

@@ -1,4 +1,7 @@
-import { Card, IconTile, Row, Text } from '../../../components';
+import { IconTile } from '../display/IconTile';
+import { Card } from '../layout/Card';
+import { Row } from '../layout/Row';
+import { Text } from '../text/Text';
 
 /** The empty state of one section, where an EmptyState would dominate the screen. */
 export function EmptyListCard({ icon, message }) {
