@@ -69,6 +69,7 @@ func NewRouter(h *Handlers) (chi.Router, error) {
 		router.Use(allowOrigins(h.AllowedOrigins))
 	}
 	router.Use(resolveClientIP(h.RateLimit.TrustedProxies), weighSignInRequests, limitRequestRate(h.RateLimit.RequestsPerMinute))
+	router.Use(compressLargeResponses())
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
 		h.writeError(w, r, problem.NewNotFound("route"))
 	})
