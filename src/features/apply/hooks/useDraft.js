@@ -19,8 +19,7 @@ export function useDraft(applicationId, unsavedDraft) {
     useSelector(state => selectLocalDraft(state, applicationId)) ??
     unsavedDraft;
   const query = useApplication(applicationId, {
-    // A draft follows its document type, whose edits send no live update.
-    refetchOnMount: cachedQuery => cachedQuery.state.data.state === 'Draft',
+    refetchOnMount: canBeOutdated,
     enabled: !localDraft?.isLocalOnly,
   });
   const draft = mergeDraft(query.data, localDraft);
@@ -31,4 +30,10 @@ export function useDraft(applicationId, unsavedDraft) {
     isDeleted:
       deletedIds.includes(applicationId) || query.error?.code === 'not_found',
   };
+}
+
+// A draft follows its document type, whose edits send no live update that would invalidate it.
+function canBeOutdated(cachedQuery) {
+  const { data: application, isInvalidated } = cachedQuery.state;
+  return isInvalidated || application.state === 'Draft';
 }

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildApplicationRoutes } from '../../../../testkit/applications';
 import { buildReturnedApplication } from '../../../../testkit/draftFactories';
 import {
   buildApplicant,
@@ -7,15 +8,17 @@ import {
 } from '../../../../testkit/factories';
 import { DRAFT_ID, DRAFT_PATH } from '../../../../testkit/fakeDraftBackend';
 import {
+  buildProblem,
   createDeferredResponse,
   NETWORK_FAILURE,
 } from '../../../../testkit/fakeServer';
 import { fillInput, pressButton } from '../../../../testkit/interactions';
-import { setOnline } from '../../../../testkit/renderApp';
+import { renderApp, setOnline } from '../../../../testkit/renderApp';
 import {
   changeOnAnotherDevice,
   renderWithDraftBackend,
 } from '../../../../testkit/renderWizard';
+import { sendSocketMessage } from '../../../../testkit/socketMessages';
 import { selectUnsyncedFormCount } from '../../../store/slices/draftsSlice';
 
 const FIX_ROUTE = ['Fix', { applicationId: DRAFT_ID }];
@@ -151,4 +154,20 @@ test('has nothing to fix for an application that is not returned', async () => {
     route: FIX_ROUTE,
   });
   expect(await screen.findByText('Nothing left to fix')).toBeOnTheScreen();
+});
+
+test('loads a return whose refetch failed before the screen opened', async () => {
+  const { adapters, navigation, server } = await renderApp({
+    routes: buildApplicationRoutes([buildApplication({ id: DRAFT_ID })]),
+  });
+  const detailRoute = `GET ${DRAFT_PATH}`;
+  server.setRoutes({ [detailRoute]: buildProblem(503, 'service_unavailable') });
+  await sendSocketMessage(adapters, { applicationId: DRAFT_ID });
+  server.setRoutes({
+    [detailRoute]: buildReturnedApplication(['field:birthPlace']),
+  });
+
+  await act(async () => navigation.navigate(...FIX_ROUTE));
+
+  expect(await screen.findByLabelText('Place of birth')).toBeOnTheScreen();
 });
