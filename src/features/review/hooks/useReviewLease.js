@@ -23,6 +23,9 @@ export function useReviewLease(application, { isSkipping }) {
   const isForeground = useIsForeground();
   const isHeldByColleague = useColleagueLease(application) !== null;
   const needsLease = isInReview(application);
+  // A Skip that leaves the application on screen may still have released its lease.
+  const shouldRenewLease =
+    needsLease && isOnline && isForeground && !isSkipping;
   const applicationId = application.id;
 
   // The queue stops a release from overtaking its acquisition.
@@ -40,14 +43,14 @@ export function useReviewLease(application, { isSkipping }) {
     // The request that loaded the application also requested its lease.
     const isAlreadyRequested = isFirstRender.current;
     isFirstRender.current = false;
-    if (!needsLease || !isOnline || !isForeground) return undefined;
+    if (!shouldRenewLease) return undefined;
     if (!isAlreadyRequested) sendRequest(acquireLease);
     const timer = setInterval(
       () => sendRequest(acquireLease),
       RENEWAL_INTERVAL_MS,
     );
     return () => clearInterval(timer);
-  }, [needsLease, isOnline, isForeground, isHeldByColleague, sendRequest]);
+  }, [shouldRenewLease, isHeldByColleague, sendRequest]);
 
   // The server clears the lease of an application that leaves review or is skipped.
   const releaseHeldLease = useEffectEvent(() => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  createDeferredResponse,
   NETWORK_FAILURE,
   PENDING_RESPONSE,
 } from '../../../../testkit/fakeServer';
@@ -9,7 +10,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../testkit/interactions';
-import { setOnline } from '../../../../testkit/renderApp';
+import { advanceTime, setOnline } from '../../../../testkit/renderApp';
 import {
   openDecisionSheet,
   renderQueue,
@@ -21,6 +22,7 @@ import {
 } from '../../../../testkit/staffFactories';
 
 const NEXT_ROUTE = 'POST /queue/next';
+const ACQUIRE_LEASE_ROUTE = 'PUT /applications/application-1/lease';
 const END_TITLE = 'Only what you skipped is left';
 
 const secondIdentifiers = { id: 'application-2', reference: 'KTP-27-00419' };
@@ -51,6 +53,18 @@ async function skipFirstApplication() {
   await pressButton('Skip');
   await screen.findByText(secondApplication.reference);
   return app;
+}
+
+/** Presses Skip, and answers its request with `result` one second later. */
+async function skipWithResult(result) {
+  const { server } = await startRun();
+  const { response, resolveResponse } = createDeferredResponse();
+  server.setRoutes({ [NEXT_ROUTE]: response });
+  await pressButton('Skip');
+  await advanceTime(1000);
+  resolveResponse(result);
+  await advanceTime(1000);
+  return server;
 }
 
 async function skipBothApplications() {
@@ -105,6 +119,22 @@ describe('Skip', () => {
     await screen.findByText(/can’t reach the office’s server/);
     expect(screen.getByText('KTP-27-00418')).toBeOnTheScreen();
   });
+
+  test('takes the lease again when the response is lost', async () => {
+    const server = await skipWithResult(NETWORK_FAILURE);
+    expect(server.getRequests(ACQUIRE_LEASE_ROUTE)).toHaveLength(1);
+  });
+
+  test.each([
+    ['another application', secondApplication],
+    ['the end of the run', null],
+  ])(
+    'does not take the lease again before %s',
+    async (_description, result) => {
+      const server = await skipWithResult(result);
+      expect(server.getRequests(ACQUIRE_LEASE_ROUTE)).toEqual([]);
+    },
+  );
 
   test('discards a typed note only after confirmation', async () => {
     await startRun();
