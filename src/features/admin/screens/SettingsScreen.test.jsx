@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildOfficeStatus,
   buildStaffMember,
 } from '../../../../testkit/adminFactories';
 import { renderAsAdministrator } from '../../../../testkit/administration';
 import { buildOffice, buildStaffProfile } from '../../../../testkit/factories';
+import { createDeferredResponse } from '../../../../testkit/fakeServer';
 import { fillInput, pressButton } from '../../../../testkit/interactions';
 import { advanceTime } from '../../../../testkit/renderApp';
+import { buildQueuePage } from '../../../../testkit/staffFactories';
 
 const unconfiguredOffice = buildOffice({ address: '', revision: 0 });
 const newOfficeRoutes = {
@@ -85,4 +87,27 @@ test.each([
   const { server } = await renderAsAdministrator();
   await screen.findByText('Administration');
   expect(server.getRequests(route)).toHaveLength(expectedCount);
+});
+
+test('keeps an office saved while the status request was in flight', async () => {
+  const { response, resolveResponse } = createDeferredResponse();
+  const savedOffice = buildOffice({
+    regency: { id: 'Bantul', en: 'Bantul' },
+    revision: buildOffice().revision + 1,
+  });
+  const { navigation } = await renderAsAdministrator({
+    routes: {
+      'GET /queue': buildQueuePage([]),
+      'GET /office/status': response,
+      'PUT /office': savedOffice,
+    },
+  });
+  await act(async () => navigation.navigate('OfficeDetails'));
+  await pressButton('Save');
+  await screen.findByText('Bantul');
+
+  resolveResponse(buildOfficeStatus());
+  await advanceTime(1000);
+
+  expect(screen.getByText('Bantul')).toBeOnTheScreen();
 });

@@ -11,7 +11,10 @@ export function useOfficeStatus() {
 
   async function fetchStatus() {
     const { office, ...counts } = await getOfficeStatus(api);
-    queryClient.setQueryData(queryKeys.office, office);
+    // The administrator can save the office while this request is in flight.
+    queryClient.setQueryData(queryKeys.office, cachedOffice =>
+      cachedOffice?.revision > office.revision ? cachedOffice : office,
+    );
     return counts;
   }
 
