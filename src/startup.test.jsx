@@ -3,6 +3,7 @@ import {
   buildApplicationInState,
   buildApplicationRoutes,
 } from '../testkit/applications';
+import { buildDraft } from '../testkit/draftFactories';
 import {
   buildApplication,
   buildCredentials,
@@ -22,9 +23,13 @@ import {
   waitForCacheWrite,
 } from '../testkit/renderApp';
 import { renderQueue, renderReview } from '../testkit/renderAsOfficer';
+import { signInAs } from '../testkit/signInAs';
 import { getLatestSocket, sendSocketMessage } from '../testkit/socketMessages';
 import { buildQueueItem } from '../testkit/staffFactories';
 import { buildStartupResponse, CHANGE_CURSOR } from '../testkit/startupRoute';
+import { getApplicationKey } from './api/queryKeys';
+import { signOut } from './store/authThunks';
+import { enqueueDeletion } from './store/slices/draftsSlice';
 import { QUERY_CACHE_ITEM } from './store/userStorage';
 
 const STARTUP_ROUTE = 'GET /startup';
@@ -60,6 +65,19 @@ async function listRoutesAfterConnection({ adapters, server }) {
   await sendSocketMessage(adapters, { ready: true, unchanged: true });
   await waitForCacheWrite();
   return server.listRequestedRoutes();
+}
+
+/** A startup route that reads its data at once, and responds when `delay` resolves. */
+function delayStartupResponse(delay) {
+  return (request, callRoute) => {
+    const body = buildStartupResponse(request, callRoute);
+    return delay.then(() => body);
+  };
+}
+
+async function readStoredCache({ userStorage }, uid) {
+  const text = await userStorage.openStorage(uid).getItem(QUERY_CACHE_ITEM);
+  return JSON.parse(text).clientState;
 }
 
 describe('sends one request', () => {
@@ -194,16 +212,52 @@ test.each([
   },
 );
 
+test('shows Home after a retry when no route could load the account', async () => {
+  const app = await renderApp({ profile: null, routes: submittedRoutes });
+  await act(async () => {
+    await signInAs(app, 'resident-1');
+    app.server.setRoutes({ 'GET /me': NETWORK_FAILURE });
+  });
+  await advanceTime(1000);
+  await advanceTime(10_000);
+  app.server.setRoutes({ 'GET /me': buildProfile() });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Submitted')).toBeOnTheScreen();
+});
+
+test('ignores the startup response of the previous user', async () => {
+  const { response, resolveResponse } = createDeferredResponse();
+  const app = await restartApp({
+    routes: {
+      ...submittedRoutes,
+      [STARTUP_ROUTE]: delayStartupResponse(response),
+    },
+  });
+  await act(() => app.runtime.store.dispatch(signOut()));
+  app.server.setRoutes({
+    ...buildApplicationRoutes([]),
+    [STARTUP_ROUTE]: buildStartupResponse,
+  });
+  await act(() => signInAs(app, 'resident-2'));
+  await screen.findByText('No applications yet');
+
+  resolveResponse();
+  await waitForCacheWrite();
+
+  expect(screen.queryByText('KTP-27-00418')).toBeNull();
+});
+
 test('keeps a profile saved while the startup request was in flight', async () => {
   const savedProfile = buildProfile({ fullName: 'Wulan Sari' });
   const { response, resolveResponse } = createDeferredResponse();
-  function delayStartupResponse(request, callRoute) {
-    const body = buildStartupResponse(request, callRoute);
-    return response.then(() => body);
-  }
   const { server } = await restartApp({
     route: ['EditProfile'],
-    routes: { [STARTUP_ROUTE]: delayStartupResponse, 'PUT /me': savedProfile },
+    routes: {
+      [STARTUP_ROUTE]: delayStartupResponse(response),
+      'PUT /me': savedProfile,
+    },
   });
   server.setRoutes({ 'GET /me': PENDING_RESPONSE });
   await fillInput('Full name', savedProfile.fullName);
@@ -220,7 +274,39 @@ test('stores no query or mutation for an officer', async () => {
 
   await waitForCacheWrite();
 
-  const storage = runtime.userStorage.openStorage('officer-1');
-  const storedCache = JSON.parse(await storage.getItem(QUERY_CACHE_ITEM));
-  expect(storedCache.clientState).toEqual({ queries: [], mutations: [] });
+  expect(await readStoredCache(runtime, 'officer-1')).toEqual({
+    queries: [],
+    mutations: [],
+  });
+});
+
+test('does not store a draft deleted while the startup request was in flight', async () => {
+  const draft = buildDraft();
+  const { response, resolveResponse } = createDeferredResponse();
+  const closedApp = await renderApp({
+    routes: buildApplicationRoutes([draft]),
+  });
+  await waitForCacheWrite();
+  await act(async () =>
+    closedApp.runtime.store.dispatch(enqueueDeletion(draft.id)),
+  );
+  screen.unmount();
+  const { runtime, server } = await renderApp({
+    adapters: closedApp.adapters,
+    routes: {
+      ...buildApplicationRoutes([draft]),
+      [STARTUP_ROUTE]: delayStartupResponse(response),
+      [`DELETE /applications/${draft.id}`]: null,
+    },
+  });
+  await waitForCacheWrite();
+  server.setRoutes(buildApplicationRoutes([]));
+
+  resolveResponse();
+  await waitForCacheWrite();
+
+  const { queries } = await readStoredCache(runtime, 'resident-1');
+  expect(queries.map(query => query.queryKey)).not.toContainEqual(
+    getApplicationKey(draft.id),
+  );
 });

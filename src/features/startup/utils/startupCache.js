@@ -16,9 +16,14 @@ import { persistedQueryOptions } from '../../../api/queryOptions';
  * @param {number} requestedAt When the request for `startupData` was sent.
  */
 export function storeStartupData(queryClient, startupData, requestedAt) {
+  const entries = listCacheEntries(startupData);
+  // A newer list can mean a deleted draft, whose detail must not return to the cache.
+  if (!canBeNewer(queryClient, getApplicationListKey(), requestedAt))
+    entries.push(...listDetailEntries(startupData));
+
   const storedHashes = [];
-  for (const [queryKey, data] of listCacheEntries(startupData)) {
-    if (canBeNewer(queryClient.getQueryState(queryKey), requestedAt)) continue;
+  for (const [queryKey, data] of entries) {
+    if (canBeNewer(queryClient, queryKey, requestedAt)) continue;
     // The persister reads the options during the write, before a screen's hook has set them.
     if (startupData.home)
       queryClient.setQueryDefaults(queryKey, persistedQueryOptions);
@@ -37,7 +42,8 @@ export function invalidatePersistedQueries(queryClient, excludedHashes = []) {
 }
 
 // The user can act on cached content, and drafts can sync, while the startup request is in flight.
-function canBeNewer(queryState, requestedAt) {
+function canBeNewer(queryClient, queryKey, requestedAt) {
+  const queryState = queryClient.getQueryState(queryKey);
   if (queryState?.data === undefined) return false;
   return (
     queryState.dataUpdatedAt >= requestedAt || queryState.fetchStatus !== 'idle'
@@ -56,11 +62,15 @@ function listCacheEntries({ profile, office, documentTypes, home, queue }) {
     ...commonEntries,
     [getApplicationListKey(), buildPagedData(home.applications)],
     [queryKeys.notifications, buildPagedData(home.notifications)],
-    ...home.applicationDetails.map(application => [
-      getApplicationKey(application.id),
-      application,
-    ]),
   ];
+}
+
+function listDetailEntries({ home }) {
+  const applications = home?.applicationDetails ?? [];
+  return applications.map(application => [
+    getApplicationKey(application.id),
+    application,
+  ]);
 }
 
 function buildPagedData(firstPage) {
