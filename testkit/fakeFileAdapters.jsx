@@ -64,6 +64,8 @@ function createFakeFileStore() {
     }),
     getFileUri: async (uid, fileName) =>
       uris.has(getUri(uid, fileName)) ? getUri(uid, fileName) : null,
+    listFileNames: async uid =>
+      listFiles(uid).map(uri => uri.split('/').at(-1)),
     uploadFile: jest.fn(async () => buildUploadResponse()),
     readFirstBytes: jest.fn(async (uri, byteCount) =>
       (uri.endsWith('.pdf') ? PDF_BYTES : JPEG_BYTES).subarray(0, byteCount),

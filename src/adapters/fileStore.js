@@ -26,6 +26,11 @@ export const fileStore = {
     return file.exists ? file.uri : null;
   },
 
+  async listFileNames(uid) {
+    const directory = getUserDirectory(uid);
+    return directory.exists ? directory.list().map(file => file.name) : [];
+  },
+
   /** Resolves with `{ status, body }` for any response, and rejects when none arrives. */
   uploadFile(uri, { url, mime, signal, onProgress }) {
     return new File(uri).upload(url, {

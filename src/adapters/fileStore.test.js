@@ -30,6 +30,16 @@ test('returns the size of the saved file', async () => {
   ).toBe(5);
 });
 
+test('lists the file names of one user only', async () => {
+  await fileStore.saveFile('user-a', '1.pdf', createTemporaryFile().uri);
+  await fileStore.saveFile('user-b', '2.pdf', createTemporaryFile().uri);
+  expect(await fileStore.listFileNames('user-a')).toEqual(['1.pdf']);
+});
+
+test('lists no file name for a user without a directory', async () => {
+  expect(await fileStore.listFileNames('user-a')).toEqual([]);
+});
+
 test('deletes the files of one user only', async () => {
   await fileStore.saveFile('user-a', '1.pdf', createTemporaryFile().uri);
   await fileStore.saveFile('user-b', '1.pdf', createTemporaryFile().uri);

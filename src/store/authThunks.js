@@ -1,3 +1,4 @@
+import { deleteOrphanedFiles } from '../features/attachments/utils/uploadThunks';
 import { revokeTokens, verifyCode } from '../features/auth/api/authApi';
 import { restoreDeviceState } from './deviceState';
 import { selectUid, setSignedIn, setSignedOut } from './slices/authSlice';
@@ -8,6 +9,8 @@ import { QUERY_CACHE_ITEM } from './userStorage';
 // The user slices load first, so that no screen can overwrite what was saved.
 const completeSignIn = uid => async dispatch => {
   await dispatch(restoreUserState(uid));
+  // The cleanup neither delays nor fails the sign-in, and the next start repeats it.
+  dispatch(deleteOrphanedFiles(uid)).catch(() => {});
   dispatch(setSignedIn(uid));
 };
 

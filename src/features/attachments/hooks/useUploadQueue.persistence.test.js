@@ -44,6 +44,19 @@ test('does not repeat an upload that completed while the app was closed', async 
   expect(fileStore.uploadFile).toHaveBeenCalledTimes(1);
 });
 
+test('keeps only the queued files after a restart', async () => {
+  const { adapters, fileStore } = await renderWithUploadInFlight();
+  const queuedFiles = fileStore.listFiles('resident-1');
+  await fileStore.saveFile('resident-1', 'unqueued.original');
+  screen.unmount();
+  fileStore.uploadFile.mockReturnValueOnce(PENDING_RESPONSE);
+
+  await renderAppWithDraft({ adapters });
+  await advanceTime(1000);
+
+  expect(fileStore.listFiles('resident-1')).toEqual(queuedFiles);
+});
+
 test('persists neither a URL nor an absolute path', async () => {
   const { runtime } = await renderWithUploadInFlight();
 

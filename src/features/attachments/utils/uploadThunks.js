@@ -73,3 +73,19 @@ export const discardUploads = applicationId => (dispatch, getState) =>
       .filter(upload => upload.applicationId === applicationId)
       .map(upload => dispatch(removeUpload(upload))),
   );
+
+/**
+ * Deletes the files that the queue does not name, which a failed copy or a killed process leaves.
+ * It must not run during a pick or a conversion, because each saves its file before queueing it.
+ */
+export const deleteOrphanedFiles =
+  uid =>
+  async (_dispatch, getState, { adapters: { fileStore } }) => {
+    const queuedNames = selectUploads(getState()).map(
+      upload => upload.fileName,
+    );
+    for (const fileName of await fileStore.listFileNames(uid)) {
+      if (!queuedNames.includes(fileName))
+        await fileStore.deleteFile(uid, fileName);
+    }
+  };
