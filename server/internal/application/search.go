@@ -43,7 +43,7 @@ func (s *Service) Search(ctx context.Context, actor auth.Actor, input api.Search
 }
 
 // findMatches selects by the form that term has.
-func (s *Service) findMatches(ctx context.Context, term string, request pagination.Request[searchKey]) (_ []database.SearchApplicationsRow, err error) {
+func (s *Service) findMatches(ctx context.Context, term string, request pagination.Request[searchKey]) ([]database.SearchApplicationsRow, error) {
 	params := database.SearchApplicationsParams{
 		AfterSubmittedAt: request.After.SubmittedAt, AfterID: request.After.ID, RowLimit: request.RowLimit(),
 	}
@@ -51,8 +51,12 @@ func (s *Service) findMatches(ctx context.Context, term string, request paginati
 		params.Reference = &reference
 	} else if nik := normalize.RemoveSeparators(term); nikPattern.MatchString(nik) {
 		params.NIKIndex = s.ComputeNIKIndex(nik)
-	} else if params.ApplicationIDs, err = s.findIDsByName(ctx, term, request); err != nil {
-		return nil, err
+	} else {
+		applicationIDs, err := s.findIDsByName(ctx, term, request)
+		if err != nil {
+			return nil, err
+		}
+		params.ApplicationIDs = applicationIDs
 	}
 	return s.DB.SearchApplications(ctx, params)
 }

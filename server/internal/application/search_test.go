@@ -155,20 +155,43 @@ func TestSearchPagesNewestFirst(t *testing.T) {
 	requireQueueItems(t, secondPage.Items, applications[20])
 }
 
-func TestSearchFindsNameBeyondTheRecentOnes(t *testing.T) {
-	t.Parallel()
-	const laterApplicationCount = 3001
-	server := apitest.NewServer(t)
-	application := server.NewApplicationInState(api.StateRejected, withFullName(server, "Wulan Sari"))
+// insertLaterNames inserts more names than the search of recent names reads, just after application.
+func insertLaterNames(t *testing.T, server *apitest.Server, application *apitest.Application) {
+	t.Helper()
+	const nameCount = 3001
 	_, err := server.DB.Pool.Exec(t.Context(), `
 		WITH later AS (
 			INSERT INTO applications (id, uid, type_id, reason, state, created_at, updated_at, submitted_at)
-			SELECT gen_random_uuid(), uid, type_id, reason, state, created_at, updated_at, submitted_at + interval '1 hour'
-			FROM applications, generate_series(1, $1)
+			SELECT gen_random_uuid(), uid, type_id, reason, state, created_at, updated_at, submitted_at + interval '1 millisecond'
+			FROM applications, generate_series(1, $1) WHERE id = $2
 			RETURNING id, submitted_at
 		)
-		INSERT INTO applicant_names SELECT id, submitted_at, 'budi santoso' FROM later`, laterApplicationCount)
+		INSERT INTO applicant_names SELECT id, submitted_at, 'budi santoso' FROM later`, nameCount, application.ID)
 	require.NoError(t, err)
+}
+
+func TestSearchFindsNameBeyondTheRecentOnes(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	application := server.NewApplicationInState(api.StateRejected, withFullName(server, "Wulan Sari"))
+	insertLaterNames(t, server, application)
 
 	requireOnlyMatch(t, application, "Wulan")
+}
+
+func TestSearchPagesFromRecentNamesToOlderOnes(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	oldest := server.NewApplicationInState(api.StateRejected, withFullName(server, "Wulan Sari"))
+	insertLaterNames(t, server, oldest)
+	var recent []*apitest.Application
+	for range 21 {
+		recent = append(recent, newLaterApplication(server, api.StateSubmitted, withFullName(server, "Wulan Sari")))
+	}
+	officer := server.NewUser(api.RoleOfficer)
+	firstPage := searchApplications(officer, "Wulan")
+
+	secondPage := apitest.Decode[api.SearchPage](officer.Post("/queue/search", api.SearchInput{Term: "Wulan", Cursor: firstPage.NextCursor}))
+
+	requireQueueItems(t, secondPage.Items, recent[0], oldest)
 }
