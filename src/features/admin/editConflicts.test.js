@@ -206,6 +206,18 @@ describe('the office', () => {
     ]);
   });
 
+  test('reports a conflict when a colleague’s hours arrive behind the open sheet', async () => {
+    const { server } = await renderAsAdministrator({ route: ['Office'] });
+    await pressButton(/Monday/);
+    saveOfficeAsColleague(server, { hours: shortMonday });
+    await setForeground(false);
+    await advanceTime(60_000);
+    await setForeground(true);
+    await advanceTime(1000);
+    await pressButton('Save');
+    expect(await screen.findByText(CONFLICT_MESSAGE)).toBeOnTheScreen();
+  });
+
   test('saves hours without a conflict after a colleague changed another day', async () => {
     const { server } = await renderAsAdministrator({ route: ['Office'] });
     await pressButton(/Saturday/);

@@ -1,5 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { queryKeys } from '../../../api/queryKeys';
 import {
   Checkbox,
   Column,
@@ -11,6 +14,7 @@ import {
 } from '../../../components';
 import { requiredRules } from '../../../utils/validation';
 import { useUpdateOffice } from '../hooks/useUpdateOffice';
+import { isRevisionConflict } from '../utils/isRevisionConflict';
 import { closingTimeRules, getWeekdaysRules } from '../utils/officeRules';
 import {
   applyDayValues,
@@ -23,7 +27,10 @@ import { WeekdaysField } from './WeekdaysField';
 /** Sets the hours of `weekday`, and of any other days that the user selects with it. */
 export function DayHoursSheet({ office, weekday, onClose }) {
   const { t } = useTranslation();
-  const { hours } = office;
+  const queryClient = useQueryClient();
+  // A refetch changes `office` behind the sheet, where the user does not see it.
+  const [baseOffice, setBaseOffice] = useState(office);
+  const { hours } = baseOffice;
   const { control, handleSubmit } = useForm({
     defaultValues: getDayValues(hours, weekday),
   });
@@ -32,6 +39,10 @@ export function DayHoursSheet({ office, weekday, onClose }) {
     onSuccess: () => {
       onClose();
       showToast(t('admin.hours.saved'));
+    },
+    onError: error => {
+      if (isRevisionConflict(error))
+        setBaseOffice(queryClient.getQueryData(queryKeys.office));
     },
   });
   const saveHours = handleSubmit(values =>
@@ -44,7 +55,7 @@ export function DayHoursSheet({ office, weekday, onClose }) {
         values.weekdays,
       )
         ? latestOffice.revision
-        : office.revision,
+        : baseOffice.revision,
     })),
   );
 
