@@ -6,12 +6,14 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 /**
  * Keeps a WebSocket open, reconnecting with exponential backoff, until the returned function is called.
  * `onUpdatesMissed` runs after each connection, unless the server confirms that nothing changed since `changeCursor`.
+ * `onUnauthorized` runs when the server closes the socket because the token is invalid or the role changed.
  * @param {{
  *   api: import('./client').ApiClient,
  *   createWebSocket: (url: string) => WebSocket,
  *   changeCursor?: string,
  *   onUpdatesMissed: () => void,
  *   onUpdate: (update: { applicationId: string, version: number }) => void,
+ *   onUnauthorized: () => void,
  * }} options
  */
 export function subscribeToUpdates({
@@ -20,6 +22,7 @@ export function subscribeToUpdates({
   changeCursor,
   onUpdatesMissed,
   onUpdate,
+  onUnauthorized,
 }) {
   const url = api.resolveUrl('/application-updates').replace(/^http/, 'ws');
   let socket;
@@ -37,10 +40,14 @@ export function subscribeToUpdates({
           ? socket.close()
           : socket.send(JSON.stringify({ accessToken, changeCursor }));
       socket.onmessage = event => handleMessage(JSON.parse(event.data));
-      socket.onclose = event =>
-        event.code === UNAUTHORIZED_CLOSE_CODE
-          ? reject(new ApiError({ status: 401 }))
-          : resolve();
+      socket.onclose = event => {
+        if (event.code === UNAUTHORIZED_CLOSE_CODE) {
+          onUnauthorized();
+          reject(new ApiError({ status: 401 }));
+        } else {
+          resolve();
+        }
+      };
     });
   }
 

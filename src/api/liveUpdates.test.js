@@ -14,6 +14,7 @@ async function openSubscription() {
     createWebSocket: adapters.createWebSocket,
     onUpdatesMissed: jest.fn(),
     onUpdate: jest.fn(),
+    onUnauthorized: jest.fn(),
   };
   const getSocket = () => getLatestSocket(adapters);
   return { ...options, getSocket, unsubscribe: subscribeToUpdates(options) };

@@ -5,9 +5,13 @@ import {
 } from '../../../../testkit/adminFactories';
 import { renderAsAdministrator } from '../../../../testkit/administration';
 import { buildOffice, buildStaffProfile } from '../../../../testkit/factories';
-import { createDeferredResponse } from '../../../../testkit/fakeServer';
+import {
+  createDeferredResponse,
+  PENDING_RESPONSE,
+} from '../../../../testkit/fakeServer';
 import { fillInput, pressButton } from '../../../../testkit/interactions';
 import { advanceTime } from '../../../../testkit/renderApp';
+import { getLatestSocket } from '../../../../testkit/socketMessages';
 import { buildQueuePage } from '../../../../testkit/staffFactories';
 
 const unconfiguredOffice = buildOffice({ address: '', revision: 0 });
@@ -28,6 +32,19 @@ test('hides the administration rows from an officer', async () => {
   await renderAsAdministrator({ profile: buildStaffProfile() });
   expect(await screen.findByText('Officer')).toBeOnTheScreen();
   expect(screen.queryByText('Administration')).toBeNull();
+});
+
+test('shows a new role after the server closes the WebSocket as unauthorized', async () => {
+  const { adapters, server } = await renderAsAdministrator();
+  await screen.findByText('Administrator');
+  server.setRoutes({
+    'GET /me': buildStaffProfile(),
+    'POST /auth/refresh': PENDING_RESPONSE,
+  });
+
+  await act(async () => getLatestSocket(adapters).onclose({ code: 4401 }));
+
+  expect(await screen.findByText('Officer')).toBeOnTheScreen();
 });
 
 test('counts the refunds due', async () => {

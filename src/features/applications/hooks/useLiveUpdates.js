@@ -46,6 +46,9 @@ export function useLiveUpdates({ isEnabled, changeCursor }) {
         invalidateUpdatedApplication(queryClient, update);
         listRefetchTimer ??= setTimeout(refetchLists, LIST_REFETCH_DELAY_MS);
       },
+      // The profile holds the role.
+      onUnauthorized: () =>
+        queryClient.invalidateQueries({ queryKey: queryKeys.profile }),
     });
     return () => {
       clearTimeout(listRefetchTimer);
