@@ -52,7 +52,7 @@ test('says what is erased and what remains', async () => {
 
 describe('blockers', () => {
   test.each([
-    ['In process', { state: 'Submitted' }],
+    ['In progress', { state: 'Submitted' }],
     ['Payment pending', { state: 'Cancelled', paymentStatus: 'pending' }],
     ['Refund due', { state: 'Cancelled', paymentStatus: 'refund_due' }],
   ])('"%s" disables deletion', async (expectedCause, blocker) => {
@@ -91,7 +91,7 @@ describe('blockers', () => {
     await pressButton('Retry');
 
     expect(
-      await screen.findByText('No application or payment is in process.'),
+      await screen.findByText('No application or payment is in progress.'),
     ).toBeOnTheScreen();
   });
 

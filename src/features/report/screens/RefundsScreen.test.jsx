@@ -100,7 +100,7 @@ test('confirms a refund whose applicant name is erased', async () => {
   });
   await pressButton('Mark refunded');
   expect(
-    screen.getByText(/sent Rp25.000 back to the resident/),
+    screen.getByText(/sent the resident a refund of Rp25.000/),
   ).toBeOnTheScreen();
 });
 
