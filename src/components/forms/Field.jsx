@@ -10,7 +10,15 @@ import { FieldError } from './FieldError';
  * The label, hint and error around a control. `labelNote` is a counter or "Optional".
  * `ref.focus()` scrolls the field into view, which is how a form reveals its first error.
  */
-export function Field({ ref, label, labelNote, hint, error, children }) {
+export function Field({
+  ref,
+  label,
+  labelProps,
+  labelNote,
+  hint,
+  error,
+  children,
+}) {
   const viewRef = useRef(null);
   const scrollToView = useContext(ScrollToViewContext);
   useImperativeHandle(
@@ -22,7 +30,7 @@ export function Field({ ref, label, labelNote, hint, error, children }) {
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>
       <Row>
-        <Text fill variant="label">
+        <Text fill variant="label" {...labelProps}>
           {label}
         </Text>
         {labelNote ? (

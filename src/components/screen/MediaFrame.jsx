@@ -23,6 +23,7 @@ export function MediaFrame({ footer, children, ...headerProps }) {
       <ScreenFrame
         header={<ScreenHeader leading={closeButton} {...headerProps} />}
         footer={footer}
+        hasFadingEdges={false}
       >
         {children}
       </ScreenFrame>

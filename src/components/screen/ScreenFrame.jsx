@@ -15,6 +15,7 @@ export function ScreenFrame({
   header,
   footer,
   isFullBleed,
+  hasFadingEdges = true,
   onFooterLayout,
   children,
 }) {
@@ -28,14 +29,17 @@ export function ScreenFrame({
 
   return (
     <View style={[styles.frame, safeAreaPadding]}>
-      <View style={styles.top}>
+      <View style={hasFadingEdges && styles.topFade}>
         {header && <View style={styles.header}>{header}</View>}
         {!isFullBleed && <OfflineBanner />}
       </View>
       <View style={styles.body}>{children}</View>
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-          <View style={styles.footer} onLayout={onFooterLayout}>
+          <View
+            style={[styles.footer, hasFadingEdges && styles.footerFade]}
+            onLayout={onFooterLayout}
+          >
             {footer}
           </View>
         </KeyboardStickyView>
@@ -46,12 +50,6 @@ export function ScreenFrame({
 
 const useStyles = createThemedStyles(colors => ({
   frame: { flex: 1, backgroundColor: colors.background },
-  // Shadows in the background colour fade the content as it scrolls under the top and the footer.
-  top: {
-    zIndex: 1,
-    backgroundColor: colors.background,
-    boxShadow: `0 5px 3px ${colors.background}`,
-  },
   header: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
@@ -64,6 +62,12 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
     backgroundColor: colors.background,
-    boxShadow: `0 -8px 8px ${colors.background}`,
   },
+  // Shadows in the background colour fade the content as it scrolls under the top and the footer.
+  topFade: {
+    zIndex: 1,
+    backgroundColor: colors.background,
+    boxShadow: `0 5px 3px ${colors.background}`,
+  },
+  footerFade: { boxShadow: `0 -8px 8px ${colors.background}` },
 }));

@@ -9,7 +9,12 @@ export function ConsentField({ ref, value, error, isGuardian, onChange }) {
   const navigation = useNavigation();
   return (
     <Card gap="none" variant={value && 'selected'} style={styles.card}>
-      <Field ref={ref} label={t('apply.summary.consentLabel')} error={error}>
+      <Field
+        ref={ref}
+        label={t('apply.summary.consentLabel')}
+        labelProps={{ variant: 'overline', color: 'textSecondary' }}
+        error={error}
+      >
         <Checkbox
           label={t(
             isGuardian

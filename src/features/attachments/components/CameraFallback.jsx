@@ -8,7 +8,7 @@ export function CameraFallback({ title, message, actions, onOpenGallery }) {
   const { t } = useTranslation();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Column justify="center" style={styles.explanation}>
+      <Column style={styles.explanation}>
         <EmptyState
           icon="camera-outline"
           tone="warning"

@@ -66,5 +66,5 @@ function ScannerFallback(emptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  fallback: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+  fallback: { flexGrow: 1, padding: spacing.lg },
 });
