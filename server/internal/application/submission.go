@@ -77,8 +77,8 @@ func (t *transition) validateSubmission(ctx context.Context, content submission)
 	return nil
 }
 
-// storeSubmission writes content and its automatic checks to the row. It detaches unfinished
-// uploads and the attachments of other reasons, so staff see only what the resident reviewed.
+// storeSubmission writes content to the row. It detaches unfinished uploads and the attachments
+// of other reasons, so staff see only what the resident reviewed.
 func (s *Service) storeSubmission(ctx context.Context, t *transition, content submission) error {
 	if err := s.setSubmittedData(&t.row, content.applicant, content.formData); err != nil {
 		return err
@@ -93,5 +93,5 @@ func (s *Service) storeSubmission(ctx context.Context, t *transition, content su
 	if err != nil {
 		return fmt.Errorf("detach unused attachments of application %s: %w", t.row.ID, err)
 	}
-	return t.runAutoChecks(ctx, content)
+	return nil
 }

@@ -34,7 +34,10 @@ func (s *Service) Resubmit(ctx context.Context, command Command) (api.Applicatio
 		if err != nil {
 			return err
 		}
-		return s.storeSubmission(ctx, t, content)
+		if err := s.storeSubmission(ctx, t, content); err != nil {
+			return err
+		}
+		return t.runAutoChecks(ctx, content)
 	})
 }
 
@@ -59,11 +62,14 @@ func (s *Service) applyFirstSubmission(ctx context.Context, t *transition) error
 	t.row.Fee = revision.Definition.Fee
 	t.row.ConsentNoticeVersion = new(catalog.PrivacyNoticeVersion)
 	t.row.SubmittedAt = &t.now
+	if err := s.storeSubmission(ctx, t, content); err != nil {
+		return err
+	}
 
 	// The reference counter stays locked until commit, so the duplicate check that follows sees
 	// every earlier submission of this type.
 	if err := t.assignReference(ctx, content); err != nil {
 		return err
 	}
-	return s.storeSubmission(ctx, t, content)
+	return t.runAutoChecks(ctx, content)
 }
