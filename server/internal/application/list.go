@@ -33,7 +33,7 @@ func (s *Service) ListApplications(ctx context.Context, actor auth.Actor, params
 	if err != nil {
 		return page, err
 	}
-	entries, err := s.DB.ListApplicationsOfOwner(ctx, database.ListApplicationsOfOwnerParams{
+	list, err := s.DB.GetApplicationList(ctx, database.ListApplicationsOfOwnerParams{
 		UID:               actor.UID,
 		States:            states,
 		AfterIsUnfinished: request.After.IsUnfinished,
@@ -44,17 +44,20 @@ func (s *Service) ListApplications(ctx context.Context, actor auth.Actor, params
 	if err != nil {
 		return page, fmt.Errorf("list applications of user %s: %w", actor.UID, err)
 	}
-	if entries, page.NextCursor, err = pagination.TrimRows(request, entries, getListKey); err != nil {
+	if list.Entries, page.NextCursor, err = pagination.TrimRows(request, list.Entries, getListKey); err != nil {
 		return page, err
 	}
-	page.Items = make([]api.ApplicationSummary, len(entries))
-	for index, entry := range entries {
+	page.Items = make([]api.ApplicationSummary, len(list.Entries))
+	for index, entry := range list.Entries {
 		if page.Items[index], err = s.convertSummary(entry, actor); err != nil {
 			return page, err
 		}
 	}
-	page.StateCounts, err = s.countByState(ctx, actor.UID)
-	return page, err
+	page.StateCounts = map[string]int{}
+	for _, group := range list.StateCounts {
+		page.StateCounts[string(group.State)] = group.ApplicationCount
+	}
+	return page, nil
 }
 
 func parseStateFilter(filter *[]api.State) ([]string, error) {
@@ -73,18 +76,6 @@ func parseStateFilter(filter *[]api.State) ([]string, error) {
 
 func getListKey(entry database.ListApplicationsOfOwnerRow) listKey {
 	return listKey{IsUnfinished: entry.IsOpen || entry.State == api.StateDraft, CreatedAt: entry.CreatedAt, ID: entry.ID}
-}
-
-func (s *Service) countByState(ctx context.Context, uid uuid.UUID) (map[string]int, error) {
-	groups, err := s.DB.CountApplicationsOfOwner(ctx, uid)
-	if err != nil {
-		return nil, fmt.Errorf("count applications of user %s: %w", uid, err)
-	}
-	stateCounts := map[string]int{}
-	for _, group := range groups {
-		stateCounts[string(group.State)] = group.ApplicationCount
-	}
-	return stateCounts, nil
 }
 
 func (s *Service) convertSummary(entry database.ListApplicationsOfOwnerRow, actor auth.Actor) (api.ApplicationSummary, error) {
