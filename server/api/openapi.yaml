@@ -2044,6 +2044,7 @@ components:
           allOf:
             - { $ref: '#/components/schemas/DocumentType' }
           description: The current definition for a draft, otherwise the snapshot taken at submit.
+          x-go-type: json.RawMessage
         reference: { type: string }
         reason: { $ref: '#/components/schemas/Reason' }
         formData: { $ref: '#/components/schemas/FormData' }

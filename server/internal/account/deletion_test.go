@@ -59,7 +59,7 @@ func TestDeletionKeepsReferenceTypeDatesAndAmounts(t *testing.T) {
 
 	record := application.GetAs(application.Officer)
 	require.Equal(t, application.Reference, record.Reference)
-	require.Equal(t, application.DocumentType, record.DocumentType)
+	require.JSONEq(t, string(application.Application.DocumentType), string(record.DocumentType))
 	require.Equal(t, application.SubmittedAt, record.SubmittedAt)
 	require.Equal(t, application.Fee, record.Fee)
 	require.Equal(t, application.Payments, record.Payments)

@@ -47,7 +47,7 @@ func TestExportContainsSameRecordsAsAPI(t *testing.T) {
 
 	require.Equal(t, getProfile(resident), decodeEntry[api.UserProfile](t, archive, "profile.json"))
 	require.Equal(t, listAddresses(resident), decodeEntry[[]api.Address](t, archive, "addresses.json"))
-	require.Equal(t, []api.Application{application.Application}, decodeEntry[[]api.Application](t, archive, "applications.json"))
+	require.Equal(t, []any{apitest.Decode[any](resident.Get(application.GetPath()))}, decodeEntry[[]any](t, archive, "applications.json"))
 	require.Equal(t, application.Events, decodeEntry[[]api.StageEvent](t, archive, "events.json"))
 	require.Equal(t, application.Payments, decodeEntry[[]api.Payment](t, archive, "payments.json"))
 }

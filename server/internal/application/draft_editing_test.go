@@ -112,6 +112,8 @@ func TestDraftFollowsEditsOfItsType(t *testing.T) {
 	editedType := server.EditDocumentType(api.DocumentCodeKTP, func(input *api.DocumentTypeInput) { input.Fee = 10_000 })
 
 	stored := draft.GetAs(draft.Resident)
-	require.Equal(t, editedType, stored.DocumentType)
+	storedType, err := stored.DecodeDocumentType()
+	require.NoError(t, err)
+	require.Equal(t, editedType, storedType)
 	require.Equal(t, 10_000, stored.Fee)
 }

@@ -14,10 +14,11 @@ import (
 // document is one receipt while it is drawn.
 type document struct {
 	*canvas
-	application api.Application
-	office      catalog.Office
-	language    api.Language
-	labels      labels
+	application  api.Application
+	documentType api.DocumentType
+	office       catalog.Office
+	language     api.Language
+	labels       labels
 }
 
 func renderDocument(application api.Application, office catalog.Office, language api.Language, now time.Time) ([]byte, error) {
@@ -25,7 +26,14 @@ func renderDocument(application api.Application, office catalog.Office, language
 	if err != nil {
 		return nil, err
 	}
-	d := document{canvas: canvas, application: application, office: office, language: language, labels: labelsByLanguage[language]}
+	documentType, err := application.DecodeDocumentType()
+	if err != nil {
+		return nil, err
+	}
+	d := document{
+		canvas: canvas, application: application, documentType: documentType,
+		office: office, language: language, labels: labelsByLanguage[language],
+	}
 	d.pdf.SetInfo(gopdf.PdfInfo{
 		Title:        fmt.Sprintf("%s %s %s", d.labels.title, d.labels.titleAccent, *application.Reference),
 		Author:       d.localizeText(office.Name),

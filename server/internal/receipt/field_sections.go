@@ -19,7 +19,7 @@ func (d document) drawApplicationSection() {
 			{d.labels.villageAndDistrict, applicant.Village + ", " + applicant.District},
 		},
 		[]field{
-			{d.labels.documentType, d.localizeText(d.application.DocumentType.Name)},
+			{d.labels.documentType, d.localizeText(d.documentType.Name)},
 			{d.labels.reason, d.localizeText(locale.ReasonNames[d.application.Reason])},
 			{d.labels.submittedAt, d.formatTime(*d.application.SubmittedAt)},
 		},
@@ -55,7 +55,7 @@ func (d document) drawOfficeSection() {
 // listAttachmentLabels returns the label of each uploaded attachment, in the order of the type.
 func (d document) listAttachmentLabels() []string {
 	var attachmentLabels []string
-	for _, definition := range catalog.ListAttachments(d.application.DocumentType) {
+	for _, definition := range catalog.ListAttachments(d.documentType) {
 		isUploaded := slices.ContainsFunc(d.application.Attachments, func(attachment api.Attachment) bool {
 			return attachment.Kind == definition.Kind && attachment.Status == api.AttachmentStatusUploaded
 		})

@@ -14,8 +14,10 @@ import (
 // Application is an application as its owner sees it, with the users who act on it.
 type Application struct {
 	api.Application
-	Resident *Client
-	Officer  *Client
+	// DocumentType is the decoded definition with which the application was created.
+	DocumentType api.DocumentType
+	Resident     *Client
+	Officer      *Client
 }
 
 // NewApplicationInState takes a new application to state through the API. Without options it is
@@ -31,6 +33,9 @@ func (s *Server) NewApplicationInState(state api.State, options ...ApplicationOp
 		application.Officer = s.NewUser(api.RoleOfficer)
 	}
 	application.Application = application.Resident.CreateDraft(options...)
+	documentType, err := application.DecodeDocumentType()
+	require.NoError(s.t, err)
+	application.DocumentType = documentType
 	application.advanceToState(state, settings)
 	application.Application = application.GetAs(application.Resident)
 	require.Equal(s.t, state, application.State)

@@ -8,7 +8,7 @@ FOR NO KEY UPDATE;
 -- A NULL owner_uid selects as staff do: any application except a draft, with the actors' names.
 SELECT
     sqlc.embed(applications),
-    revisions.definition,
+    revisions.definition::jsonb AS encoded_type, revisions.type_fee,
     coalesce((SELECT full_name FROM users WHERE users.id = applications.lease_officer_uid), '')::text AS lease_officer_name,
     (
         SELECT count(*) FROM applications AS ahead
