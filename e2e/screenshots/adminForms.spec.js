@@ -1,7 +1,10 @@
 import { openSettings, pressRow } from '../support/admin';
 import { getButton, getVisibleText } from '../support/app';
 import { rewriteResponses } from '../support/network';
-import { captureInLightVariant } from '../support/screenshots';
+import {
+  captureInEachVariant,
+  captureInLightVariant,
+} from '../support/screenshots';
 
 captureInLightVariant(
   'staff form errors',
@@ -28,7 +31,7 @@ captureInLightVariant(
   },
 );
 
-captureInLightVariant(
+captureInEachVariant(
   'staff reactivation',
   async ({ page, captureScreen, t }) => {
     await rewriteResponses(page, 'GET /staff', ({ items }) => ({

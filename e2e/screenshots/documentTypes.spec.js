@@ -99,7 +99,7 @@ captureInLightVariant(
   },
 );
 
-captureInLightVariant(
+captureInEachVariant(
   'deactivated document type',
   async ({ page, captureScreen, t }) => {
     await rewriteResponses(page, 'GET /document-types', ({ items }) => ({

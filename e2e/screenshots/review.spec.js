@@ -83,15 +83,20 @@ captureInEachVariant('skipping', async ({ page, captureScreen, t }) => {
   await captureScreen('review/only-skipped');
 });
 
-captureInLightVariant('review conflict', async ({ page, captureScreen, t }) => {
+captureInEachVariant('review conflict', async ({ page, captureScreen, t }) => {
   const application = await createApplicationInState(
     await createResident(),
     'Submitted',
   );
   await openAsOfficer(page, application);
   await getButton(page, t('review.approve.action')).click();
-  await page.getByRole('textbox', { name: 'Fee' }).fill('50000');
-  await getButton(page, 'Approve for Rp50.000').click();
+  await page
+    .getByRole('textbox', { name: t('review.approve.fee') })
+    .fill('50000');
+  await getButton(
+    page,
+    t('review.approve.confirm', { fee: 'Rp50.000' }),
+  ).click();
   await page.getByRole('alert').waitFor();
   await captureScreen('review/approve-sheet-higher-fee');
 
@@ -109,7 +114,7 @@ captureInLightVariant('review conflict', async ({ page, captureScreen, t }) => {
   await captureScreen('review/conflict');
 });
 
-captureInLightVariant(
+captureInEachVariant(
   'review of a closed application',
   async ({ page, captureScreen }) => {
     await openAsOfficer(
@@ -121,7 +126,7 @@ captureInLightVariant(
   },
 );
 
-captureInLightVariant(
+captureInEachVariant(
   'review after an account deletion',
   async ({ page, captureScreen }) => {
     const resident = await createResident();

@@ -55,7 +55,7 @@ captureInEachVariant(
   },
 );
 
-captureInLightVariant(
+captureInEachVariant(
   'review of an application to print',
   async ({ page, captureScreen, t }) => {
     const resident = await createResident();
